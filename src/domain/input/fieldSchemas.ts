@@ -1,0 +1,60 @@
+import * as z from 'zod';
+
+import { toIsoDate, type DayNumber } from '../dates';
+import type { Locale } from '../locale';
+import { parseDate } from './parseDate';
+import { parseAmount, parseInteger, parsePercent } from './parseNumber';
+import type { ParseResult } from './parseResult';
+import { parseTime } from './parseTime';
+import { moneySchema, percentSchema, shortTextSchema } from '../records/primitives';
+
+function createTextSchema<Value>(parseText: (text: string) => ParseResult<Value>) {
+  return z.string().transform((text, context) => {
+    const result = parseText(text);
+    if (result.ok) return result.value;
+    context.addIssue({ code: 'custom', message: result.error });
+    return z.NEVER;
+  });
+}
+
+/** Outputs null for blank text, and applies `schema` to any other text. */
+export function allowBlank<Output>(schema: z.ZodType<Output, string>) {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(schema.nullable());
+}
+
+/** Returns schemas from typed text to record values. Pipe `integer` into the record's own schema. */
+export function createFieldSchemas(locale: Locale, today: DayNumber) {
+  return {
+    date: createTextSchema((text) => parseDate(text, locale.dateOrder, today)).transform(toIsoDate),
+    time: createTextSchema(parseTime),
+    integer: createTextSchema((text) => parseInteger(text, locale)),
+    amount: createTextSchema((text) => parseAmount(text, locale)).pipe(moneySchema),
+    percent: createTextSchema(parsePercent).pipe(percentSchema),
+  };
+}
+
+export type FieldSchemas = ReturnType<typeof createFieldSchemas>;
+
+/**
+ * For a form whose fields apply only in some cases: call the result inside a zod transform for each
+ * field that applies. A failure becomes an issue at that field, and the transform's output is unused.
+ */
+export function createFieldReader<Values>(values: Values, context: z.RefinementCtx) {
+  return function readField<Output>(
+    name: keyof Values & string,
+    schema: z.ZodType<Output>,
+  ): Output {
+    const result = schema.safeParse(values[name]);
+    if (result.success) return result.data;
+    context.addIssue({ code: 'custom', path: [name], message: result.error.issues[0]?.message });
+    return z.NEVER;
+  };
+}
+
+/** A yes-or-no question that has no default: null is unanswered. */
+export const answerSchema = z.boolean().nullable().pipe(z.boolean('Choose one.'));
+
+export const optionalTextSchema = allowBlank(shortTextSchema);

@@ -1,0 +1,124 @@
+import { MONTH_NAMES, WEEKDAY_NAMES } from '@/registry/calendarNames';
+
+import {
+  countDays,
+  createDay,
+  DATE_TOO_EARLY_MESSAGE,
+  findDateLimitError,
+  getDateParts,
+  getMonthRange,
+  MIN_YEAR,
+  type DayNumber,
+} from '../dates';
+import type { DateOrder } from '../locale';
+import { acceptValue, normalizeInput, rejectInput, type ParseResult } from './parseResult';
+
+type DateTokens = [year: string, month: string, dayOfMonth: string];
+
+const UNREADABLE = rejectInput('Enter a date such as Jan 5 2027.');
+const MISSING_YEAR = rejectInput('Enter the day, month and year, such as Jan 5 2027.');
+const ORDER_NAMES: Record<DateOrder, string> = {
+  MDY: 'month/day/year',
+  DMY: 'day/month/year',
+  YMD: 'year/month/day',
+};
+
+/** Returns the index of the name that `word` abbreviates to three letters or more, or -1. */
+function findNameIndex(names: readonly string[], word: string): number {
+  return word.length < 3 ? -1 : names.findIndex((name) => name.toLowerCase().startsWith(word));
+}
+
+/** Splits a date without separators, such as `01052027`, `010527` or `20270105`. */
+function splitCompactDate(digits: string): string[] {
+  const match =
+    /^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)$/.exec(digits) ?? /^(\d\d)(\d\d)(\d\d|\d{4})$/.exec(digits);
+  return match ? match.slice(1) : [digits];
+}
+
+function orderNumericDate(numbers: string[], order: DateOrder): ParseResult<DateTokens> {
+  const [first, second, third, ...rest] =
+    numbers.length === 1 ? numbers.flatMap(splitCompactDate) : numbers;
+  if (!first || !second || rest.length > 0) return UNREADABLE;
+  if (!third) return MISSING_YEAR;
+  if (first.length === 4) return acceptValue([first, second, third]);
+  if (order === 'MDY') return acceptValue([third, first, second]);
+  if (order === 'DMY') return acceptValue([third, second, first]);
+
+  // A year-first locale defines no order for a date that does not start with a four-digit year.
+  if (third.length === 4) {
+    if (Number(first) > 12) return acceptValue([third, second, first]);
+    if (Number(second) > 12 || Number(first) === Number(second)) {
+      return acceptValue([third, first, second]);
+    }
+  }
+  return rejectInput('The day and month could be either way round. Spell the month: Jan 5 2027.');
+}
+
+function orderNamedMonthDate(monthWord: string, numbers: string[]): ParseResult<DateTokens> {
+  const month = findNameIndex(MONTH_NAMES, monthWord) + 1;
+  const [first, second, ...rest] = numbers;
+  if (month === 0 || !first || rest.length > 0) return UNREADABLE;
+  if (!second) return MISSING_YEAR;
+  return acceptValue(
+    first.length === 4 ? [first, String(month), second] : [second, String(month), first],
+  );
+}
+
+function expandYear(token: string): number {
+  const year = Number(token);
+  if (token.length === 4) return year;
+  return 1900 + year >= MIN_YEAR ? 1900 + year : 2000 + year;
+}
+
+function buildDay(tokens: DateTokens, order: DateOrder): ParseResult<DayNumber> {
+  if (![2, 4].includes(tokens[0].length)) return rejectInput('Enter the year with four digits.');
+  const year = expandYear(tokens[0]);
+  const month = Number(tokens[1]);
+  const dayOfMonth = Number(tokens[2]);
+  if (year < MIN_YEAR) return rejectInput(DATE_TOO_EARLY_MESSAGE);
+  if (month < 1 || month > 12) {
+    return rejectInput(`There is no month ${month}. This date is read as ${ORDER_NAMES[order]}.`);
+  }
+  const monthLength = countDays(getMonthRange(createDay(year, month, 1)));
+  if (dayOfMonth < 1 || dayOfMonth > monthLength) {
+    return rejectInput(
+      `That date doesn’t exist: ${MONTH_NAMES[month - 1]} ${year} has ${monthLength} days.`,
+    );
+  }
+  return acceptValue(createDay(year, month, dayOfMonth));
+}
+
+/** Parses a typed date. `order` applies to all-numeric dates; `today` sets the upper limit. */
+export function parseDate(
+  text: string,
+  order: DateOrder,
+  today: DayNumber,
+): ParseResult<DayNumber> {
+  const input = normalizeInput(text)
+    .toLowerCase()
+    .replace(/(\d)(st|nd|rd|th)\b( of\b)?/g, '$1');
+  if (input === '') return rejectInput('Enter a date.');
+  if (/[^a-z\d\s.,/'’-]/.test(input)) return UNREADABLE;
+
+  const numbers = input.match(/\d+/g) ?? [];
+  const words: string[] = input.match(/[a-z]+/g) ?? [];
+  const typedWeekday = findNameIndex(WEEKDAY_NAMES, words[0] ?? '');
+  const [monthWord, ...extraWords] = typedWeekday === -1 ? words : words.slice(1);
+  if (extraWords.length > 0) return UNREADABLE;
+
+  const tokens = monthWord
+    ? orderNamedMonthDate(monthWord, numbers)
+    : orderNumericDate(numbers, order);
+  if (!tokens.ok) return tokens;
+  const day = buildDay(tokens.value, numbers[0]?.length === 4 ? 'YMD' : order);
+  if (!day.ok) return day;
+
+  const { weekday } = getDateParts(day.value);
+  if (typedWeekday !== -1 && typedWeekday !== weekday) {
+    return rejectInput(
+      `That date is a ${WEEKDAY_NAMES[weekday]}, not a ${WEEKDAY_NAMES[typedWeekday]}.`,
+    );
+  }
+  const limitError = findDateLimitError(day.value, today);
+  return limitError ? rejectInput(limitError) : day;
+}

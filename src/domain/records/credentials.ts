@@ -1,0 +1,31 @@
+import * as z from 'zod';
+
+import {
+  allowMissing,
+  createIntegerSchema,
+  createNameSchema,
+  idSchema,
+  isoDateSchema,
+  shortTextSchema,
+  timestampSchema,
+} from './primitives';
+
+export const credentialSchema = z
+  .object({
+    id: idSchema,
+    type: z.enum(['mmc', 'twic', 'medical', 'endorsement', 'other']),
+    name: createNameSchema('Enter a name.'),
+    number: allowMissing(shortTextSchema),
+    issueDate: allowMissing(isoDateSchema),
+    expiryDate: isoDateSchema,
+    reminderDays: createIntegerSchema(0, 365),
+    notificationId: allowMissing(z.string()),
+    updatedAt: timestampSchema,
+  })
+  .refine(({ issueDate, expiryDate }) => issueDate === null || issueDate <= expiryDate, {
+    path: ['issueDate'],
+    error: 'The issue date can’t be after the expiry date.',
+  });
+
+export type Credential = z.infer<typeof credentialSchema>;
+export type CredentialType = Credential['type'];

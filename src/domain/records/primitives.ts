@@ -1,0 +1,58 @@
+import * as z from 'zod';
+
+import { DATE_TOO_EARLY_MESSAGE, MIN_YEAR } from '../dates';
+
+export const MAX_NOTE_LENGTH = 2000;
+const MAX_NAME_LENGTH = 60;
+export const MAX_STORED_YEAR = 2199;
+
+export const idSchema = z.string().min(1).max(100);
+
+/** The upper limit does not depend on today, so a wrong device clock cannot invalidate a record. */
+export const isoDateSchema = z.iso
+  .date('That date doesn’t exist.')
+  .refine((date) => date >= `${MIN_YEAR}-01-01`, DATE_TOO_EARLY_MESSAGE)
+  .refine((date) => date <= `${MAX_STORED_YEAR}-12-31`, 'That date is too far in the future.');
+
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+export const timeSchema = z.iso.time({ precision: -1, error: 'That time doesn’t exist.' });
+
+export const moneySchema = z
+  .string()
+  .regex(/^\d{1,7}(\.\d{1,2})?$/, 'Enter an amount from 0 to 9,999,999.99.');
+
+export const percentSchema = z
+  .string()
+  .regex(/^(100(\.0+)?|\d{1,2}(\.\d{1,6})?)$/, 'Enter a percentage from 0 to 100.');
+
+export const currencySchema = z
+  .string()
+  .regex(/^[A-Z]{3}$/, 'Enter a three-letter currency code, such as USD.');
+
+export const noteSchema = z
+  .string()
+  .max(MAX_NOTE_LENGTH, 'A note can hold up to 2,000 characters.');
+
+export const shortTextSchema = z
+  .string()
+  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
+
+/** A required, trimmed text of at most `maxLength` characters. */
+export function createNameSchema(emptyMessage: string, maxLength = MAX_NAME_LENGTH) {
+  return z
+    .string()
+    .trim()
+    .min(1, emptyMessage)
+    .max(maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+export function createIntegerSchema(min: number, max: number) {
+  const message = `Enter a whole number from ${min} to ${max}.`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
+/** Accepts a missing or null value, and outputs null for both. */
+export function allowMissing<Schema extends z.ZodType>(schema: Schema) {
+  return schema.nullable().default(null);
+}

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+
+import { allowMissing, createIntegerSchema, currencySchema, timestampSchema } from './primitives';
+
+/** For `currency`, `firstWeekday` and `showHolidays`, null means "follow the device locale". */
+export const settingsSchema = z.object({
+  currency: allowMissing(currencySchema),
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  firstWeekday: allowMissing(createIntegerSchema(0, 6)),
+  showHolidays: allowMissing(z.boolean()),
+  followUpReminders: z.boolean().default(false),
+  crewChangeReminders: z.boolean().default(false),
+  checklistDismissed: z.boolean().default(false),
+  lastExportAt: allowMissing(timestampSchema),
+  /** The time of the oldest change that no export contains. */
+  unexportedSince: allowMissing(timestampSchema),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;

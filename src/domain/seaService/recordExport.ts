@@ -1,0 +1,175 @@
+import { serializeCsv } from '@/lib/csv';
+import { buildPrintDocument, html, type SafeHtml } from '@/lib/html';
+
+import { countDays, toIsoDate, type DayNumber } from '../dates';
+import { ValidationError } from '../errors';
+import type { Formatters } from '../formatting';
+import { buildServiceReport, listSumTerms, type ServiceQuery } from './report';
+import { getDayCredit, type ServiceLog } from './serviceLog';
+import { listVesselTotals } from './vesselTotals';
+import type { Assignment } from '../records/seaService';
+
+const TITLE = 'Mariner’s own record of sea service';
+const DISCLAIMER =
+  'Kept by the mariner. This is not a company letter or a certificate of discharge. The Coast Guard decides what service counts.';
+
+type Cell = string | number;
+
+interface Table {
+  title: string;
+  columns: string[];
+  rows: Cell[][];
+}
+
+interface DateFormats {
+  formatDay(day: DayNumber): string;
+  formatMonth(day: DayNumber): string;
+}
+
+/** Builds the content that the PDF and the CSV share. It excludes every day after today. */
+function buildTables(
+  log: ServiceLog,
+  query: ServiceQuery,
+  { formatDay, formatMonth }: DateFormats,
+): Table[] {
+  const range = { from: query.range.from, to: Math.min(query.range.to, query.today) };
+  if (range.from > range.to) {
+    throw new ValidationError('A record holds only days up to today, and this range starts later.');
+  }
+  const report = buildServiceReport(log, { ...query, range });
+  const label = query.vesselName.trim();
+  const vesselTotals = listVesselTotals(report);
+  const withCredit = <Value extends Cell>(cell: Value) =>
+    report.credit === report.total ? [] : [cell];
+  const getVesselCells = (assignment: Assignment | null) => [
+    assignment?.vesselName ?? label,
+    assignment?.position ?? '',
+  ];
+  const sumTerms = listSumTerms(report);
+
+  const tables: Table[] = [
+    {
+      title: label ? `Summary: ${label}` : 'Summary',
+      columns: [
+        'From',
+        'To',
+        ...sumTerms.map((term) => term.label),
+        'Days served',
+        ...withCredit('Estimated credit'),
+      ],
+      rows: [
+        [
+          formatDay(range.from),
+          formatDay(range.to),
+          ...sumTerms.map(({ sign, dayCount }) => (sign === '−' ? -dayCount : dayCount)),
+          report.total,
+          ...withCredit(report.credit),
+        ],
+      ],
+    },
+    {
+      title: 'Vessels',
+      columns: [
+        'Vessel',
+        'Position',
+        'Official number',
+        'Tonnage',
+        'Horsepower',
+        'Route',
+        'Days',
+        ...withCredit('Estimated credit'),
+      ],
+      rows: (vesselTotals.some(({ assignment }) => assignment) ? vesselTotals : []).map(
+        ({ assignment, dayCount, credit }) => [
+          ...getVesselCells(assignment),
+          assignment?.officialNumber ?? '',
+          assignment?.tonnage ?? '',
+          assignment?.horsepower ?? '',
+          assignment?.route ?? '',
+          dayCount,
+          ...withCredit(credit),
+        ],
+      ),
+    },
+    {
+      title: 'Service',
+      columns: ['From', 'To', 'Vessel', 'Position', 'Days', ...withCredit('Estimated credit')],
+      rows: report.stretches.map((stretch) => [
+        formatDay(stretch.from),
+        formatDay(stretch.to),
+        ...getVesselCells(stretch.assignment),
+        countDays(stretch),
+        ...withCredit(countDays(stretch) * getDayCredit(stretch.assignment)),
+      ]),
+    },
+    {
+      title: 'Adjustments',
+      columns: ['Date', 'Reason', 'Vessel', 'Days'],
+      rows: report.adjustments.map(({ day, adjustment, assignment }) => [
+        formatDay(day),
+        adjustment.reason,
+        assignment?.vesselName ?? label,
+        adjustment.days,
+      ]),
+    },
+    {
+      title: 'Monthly totals',
+      columns: ['Month', 'Days'],
+      rows: report.months.map(({ from, dayCount }) => [formatMonth(from), dayCount]),
+    },
+  ];
+  return tables.filter((table) => table.rows.length > 0);
+}
+
+export function buildServiceCsv(log: ServiceLog, query: ServiceQuery): string {
+  const tables = buildTables(log, query, {
+    formatDay: toIsoDate,
+    formatMonth: (day) => toIsoDate(day).slice(0, 7),
+  });
+  return serializeCsv([
+    [TITLE],
+    [DISCLAIMER],
+    ...tables.flatMap(({ title, columns, rows }) => [[], [title], columns, ...rows]),
+  ]);
+}
+
+const STYLES = html`<style>
+  h2 { font-size: 12pt; margin: 16pt 0 4pt; break-after: avoid; }
+  table { width: 100%; border-collapse: collapse; font-size: 9pt; }
+  tr { break-inside: avoid; }
+  th, td { padding: 3pt 5pt; border-bottom: 0.5pt solid #999; text-align: left; vertical-align: top; }
+  th { border-bottom: 1pt solid #000; vertical-align: bottom; }
+  td { max-width: 170pt; overflow-wrap: break-word; }
+  .number { text-align: right; }
+  .narrow { width: 45%; }
+</style>`;
+
+function renderTable({ title, columns, rows }: Table): SafeHtml {
+  const getCellClass = (index: number) => (typeof rows[0]?.[index] === 'number' ? 'number' : '');
+  const headings = columns.map(
+    (column, index) => html`<th class="${getCellClass(index)}">${column}</th>`,
+  );
+  const renderCell = (cell: Cell, index: number) =>
+    html`<td class="${getCellClass(index)}">${cell}</td>`;
+  return html`<h2>${title}</h2>
+    <table class="${columns.length <= 2 ? 'narrow' : ''}">
+      <thead><tr>${headings}</tr></thead>
+      <tbody>${rows.map((row) => html`<tr>${row.map(renderCell)}</tr>`)}</tbody>
+    </table>`;
+}
+
+export function buildServiceDocument(
+  log: ServiceLog,
+  query: ServiceQuery,
+  { formatDate }: Formatters,
+): SafeHtml {
+  const tables = buildTables(log, query, {
+    // Non-breaking spaces keep a date on one line.
+    formatDay: (day) => formatDate(day).replaceAll(' ', '\u00A0'),
+    formatMonth: (day) => formatDate(day, 'monthYear'),
+  });
+  return buildPrintDocument(
+    TITLE,
+    html`${STYLES}<p>${DISCLAIMER} Printed ${formatDate(query.today)}.</p>${tables.map(renderTable)}`,
+  );
+}

@@ -1,0 +1,69 @@
+import { buildPrintDocument, html, type SafeHtml } from '@/lib/html';
+import { WEEKDAY_NAMES } from '@/registry/calendarNames';
+
+import { addMonths, type DayNumber } from '../dates';
+import type { Formatters } from '../formatting';
+import { buildMonthGrid, listWeekdays } from '../monthGrid';
+import { listDayStatuses, type Schedule } from '../schedule/schedule';
+import { getLocation } from '../schedule/stretches';
+
+interface YearDocumentInput {
+  schedule: Schedule;
+  /** Any day of the first month. */
+  firstDay: DayNumber;
+  firstWeekday: number;
+  formatters: Formatters;
+}
+
+/** Days aboard are bold and ruled as well as shaded, so they survive a printer that omits fills. */
+const STYLES = html`<style>
+  .year { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8pt 16pt; margin-top: 10pt; }
+  .month { display: grid; grid-template-columns: repeat(7, 1fr); grid-auto-rows: 15pt; row-gap: 2pt; }
+  .month div { text-align: center; line-height: 13pt; font-size: 9pt; border: solid transparent; border-width: 1pt 0; }
+  h2 { font-size: 11pt; margin: 0 0 3pt; }
+  .month .aboard, .key.aboard { background: #d4d4d4; border-color: #000; font-weight: 700; }
+  .month .none, .key.none { color: #666; font-style: italic; text-decoration: line-through; }
+  .month .weekday { font-size: 7pt; }
+  .key { padding: 1pt 8pt; border: solid transparent; border-width: 1pt 0; }
+</style>`;
+
+function renderMonth(
+  day: DayNumber,
+  { schedule, firstWeekday, formatters }: YearDocumentInput,
+): SafeHtml {
+  const { range, leadingCellCount } = buildMonthGrid(day, firstWeekday);
+  const cells = [
+    ...listWeekdays(firstWeekday).map(
+      (weekday) => html`<div class="weekday">${WEEKDAY_NAMES[weekday]!.slice(0, 2)}</div>`,
+    ),
+    ...Array.from({ length: leadingCellCount }, () => html`<div></div>`),
+    ...listDayStatuses(schedule, range).map(
+      (status, index) => html`<div class="${getLocation(status) ?? 'none'}">${index + 1}</div>`,
+    ),
+  ];
+  return html`<section><h2>${formatters.formatDate(day, 'monthYear')}</h2><div class="month">${cells}</div></section>`;
+}
+
+/** Returns a one-page calendar of 12 months that shows only days aboard and days at home. */
+export function buildYearDocument(input: YearDocumentInput): SafeHtml {
+  const { schedule, firstDay, firstWeekday, formatters } = input;
+  const months = Array.from({ length: 12 }, (_, index) =>
+    renderMonth(addMonths(firstDay, index), input),
+  );
+  const span = [firstDay, addMonths(firstDay, 11)]
+    .map((day) => formatters.formatDate(day, 'monthYear'))
+    .join(' to ');
+  const hasUnscheduledDays = listDayStatuses(
+    schedule,
+    buildMonthGrid(firstDay, firstWeekday).range,
+  ).includes('none');
+  return buildPrintDocument(
+    `Hitch schedule, ${span}`,
+    html`${STYLES}
+      <p>
+        <span class="key aboard">On the boat</span> <span class="key">Unmarked: at home</span>
+        ${hasUnscheduledDays ? html`<span class="key none">No schedule</span>` : ''}
+      </p>
+      <div class="year">${months}</div>`,
+  );
+}
