@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Returns immediately and never throws. */
+  captureException(error: unknown): void;
+}

@@ -1,0 +1,5 @@
+import type { Locale } from '@/domain/locale';
+
+export interface LocaleSource {
+  getLocale(): Locale;
+}
