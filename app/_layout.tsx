@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/providers/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/screens/errors/CrashScreen';

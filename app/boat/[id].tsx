@@ -1,0 +1,1 @@
+export { BoatScreen as default } from '@/screens/discharge/BoatScreen';

@@ -1,0 +1,1 @@
+export { DeductionScreen as default } from '@/screens/paySetup/DeductionScreen';

@@ -1,0 +1,1 @@
+export { DischargeScreen as default } from '@/screens/discharge/DischargeScreen';

@@ -1,0 +1,1 @@
+export { ExtraPayScreen as default } from '@/screens/paySetup/ExtraPayScreen';

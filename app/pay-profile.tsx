@@ -1,0 +1,1 @@
+export { PayProfileScreen as default } from '@/screens/paySetup/PayProfileScreen';

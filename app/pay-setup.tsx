@@ -1,0 +1,1 @@
+export { PaySetupScreen as default } from '@/screens/paySetup/PaySetupScreen';

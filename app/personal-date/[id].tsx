@@ -1,0 +1,1 @@
+export { PersonalDateScreen as default } from '@/screens/day/PersonalDateScreen';

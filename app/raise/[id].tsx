@@ -1,0 +1,1 @@
+export { RaiseScreen as default } from '@/screens/paySetup/RaiseScreen';

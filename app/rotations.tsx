@@ -1,0 +1,1 @@
+export { RotationHistoryScreen as default } from '@/screens/rotation/RotationHistoryScreen';

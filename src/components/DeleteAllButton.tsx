@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import { useAppStore } from '@/providers/AppProvider';
+
+import { Button } from './ui/Button';
+import { TrashIcon } from './ui/icons';
+import { Dialog } from './ui/Sheet';
+import { TextField } from './ui/TextField';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+function DeleteAllDialog({ onDeleted, onClose }: { onDeleted?(): void; onClose(): void }) {
+  const store = useAppStore();
+  const [typedWord, setTypedWord] = useState('');
+  const [error, setError] = useState<string>();
+
+  async function deleteAllData() {
+    if (typedWord.trim().toUpperCase() !== CONFIRMATION_WORD) {
+      setError(`Type the word ${CONFIRMATION_WORD} first.`);
+      return;
+    }
+    try {
+      await store.deleteAllData();
+    } catch {
+      setError('Not everything could be deleted. Try again.');
+      return;
+    }
+    onClose();
+    onDeleted?.();
+  }
+
+  return (
+    <Dialog
+      icon={TrashIcon}
+      tone="danger"
+      title="Delete all data?"
+      message="This erases every record and reminder on this device. Only a backup file can bring them back."
+      onClose={onClose}
+    >
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typedWord}
+        error={error}
+        onChangeText={setTypedWord}
+      />
+      <Button label="Cancel" onPress={onClose} />
+      <Button label="Delete everything" variant="danger" onPress={deleteAllData} />
+    </Dialog>
+  );
+}
+
+export function DeleteAllButton({ onDeleted }: { onDeleted?(): void }) {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Delete all data"
+        icon={TrashIcon}
+        variant="danger"
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && (
+        <DeleteAllDialog onDeleted={onDeleted} onClose={() => setIsDialogOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+
+import { Card } from './Card';
+import { CappedText, getFittingFontSize, Text } from './Text';
+
+const CARD_PADDING = 16;
+
+export interface Bar {
+  axisLabel: string;
+  value: number;
+  /** Read aloud for this bar, as in "January: 28 days". */
+  description: string;
+}
+
+interface BarChartProps {
+  title: string;
+  bars: Bar[];
+  formatValue(value: number): string;
+}
+
+export function BarChart({ title, bars, formatValue }: BarChartProps) {
+  const barWidth = (useScreenLayout().columnWidth - 2 * CARD_PADDING) / bars.length;
+  const maxValue = Math.max(0, ...bars.map((bar) => bar.value));
+  return (
+    <Card
+      accessible
+      role="img"
+      aria-label={`${title}. ${bars.map((bar) => bar.description).join('. ')}`}
+    >
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text size="overline" color="secondary">
+          {title}
+        </Text>
+        <Text size="overline" color="secondary">
+          High {formatValue(maxValue)}
+        </Text>
+      </View>
+      <View className="flex-row">
+        {bars.map(({ axisLabel, value }, index) => (
+          <View key={index} className="flex-1 items-center gap-2">
+            <View className="h-20 w-3 justify-end rounded-full bg-raised">
+              {value > 0 && (
+                <View
+                  className="min-h-3 rounded-full bg-accent"
+                  style={{ height: `${(100 * value) / maxValue}%` }}
+                />
+              )}
+            </View>
+            <CappedText
+              size="caption"
+              color="secondary"
+              maxFontSize={getFittingFontSize(`${axisLabel} `, barWidth)}
+            >
+              {axisLabel}
+            </CappedText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+
+import { Button } from './Button';
+import { InfoIcon, TriangleAlertIcon } from './icons';
+import { Dialog } from './Sheet';
+
+export interface ConfirmationRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Null for a notice that has only the confirm button. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+type RequestConfirmation = (request: ConfirmationRequest) => Promise<boolean>;
+type PendingRequest = ConfirmationRequest & { resolve(isConfirmed: boolean): void };
+
+const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+
+/** Do not call the result while a Sheet is open: iOS presents one modal at a time. */
+export function useConfirmation(): RequestConfirmation {
+  const requestConfirmation = use(ConfirmationContext);
+  if (!requestConfirmation) throw new Error('useConfirmation requires a ConfirmationProvider.');
+  return requestConfirmation;
+}
+
+export function ConfirmationProvider({ children }: { children: ReactNode }) {
+  const [request, setRequest] = useState<PendingRequest | null>(null);
+  const requestConfirmation = useCallback<RequestConfirmation>(
+    (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
+    [],
+  );
+
+  function resolveRequest(isConfirmed: boolean) {
+    setRequest(null);
+    request?.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmationContext value={requestConfirmation}>
+      {children}
+      {request && (
+        <Dialog
+          icon={request.isDestructive ? TriangleAlertIcon : InfoIcon}
+          tone={request.isDestructive ? 'danger' : 'info'}
+          title={request.title}
+          message={request.message}
+          onClose={() => resolveRequest(false)}
+        >
+          {request.cancelLabel !== null && (
+            <Button label={request.cancelLabel ?? 'Cancel'} onPress={() => resolveRequest(false)} />
+          )}
+          <Button
+            label={request.confirmLabel}
+            variant={request.isDestructive ? 'danger' : 'primary'}
+            onPress={() => resolveRequest(true)}
+          />
+        </Dialog>
+      )}
+    </ConfirmationContext>
+  );
+}

@@ -1,0 +1,60 @@
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+
+import { CARD_CLASSES } from './Card';
+import { IconTile, type IconComponent } from './Icon';
+import { CappedText, getFittingFontSize, Text } from './Text';
+import type { Tone } from './tones';
+
+const TILE_PADDING = 16;
+const TILE_CLASSES = clsx(CARD_CLASSES, 'grow gap-1 p-4');
+
+interface StatTileProps {
+  icon: IconComponent;
+  tone?: Tone;
+  label: string;
+  value: string;
+  detail?: string;
+  testID?: string;
+  onPress?(): void;
+}
+
+/** One of two tiles in an EqualRow. */
+export function StatTile({ icon, tone, label, value, detail, testID, onPress }: StatTileProps) {
+  const { columnWidth, isStacked } = useScreenLayout();
+  const textWidth = columnWidth / (isStacked ? 1 : 2) - 2 * TILE_PADDING;
+  const content = (
+    <>
+      <View className="flex-row items-center gap-2 pb-1">
+        <IconTile icon={icon} tone={tone} size="small" />
+        <Text size="overline" color="secondary" className="flex-1">
+          {label}
+        </Text>
+      </View>
+      <CappedText size="title" isTabular maxFontSize={getFittingFontSize(value, textWidth)}>
+        {value}
+      </CappedText>
+      {!!detail && (
+        <Text size="caption" color="secondary">
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      testID={testID}
+      onPress={onPress}
+      className={clsx(TILE_CLASSES, 'active:opacity-60')}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View accessible testID={testID} className={TILE_CLASSES}>
+      {content}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { clsx } from 'clsx';
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { usePalette } from '@/theme/ThemeProvider';
+
+import { Field, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+  /** A control at the end of the input. */
+  accessory?: ReactNode;
+}
+
+export function TextField({ label, hint, error, accessory, ...inputProps }: TextFieldProps) {
+  const palette = usePalette();
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View className="flex-row items-center gap-2">
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? hint}
+          autoComplete="off"
+          placeholderTextColor={palette.secondary}
+          selectionColor={palette.accent}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={clsx(
+            'min-w-0 flex-1 rounded-control border bg-surface px-3 py-3 font-regular text-[1rem] text-primary',
+            inputProps.multiline ? 'min-h-24' : 'min-h-12',
+            error ? 'border-danger focus:border-danger' : 'border-outline focus:border-accent',
+          )}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,69 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { CircleCheckIcon, TriangleAlertIcon } from './icons';
+import { Text } from './Text';
+
+/** Keeps the toast above the dock and above a form's Save button. */
+const BOTTOM_CLEARANCE = 96;
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+
+/** The library's slide ignores the system's reduced-motion setting. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
+interface ToastContent {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(content: ToastContent): void {
+  AccessibilityInfo.announceForAccessibility(content.message);
+  const visibilityTime = content.isError || content.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  Toast.show({ props: content, visibilityTime });
+}
+
+function ToastCard({ message, isError, action }: ToastContent) {
+  function handleActionPress() {
+    Toast.hide();
+    action?.onPress();
+  }
+  return (
+    <View
+      role="alert"
+      className="min-h-14 w-11/12 max-w-[480px] flex-row items-center gap-3 rounded-card border border-outline bg-raised pl-4 pr-2"
+    >
+      <Icon
+        icon={isError ? TriangleAlertIcon : CircleCheckIcon}
+        color={isError ? 'danger' : 'positive'}
+      />
+      <Text size="small" className="flex-1 py-3">
+        {message}
+      </Text>
+      {action && <Button label={action.label} variant="plain" onPress={handleActionPress} />}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library only moves a hidden toast off screen, where its button would remain focusable.
+  card: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="card"
+      animationConfig={NO_ANIMATION}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_CLEARANCE}
+    />
+  );
+}

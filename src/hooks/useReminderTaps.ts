@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { showToast } from '@/components/ui/Toast';
+import { parseCredentialId } from '@/domain/reminders';
+import { useAppStore, useServices } from '@/providers/AppProvider';
+
+import { openRecord } from './navigation';
+
+/** Opens the screen that a tapped reminder is about. Requires a mounted navigator. */
+export function useReminderTaps(): void {
+  const store = useAppStore();
+  const { notifications } = useServices();
+
+  useEffect(
+    () =>
+      notifications.subscribeToTaps((reminderId) => {
+        const credentialId = parseCredentialId(reminderId);
+        if (credentialId === null) {
+          router.navigate('/');
+        } else if (store.getState().records.credentials.some(({ id }) => id === credentialId)) {
+          openRecord('credential', credentialId);
+        } else {
+          router.navigate('/credentials');
+          showToast({ message: 'That credential has been deleted.', isError: true });
+        }
+      }),
+    [notifications, store],
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { MissingScheduleBanner } from '@/components/MissingScheduleBanner';
+import { ReviewBanner } from '@/components/ReviewBanner';
+import { IconButton } from '@/components/ui/Button';
+import { ShareIcon } from '@/components/ui/icons';
+import { Screen } from '@/components/ui/Screen';
+import { Columns } from '@/components/ui/Section';
+import { useAppState } from '@/providers/AppProvider';
+import { selectToday } from '@/store/selectors';
+
+import { CalendarPanel } from './CalendarPanel';
+import { ComingUp } from './ComingUp';
+import { ShareScheduleSheet } from './ShareScheduleSheet';
+
+export function CalendarScreen() {
+  const today = useAppState(selectToday);
+  const hasRotation = useAppState((state) => state.records.rotations.length > 0);
+  const [isShareOpen, setIsShareOpen] = useState(false);
+  return (
+    <Screen
+      isTab
+      allowsTwoColumns
+      title="Calendar"
+      headerActions={
+        hasRotation && (
+          <IconButton
+            label="Share schedule"
+            icon={ShareIcon}
+            onPress={() => setIsShareOpen(true)}
+          />
+        )
+      }
+    >
+      <ReviewBanner />
+      {!hasRotation && <MissingScheduleBanner firstDay={today} consequence="no days are marked." />}
+      <Columns left={<CalendarPanel />} right={<ComingUp />} />
+      {isShareOpen && <ShareScheduleSheet onClose={() => setIsShareOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { MARK_ICONS, STATUS_ICONS, WHEREABOUTS_BADGES } from '@/components/dayPresentation';
+import { Button } from '@/components/ui/Button';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { getNextTwelveMonths, toIsoDate } from '@/domain/dates';
+import { getWhereabouts, listOccasions } from '@/domain/planning/occasions';
+import { listCrewChanges } from '@/domain/schedule/crewChanges';
+import { DESTINATION_LABELS } from '@/domain/schedule/labels';
+import { useOccasionSources } from '@/hooks/useOccasionSources';
+import { useAppState } from '@/providers/AppProvider';
+import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
+
+const COLLAPSED_ROW_COUNT = 6;
+const CREW_CHANGE_ROWS = {
+  home: { title: DESTINATION_LABELS.home, ...STATUS_ICONS.off },
+  aboard: { title: DESTINATION_LABELS.aboard, ...STATUS_ICONS.on },
+};
+
+export function ComingUp() {
+  const schedule = useAppState(selectSchedule);
+  const range = getNextTwelveMonths(useAppState(selectToday));
+  const sources = useOccasionSources();
+  const { formatNearDate } = useAppState(selectFormatters);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const events = [
+    ...listCrewChanges(schedule, range).map(({ day, destination }) => ({
+      day,
+      ...CREW_CHANGE_ROWS[destination],
+    })),
+    ...listOccasions(sources, range).map(({ day, kind, label }) => ({
+      day,
+      title: label,
+      ...MARK_ICONS[kind],
+    })),
+  ].sort((left, right) => left.day - right.day);
+  if (events.length === 0) return null;
+
+  return (
+    <Section title="Coming up">
+      <RowGroup>
+        {events
+          .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
+          .map(({ day, ...row }, index) => (
+            <ListRow
+              key={index}
+              {...row}
+              subtitle={formatNearDate(day)}
+              badge={WHEREABOUTS_BADGES[getWhereabouts(schedule, day)]}
+              onPress={() => router.navigate(`/day/${toIsoDate(day)}`)}
+            />
+          ))}
+      </RowGroup>
+      {events.length > COLLAPSED_ROW_COUNT && (
+        <Button
+          label={isExpanded ? 'Show fewer' : 'Show all 12 months'}
+          variant="plain"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import { BarChart } from '@/components/ui/BarChart';
+import { Card } from '@/components/ui/Card';
+import { Disclosure, Section } from '@/components/ui/Section';
+import { ValueLine } from '@/components/ui/ValueLine';
+import { getDateParts } from '@/domain/dates';
+import { formatCount } from '@/domain/formatting';
+import type { ServiceReport } from '@/domain/seaService/report';
+import { useAppState } from '@/providers/AppProvider';
+import { selectFormatters } from '@/store/selectors';
+
+/** Twelve months that start mid-month overlap 13 calendar months. Longer ranges group by year. */
+const MAX_BAR_COUNT = 13;
+
+type Months = ServiceReport['months'];
+
+function formatDays(dayCount: number): string {
+  return formatCount(dayCount, 'day');
+}
+
+function groupByYear(months: Months) {
+  const years: { year: number; months: Months; dayCount: number }[] = [];
+  for (const month of months) {
+    const { year } = getDateParts(month.from);
+    if (years.at(-1)?.year !== year) years.push({ year, months: [], dayCount: 0 });
+    const group = years.at(-1)!;
+    group.months.push(month);
+    group.dayCount += month.dayCount;
+  }
+  return years;
+}
+
+function MonthLines({ months }: { months: Months }) {
+  const { formatDate } = useAppState(selectFormatters);
+  return months.map(({ from, dayCount }) => (
+    <ValueLine key={from} label={formatDate(from, 'monthYear')} value={String(dayCount)} />
+  ));
+}
+
+export function MonthlyTotals({ months }: { months: Months }) {
+  const { formatDate } = useAppState(selectFormatters);
+  const years = months.length > MAX_BAR_COUNT ? groupByYear(months) : null;
+  const periods = years
+    ? years.map(({ year, dayCount }) => ({
+        name: String(year),
+        axisLabel: `’${String(year).slice(2)}`,
+        dayCount,
+      }))
+    : months.map(({ from, dayCount }) => ({
+        name: formatDate(from, 'monthYear'),
+        axisLabel: formatDate(from, 'monthYear').charAt(0),
+        dayCount,
+      }));
+  const bars = periods.map(({ name, axisLabel, dayCount }) => ({
+    axisLabel,
+    value: dayCount,
+    description: `${name}: ${formatDays(dayCount)}`,
+  }));
+
+  return (
+    <Section title="By month">
+      {bars.length > 1 && bars.length <= MAX_BAR_COUNT && (
+        <BarChart title="Days served" bars={bars} formatValue={formatDays} />
+      )}
+      <Card>
+        {years?.map((group) => (
+          <Disclosure key={group.year} label={`${group.year}: ${formatDays(group.dayCount)}`}>
+            <MonthLines months={group.months} />
+          </Disclosure>
+        )) ?? <MonthLines months={months} />}
+      </Card>
+    </Section>
+  );
+}

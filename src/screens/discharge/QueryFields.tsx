@@ -1,0 +1,73 @@
+import { DateField } from '@/components/form/DateField';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { TextField } from '@/components/ui/TextField';
+import { listQuickRanges } from '@/domain/seaService/quickRanges';
+import { getVesselKey } from '@/domain/seaService/serviceLog';
+import { useAppState } from '@/providers/AppProvider';
+import { selectServiceLog, selectToday } from '@/store/selectors';
+
+import type { ServiceQueryState } from './useServiceQuery';
+
+const MAX_VESSEL_SHORTCUTS = 4;
+
+export function QueryFields({ query }: { query: ServiceQueryState }) {
+  const log = useAppState(selectServiceLog);
+  const quickRanges = listQuickRanges(log.schedule, useAppState(selectToday));
+  const selectedRange = quickRanges
+    .filter(({ from, to }) => from === query.range?.from && to === query.range.to)
+    .at(-1);
+  const vesselNamesByKey = new Map(
+    log.assignments.map(({ assignment }) => [
+      getVesselKey(assignment.vesselName),
+      assignment.vesselName,
+    ]),
+  );
+  const selectedVessel = vesselNamesByKey.get(getVesselKey(query.vesselName));
+
+  return (
+    <>
+      <ChipRow groupLabel="Quick ranges">
+        {quickRanges.map((range) => (
+          <Chip
+            key={range.label}
+            label={range.label}
+            isWide
+            isSelected={range === selectedRange}
+            onPress={() => query.setRange(range)}
+          />
+        ))}
+      </ChipRow>
+      <DateField label="From" {...query.fromField} />
+      <DateField label="To" {...query.toField} />
+      <TextField
+        label="Vessel (optional)"
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={query.vesselName}
+        hint={
+          selectedVessel
+            ? `Counting only days on ${selectedVessel}.`
+            : 'Counting all days. A name here labels the record.'
+        }
+        onChangeText={query.setVesselName}
+      />
+      {vesselNamesByKey.size > 1 && (
+        <ChipRow groupLabel="Boats">
+          <Chip
+            label="All boats"
+            isSelected={!selectedVessel}
+            onPress={() => query.setVesselName('')}
+          />
+          {[...vesselNamesByKey.values()].slice(-MAX_VESSEL_SHORTCUTS).map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              isSelected={name === selectedVessel}
+              onPress={() => query.setVesselName(name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { Card } from '@/components/ui/Card';
+import { FileSpreadsheetIcon, FileTextIcon } from '@/components/ui/icons';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { ValueLine } from '@/components/ui/ValueLine';
+import { buildServiceCsv, buildServiceDocument } from '@/domain/seaService/recordExport';
+import { listSumTerms, type ServiceQuery, type ServiceReport } from '@/domain/seaService/report';
+import { listVesselTotals } from '@/domain/seaService/vesselTotals';
+import { useFileTask } from '@/hooks/useFileTask';
+import { useAppState } from '@/providers/AppProvider';
+import { selectFormatters, selectPaperSize, selectServiceLog } from '@/store/selectors';
+
+import { MonthlyTotals } from './MonthlyTotals';
+
+const BASE_NAME = 'sea-service-record';
+
+function ExportRows({ query }: { query: ServiceQuery }) {
+  const log = useAppState(selectServiceLog);
+  const formatters = useAppState(selectFormatters);
+  const paperSize = useAppState(selectPaperSize);
+  const runFileTask = useFileTask();
+  const exportPdf = () =>
+    runFileTask((files) =>
+      files.sharePdf({
+        baseName: BASE_NAME,
+        paperSize,
+        content: buildServiceDocument(log, query, formatters),
+      }),
+    );
+  const exportCsv = () =>
+    runFileTask((files) =>
+      files.shareFile({
+        baseName: BASE_NAME,
+        extension: 'csv',
+        content: buildServiceCsv(log, query),
+      }),
+    );
+  return (
+    <RowGroup>
+      <ListRow
+        isCommand
+        icon={FileTextIcon}
+        tone="positive"
+        title="Export PDF"
+        subtitle="Your own record up to today, to check against a company letter."
+        onPress={exportPdf}
+      />
+      <ListRow
+        isCommand
+        icon={FileSpreadsheetIcon}
+        tone="positive"
+        title="Export CSV"
+        subtitle="The same record, for a spreadsheet."
+        onPress={exportCsv}
+      />
+    </RowGroup>
+  );
+}
+
+export function ReportDetails({ report, query }: { report: ServiceReport; query: ServiceQuery }) {
+  const vesselTotals = listVesselTotals(report);
+  return (
+    <>
+      <Section title="The sum">
+        <Card>
+          {listSumTerms(report).map(({ label, sign, dayCount }) => (
+            <ValueLine
+              key={label}
+              label={label}
+              value={`${dayCount === 0 ? '' : sign}${dayCount}`}
+            />
+          ))}
+          <ValueLine isTotal label="Total" value={String(report.total)} />
+        </Card>
+      </Section>
+      <MonthlyTotals months={report.months} />
+      {vesselTotals.some(({ assignment }) => assignment) && (
+        <Section title="By vessel">
+          <Card>
+            {vesselTotals.map(({ key, assignment, dayCount, credit }) => (
+              <ValueLine
+                key={key}
+                label={assignment?.vesselName ?? 'No boat recorded'}
+                detail={[assignment?.position, credit !== dayCount && `${credit} estimated credit`]
+                  .filter(Boolean)
+                  .join(' · ')}
+                value={String(dayCount)}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Section title="Export">
+        <ExportRows query={query} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import { Pressable, View } from 'react-native';
+
+import { STATUS_ICONS } from '@/components/dayPresentation';
+import { Icon } from '@/components/ui/Icon';
+import { ChevronRightIcon } from '@/components/ui/icons';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { CappedText, Text } from '@/components/ui/Text';
+import { TONES } from '@/components/ui/tones';
+import { toIsoDate } from '@/domain/dates';
+import type { HitchStatus, StretchStatus } from '@/domain/schedule/hitchStatus';
+import {
+  CREW_CHANGE_LABELS,
+  DAY_STATUS_LABELS,
+  formatDayCount,
+  formatStretchLength,
+} from '@/domain/schedule/labels';
+import { getDayStatus } from '@/domain/schedule/schedule';
+import { findAssignment } from '@/domain/seaService/serviceLog';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useAppState } from '@/providers/AppProvider';
+import { selectFormatters, selectServiceLog, selectToday } from '@/store/selectors';
+import { FONT_SIZES } from '@/theme/tokens';
+
+const RING_DIAMETER = 132;
+/** The ring fills the card of a 320-point screen at this scale. */
+const MAX_RING_SCALE = 1.8;
+/** Wide enough for "Day 28" and too narrow for "Day 8 of", so the line breaks before "of". */
+const RING_TEXT_WIDTH = 79;
+
+function DayRing({ status }: { status: StretchStatus }) {
+  const scale = Math.min(useScreenLayout().fontScale, MAX_RING_SCALE);
+  return (
+    <ProgressRing
+      diameter={RING_DIAMETER * scale}
+      progress={status.currentDay / status.totalDays}
+      label={formatDayCount(status)}
+    >
+      <CappedText
+        testID="home-day"
+        size="title"
+        isTabular
+        maxFontSize={FONT_SIZES.title.size * scale}
+        className="text-center"
+        style={{ width: RING_TEXT_WIDTH * scale }}
+      >
+        Day {status.currentDay}{' '}
+        <CappedText color="secondary" maxFontSize={FONT_SIZES.body.size * scale}>
+          {formatStretchLength(status)}
+        </CappedText>
+      </CappedText>
+    </ProgressRing>
+  );
+}
+
+function CrewChangeLink({ status }: { status: HitchStatus }) {
+  const today = useAppState(selectToday);
+  const { formatNearDate, formatTime } = useAppState(selectFormatters);
+  const { crewChangeDay, crewChangeTime } = status;
+  const scheduledDay = status.location === 'waiting' ? null : status.scheduledCrewChangeDay;
+  const details = [
+    crewChangeDay === today + 1 && 'Tomorrow',
+    crewChangeTime && `Crew change at ${formatTime(crewChangeTime)}`,
+    scheduledDay !== null && `Scheduled for ${formatNearDate(scheduledDay)}`,
+  ].filter(Boolean);
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate(`/day/${toIsoDate(crewChangeDay)}`)}
+      className="flex-row items-center gap-3 border-t border-hairline p-5 active:opacity-60"
+    >
+      <View className="flex-1 gap-1">
+        <Text size="overline" color="secondary">
+          {CREW_CHANGE_LABELS[status.location]}
+        </Text>
+        <Text testID="home-date" size="figure">
+          {formatNearDate(crewChangeDay)}
+        </Text>
+        {details.length > 0 && (
+          <Text size="small" color="secondary">
+            {details.join(' · ')}
+          </Text>
+        )}
+      </View>
+      <Icon icon={ChevronRightIcon} color="secondary" />
+    </Pressable>
+  );
+}
+
+export function HitchCard({ status }: { status: HitchStatus }) {
+  const today = useAppState(selectToday);
+  const log = useAppState(selectServiceLog);
+  const { isStacked } = useScreenLayout();
+  const dayStatus = getDayStatus(log.schedule, today);
+  const isWaiting = status.location === 'waiting';
+  const dayCount = isWaiting ? status.crewChangeDay - today : status.remainingDays;
+  const vesselName = status.location === 'aboard' && findAssignment(log, today)?.vesselName;
+  const heading = { waiting: 'First hitch', home: 'At home', aboard: DAY_STATUS_LABELS[dayStatus] };
+
+  return (
+    <View className="rounded-hero border border-hairline bg-surface">
+      <View className={clsx('gap-3 p-5', !isStacked && 'flex-row items-center')}>
+        <View accessible className={clsx('gap-1', !isStacked && 'flex-1')}>
+          <Text size="overline" color={TONES[STATUS_ICONS[dayStatus].tone].color}>
+            {heading[status.location]}
+          </Text>
+          <View testID="home-remaining">
+            <Text size="display" isTabular>{`${dayCount} `}</Text>
+            <Text color="secondary">
+              {dayCount === 1 ? 'day' : 'days'} {isWaiting ? 'to go' : 'remaining'}
+            </Text>
+          </View>
+          {!!vesselName && (
+            <Text size="small" weight="semibold" className="pt-1">
+              {vesselName}
+            </Text>
+          )}
+        </View>
+        {!isWaiting && <DayRing status={status} />}
+      </View>
+      <CrewChangeLink status={status} />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { Redirect, router } from 'expo-router';
+
+import { ReviewBanner } from '@/components/ReviewBanner';
+import { Button, IconButton } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { AnchorIcon, RepeatIcon, SettingsIcon } from '@/components/ui/icons';
+import { Screen } from '@/components/ui/Screen';
+import { Columns } from '@/components/ui/Section';
+import { hasUserRecords } from '@/domain/records';
+import { getHitchStatus } from '@/domain/schedule/hitchStatus';
+import { useIsAfterFirstPaint } from '@/hooks/useIsAfterFirstPaint';
+import { useAppState } from '@/providers/AppProvider';
+import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
+
+import { HitchCard } from './HitchCard';
+import { HomeRows } from './HomeRows';
+
+export function HomeScreen() {
+  const today = useAppState(selectToday);
+  const hasRecords = useAppState((state) => hasUserRecords(state.records));
+  const status = getHitchStatus(useAppState(selectSchedule), today);
+  const { formatDate } = useAppState(selectFormatters);
+  // The next check depends on every earlier one, and the hitch figure must not wait for them.
+  const isAfterFirstPaint = useIsAfterFirstPaint();
+  if (!hasRecords) return <Redirect href="/onboarding" />;
+
+  const headerActions = (
+    <>
+      <IconButton
+        label="Discharge calculator"
+        icon={AnchorIcon}
+        onPress={() => router.navigate('/discharge')}
+      />
+      <IconButton
+        label="Settings"
+        icon={SettingsIcon}
+        onPress={() => router.navigate('/settings')}
+      />
+    </>
+  );
+  const hitch = status ? (
+    <HitchCard status={status} />
+  ) : (
+    <EmptyState
+      icon={RepeatIcon}
+      title="No rotation yet"
+      message="Set your days on and off to see when relief comes."
+    >
+      <Button
+        label="Set up rotation"
+        variant="primary"
+        onPress={() => router.navigate('/onboarding')}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      isTab
+      allowsTwoColumns
+      title="Hitchlight"
+      subtitle={formatDate(today, 'weekdayYear')}
+      headerActions={headerActions}
+    >
+      <ReviewBanner />
+      <Columns left={hitch} right={isAfterFirstPaint && <HomeRows />} />
+    </Screen>
+  );
+}

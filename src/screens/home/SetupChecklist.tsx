@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { CheckIcon, DownloadIcon, IdCardIcon, WalletIcon, XIcon } from '@/components/ui/icons';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useDispatch } from '@/hooks/useDispatch';
+import { useAppState } from '@/providers/AppProvider';
+import { updateSettings } from '@/store/actions/settings';
+
+export function SetupChecklist() {
+  const { credentials, payProfile, settings } = useAppState((state) => state.records);
+  const tryDispatch = useDispatch();
+  const steps = [
+    {
+      title: 'Add a credential',
+      icon: IdCardIcon,
+      path: '/credential/new',
+      isDone: credentials.length > 0,
+    },
+    { title: 'Set up your pay', icon: WalletIcon, path: '/pay-setup', isDone: payProfile !== null },
+    {
+      title: 'Make a first backup',
+      icon: DownloadIcon,
+      path: '/settings',
+      isDone: settings.lastExportAt !== null,
+    },
+  ];
+  const doneCount = steps.filter((step) => step.isDone).length;
+  if (settings.checklistDismissed || doneCount === steps.length) return null;
+
+  return (
+    <RowGroup>
+      <View className="flex-row items-center gap-3 px-4 py-3">
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} size="heading">
+            Finish setting up
+          </Text>
+          <Text size="small" color="secondary">
+            {doneCount} of {steps.length} done
+          </Text>
+        </View>
+        <IconButton
+          label="Dismiss checklist"
+          icon={XIcon}
+          onPress={() => tryDispatch(updateSettings({ checklistDismissed: true }))}
+        />
+      </View>
+      {steps.map(({ title, icon, path, isDone }) =>
+        isDone ? (
+          <ListRow
+            key={title}
+            title={title}
+            icon={CheckIcon}
+            tone="positive"
+            badge={{ label: 'Done', tone: 'positive' }}
+          />
+        ) : (
+          <ListRow key={title} title={title} icon={icon} onPress={() => router.navigate(path)} />
+        ),
+      )}
+    </RowGroup>
+  );
+}

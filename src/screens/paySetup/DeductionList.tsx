@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '@/components/ui/Button';
+import { ArrowDownIcon, ArrowUpIcon, PlusIcon } from '@/components/ui/icons';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { sortDeductions } from '@/domain/pay/deductions';
+import { toCents } from '@/domain/pay/money';
+import type { Deduction } from '@/domain/records/pay';
+import { openRecord } from '@/hooks/navigation';
+import { useDispatch } from '@/hooks/useDispatch';
+import { useAppState } from '@/providers/AppProvider';
+import { moveDeduction } from '@/store/actions/pay';
+import { selectFormatters } from '@/store/selectors';
+
+export function DeductionList() {
+  const deductions = sortDeductions(useAppState((state) => state.records.deductions));
+  const { formatMoney, formatDecimal, formatIsoDate } = useAppState(selectFormatters);
+  const tryDispatch = useDispatch();
+  const [isReordering, setIsReordering] = useState(false);
+
+  function describeDeduction({ mode, value, from, until, yearlyCap }: Deduction): string {
+    const details = [
+      mode === 'percent'
+        ? `${formatDecimal(value)}% of gross`
+        : `${formatMoney(toCents(value))} a check`,
+      from && `from ${formatIsoDate(from)}`,
+      until && `until ${formatIsoDate(until)}`,
+      yearlyCap && `up to ${formatMoney(toCents(yearlyCap))} a year`,
+    ];
+    return details.filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Section title="Deductions">
+      <Text size="small" color="secondary">
+        {deductions.length > 0
+          ? 'Taken from the top down. What a check can’t cover carries to the next one.'
+          : 'Add the taxes and other deductions on your stub to see take-home pay.'}
+      </Text>
+      {deductions.map((deduction, index) => (
+        <View key={deduction.id} className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <ListRow
+              title={deduction.name}
+              subtitle={describeDeduction(deduction)}
+              badge={deduction.active ? undefined : { label: 'Off', tone: 'neutral' }}
+              onPress={() => openRecord('deduction', deduction.id)}
+            />
+          </View>
+          {isReordering && (
+            <>
+              <IconButton
+                label={`Move ${deduction.name} up`}
+                icon={ArrowUpIcon}
+                disabled={index === 0}
+                onPress={() => tryDispatch(moveDeduction(deduction.id, -1))}
+              />
+              <IconButton
+                label={`Move ${deduction.name} down`}
+                icon={ArrowDownIcon}
+                disabled={index === deductions.length - 1}
+                onPress={() => tryDispatch(moveDeduction(deduction.id, 1))}
+              />
+            </>
+          )}
+        </View>
+      ))}
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          label="Add deduction"
+          icon={PlusIcon}
+          className="grow"
+          onPress={() => openRecord('deduction')}
+        />
+        {deductions.length > 1 && (
+          <Button
+            label={isReordering ? 'Done' : 'Reorder'}
+            className="grow"
+            onPress={() => setIsReordering(!isReordering)}
+          />
+        )}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,143 @@
+import { useState } from 'react';
+import * as z from 'zod';
+
+import {
+  FormAmountField,
+  FormChoiceField,
+  FormDateField,
+  FormSwitchRow,
+  FormTextField,
+} from '@/components/form/fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { RecordRoute } from '@/components/form/RecordRoute';
+import { useRecordForm } from '@/components/form/useRecordForm';
+import { Button } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/Chip';
+import { Disclosure } from '@/components/ui/Section';
+import { allowBlank, createFieldReader, type FieldSchemas } from '@/domain/input/fieldSchemas';
+import { deductionBaseSchema, type Deduction } from '@/domain/records/pay';
+import { useAppState } from '@/providers/AppProvider';
+import { DEDUCTION_PRESETS } from '@/registry/deductions';
+import { saveDeduction } from '@/store/actions/pay';
+import { selectFormatters } from '@/store/selectors';
+
+import { StubPercentSheet } from './StubPercentSheet';
+
+const PRESET_OPTIONS = DEDUCTION_PRESETS.map((preset) => ({ value: preset, label: preset.name }));
+const MODE_OPTIONS = [
+  { value: 'percent', label: 'A share of gross' },
+  { value: 'fixed', label: 'A fixed amount' },
+] as const;
+
+function createSchema(fields: FieldSchemas) {
+  return z
+    .object({
+      name: z.string(),
+      mode: z.enum(['percent', 'fixed']),
+      value: z.string(),
+      active: z.boolean(),
+      from: allowBlank(fields.date),
+      until: allowBlank(fields.date),
+      yearlyCap: allowBlank(fields.amount),
+    })
+    .transform((values, context) => {
+      const readField = createFieldReader(values, context);
+      return {
+        ...values,
+        name: readField('name', deductionBaseSchema.shape.name),
+        value: readField('value', values.mode === 'percent' ? fields.percent : fields.amount),
+      };
+    });
+}
+
+function DeductionForm({ record }: { record?: Deduction }) {
+  const { formatDecimal, formatIsoDate } = useAppState(selectFormatters);
+  const [isStubSheetOpen, setIsStubSheetOpen] = useState(false);
+  const form = useRecordForm({
+    createSchema,
+    defaultValues: {
+      name: record?.name ?? '',
+      mode: record?.mode ?? 'percent',
+      value: formatDecimal(record?.value),
+      active: record?.active ?? true,
+      from: formatIsoDate(record?.from),
+      until: formatIsoDate(record?.until),
+      yearlyCap: formatDecimal(record?.yearlyCap),
+    },
+    parentPath: '/pay-setup',
+    buildAction: (values) => saveDeduction({ ...values, id: record?.id }),
+  });
+  const { control, values } = form;
+
+  return (
+    <FormScreen
+      form={form}
+      title={record ? 'Edit deduction' : 'New deduction'}
+      deletion={
+        record && {
+          key: 'deductions',
+          id: record.id,
+          noun: 'deduction',
+          message:
+            'It will leave past checks too. To stop it from a date, give it a last payday under More options.',
+        }
+      }
+    >
+      {!record && (
+        <ChoiceField
+          label="Common deductions"
+          options={PRESET_OPTIONS}
+          value={DEDUCTION_PRESETS.find(({ name }) => name === values.name)}
+          onChange={(preset) => {
+            form.setField('name', preset.name);
+            form.setField('mode', preset.mode);
+            form.setField('value', formatDecimal(preset.value));
+          }}
+        />
+      )}
+      <FormTextField control={control} name="name" label="Name" />
+      <FormChoiceField
+        control={control}
+        name="mode"
+        label="Each check, it takes"
+        options={MODE_OPTIONS}
+      />
+      {values.mode === 'percent' ? (
+        <>
+          <FormTextField control={control} name="value" label="Percentage" inputMode="decimal" />
+          <Button label="Work it out from a stub" onPress={() => setIsStubSheetOpen(true)} />
+        </>
+      ) : (
+        <FormAmountField control={control} name="value" label="Amount" />
+      )}
+      {record && (
+        <FormSwitchRow
+          control={control}
+          name="active"
+          label="Take this deduction"
+          hint="Off leaves it out of every check."
+        />
+      )}
+      <Disclosure shouldExpand={!!(values.from || values.until || values.yearlyCap)}>
+        <FormDateField control={control} name="from" label="First payday (optional)" />
+        <FormDateField control={control} name="until" label="Last payday (optional)" />
+        <FormAmountField
+          control={control}
+          name="yearlyCap"
+          label="Yearly cap (optional)"
+          hint="It stops for the year at this total."
+        />
+      </Disclosure>
+      {isStubSheetOpen && (
+        <StubPercentSheet
+          onResult={(percent) => form.setField('value', formatDecimal(percent))}
+          onClose={() => setIsStubSheetOpen(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function DeductionScreen() {
+  return <RecordRoute collection="deductions" form={DeductionForm} />;
+}

@@ -1,0 +1,112 @@
+import * as z from 'zod';
+
+import type { FormOf } from '@/components/form/useRecordForm';
+import type { IsoDate } from '@/domain/dates';
+import {
+  allowBlank,
+  answerSchema,
+  createFieldReader,
+  type FieldSchemas,
+} from '@/domain/input/fieldSchemas';
+import { findPayCalendarError } from '@/domain/pay/calendarRules';
+import { buildPayCalendar, type StubDates } from '@/domain/pay/calendarSetup';
+import { FIXED_PERIOD_DAYS, getRepeatDay, type PayFrequency } from '@/domain/pay/periods';
+import { payProfileSchema } from '@/domain/records/pay';
+
+const ZERO_AMOUNT = '0.00';
+
+/** Returns the day number of a monthly payday that could mean either that number or the month's end. */
+export function findAmbiguousPayday(
+  frequency: PayFrequency,
+  paydays: (IsoDate | null | undefined)[],
+): number | undefined {
+  if (FIXED_PERIOD_DAYS[frequency]) return undefined;
+  const payday = paydays.find(
+    (date) => date && getRepeatDay(date, true) !== getRepeatDay(date, false),
+  );
+  return payday ? getRepeatDay(payday, true) : undefined;
+}
+
+export function createStubDatesSchema(fields: FieldSchemas) {
+  return z
+    .object({
+      frequency: payProfileSchema.shape.frequency,
+      firstPayday: fields.date,
+      periodEnd: fields.date,
+      secondPayday: z.string(),
+      secondPeriodEnd: z.string(),
+      keepDayOfMonth: z.boolean().nullable(),
+    })
+    .transform((values, context) => {
+      const readField = createFieldReader(values, context);
+      const isSemimonthly = values.frequency === 'semimonthly';
+      return {
+        ...values,
+        secondPayday: isSemimonthly ? readField('secondPayday', fields.date) : null,
+        secondPeriodEnd: isSemimonthly ? readField('secondPeriodEnd', fields.date) : null,
+      };
+    })
+    .transform((values, context): { stubDates: StubDates } => {
+      const isAmbiguous = findAmbiguousPayday(values.frequency, [
+        values.firstPayday,
+        values.secondPayday,
+      ]);
+      const keepDayOfMonth = isAmbiguous
+        ? createFieldReader(values, context)('keepDayOfMonth', answerSchema)
+        : !!values.keepDayOfMonth;
+      const stubDates = { ...values, keepDayOfMonth };
+      const error = findPayCalendarError(buildPayCalendar(stubDates));
+      if (error) {
+        const field = error.field === 'secondPeriodAnchor' ? 'secondPeriodEnd' : error.field;
+        context.addIssue({ code: 'custom', path: [field], message: error.message });
+      }
+      return { stubDates };
+    });
+}
+
+export function createRatesSchema(fields: FieldSchemas) {
+  return z
+    .object({
+      basis: payProfileSchema.shape.basis,
+      dayRate: z.string(),
+      annualSalary: z.string(),
+      dockRate: z.string(),
+      rideOverRate: z.string(),
+      sickPaid: z.boolean(),
+      sickRate: z.string(),
+      crewChangePay: payProfileSchema.shape.crewChangePay.unwrap(),
+    })
+    .transform((values, context) => {
+      const readField = createFieldReader(values, context);
+      const { basis, sickPaid, crewChangePay } = values;
+      const isSalary = basis === 'salary';
+      return {
+        rates: {
+          basis,
+          sickPaid,
+          crewChangePay,
+          dayRate: isSalary
+            ? (readField('dockRate', allowBlank(fields.amount)) ?? ZERO_AMOUNT)
+            : readField('dayRate', fields.amount),
+          annualSalary: isSalary ? readField('annualSalary', fields.amount) : null,
+          rideOverRate: readField('rideOverRate', fields.amount),
+          sickRate: readField(
+            'sickRate',
+            sickPaid ? fields.amount : fields.amount.catch(ZERO_AMOUNT),
+          ),
+        },
+      };
+    });
+}
+
+export function createPayFormSchema(fields: FieldSchemas) {
+  const optionsSchema = z.object({
+    countsBack: z.boolean(),
+    isRaise: z.boolean().nullable(),
+    raiseDate: z.string(),
+  });
+  return createRatesSchema(fields).and(createStubDatesSchema(fields)).and(optionsSchema);
+}
+
+export type PayFormState = FormOf<typeof createPayFormSchema>;
+export type PayFormOutput = z.output<ReturnType<typeof createPayFormSchema>>;

@@ -1,0 +1,43 @@
+import { Button } from '@/components/ui/Button';
+import { UploadIcon } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { hasUserRecords } from '@/domain/records';
+import { resetToHome } from '@/hooks/navigation';
+import { useBackupRestore } from '@/hooks/useBackup';
+import { useAppState } from '@/providers/AppProvider';
+
+import { RotationForm } from './RotationForm';
+
+export function OnboardingScreen() {
+  const hasRecords = useAppState((state) => hasUserRecords(state.records));
+  const restoreBackup = useBackupRestore();
+
+  function renderRestoreOption(allowLeaving: () => void) {
+    function openHome() {
+      allowLeaving();
+      resetToHome();
+    }
+    return (
+      <>
+        <Button
+          label="Restore from backup"
+          icon={UploadIcon}
+          onPress={() => restoreBackup(openHome)}
+        />
+        <Text size="small" color="secondary" className="text-center">
+          No account and no signal needed. Your records stay on this device.
+        </Text>
+      </>
+    );
+  }
+
+  return (
+    <RotationForm
+      title="Welcome to Hitchlight"
+      subtitle="Set your rotation to see when relief comes."
+      hasBackButton={hasRecords}
+      onSaved={resetToHome}
+      renderExtra={renderRestoreOption}
+    />
+  );
+}

@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+
+import { FormDateField, FormTextField } from '@/components/form/fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useRecordForm } from '@/components/form/useRecordForm';
+import { ChoiceField } from '@/components/ui/Chip';
+import { EqualRow } from '@/components/ui/EqualRow';
+import { Disclosure } from '@/components/ui/Section';
+import type { Rotation } from '@/domain/records/schedule';
+import { getInitialEffectiveDate, type RotationFields } from '@/domain/schedule/rotationChanges';
+import { usePreviewSchedule, useReplacementConfirmation } from '@/hooks/useScheduleChange';
+import { useAppState } from '@/providers/AppProvider';
+import { ROTATION_PRESETS } from '@/registry/rotations';
+import { changeRotation, correctRotation } from '@/store/actions/rotations';
+import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
+
+import { createRotationFormSchema, type RotationFormOutput } from './rotationFormSchema';
+import { RotationPreview } from './RotationPreview';
+
+const PRESET_OPTIONS = ROTATION_PRESETS.map((preset) => ({
+  value: preset,
+  label: `${preset.daysOn}/${preset.daysOff}`,
+}));
+
+interface RotationFormProps {
+  /** The rotation to correct. Without one, the form adds a rotation. */
+  record?: Rotation;
+  title: string;
+  subtitle: string;
+  hasBackButton?: boolean;
+  onSaved?(): void;
+  /** Renders content under the fields. `allowLeaving` skips the question about unsaved changes. */
+  renderExtra?(allowLeaving: () => void): ReactNode;
+}
+
+export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: RotationFormProps) {
+  const today = useAppState(selectToday);
+  const { cycles } = useAppState(selectSchedule);
+  const { formatIsoDate, formatTime } = useAppState(selectFormatters);
+  const previewSchedule = usePreviewSchedule();
+  const getReplacementConfirmation = useReplacementConfirmation();
+  const template = record ?? cycles.at(-1)?.rotation;
+  const isFirstRotation = cycles[0]?.rotation.id === record?.id;
+
+  function toRotationFields(values: RotationFormOutput): RotationFields {
+    const defaultDate = isFirstRotation ? getInitialEffectiveDate(values, today) : values.startDate;
+    return { ...values, effectiveFrom: values.effectiveFrom ?? defaultDate };
+  }
+
+  function buildAction(values: RotationFormOutput) {
+    const fields = toRotationFields(values);
+    return record ? correctRotation(record.id, fields) : changeRotation(fields);
+  }
+
+  const form = useRecordForm({
+    createSchema: createRotationFormSchema,
+    defaultValues: {
+      daysOn: String(template?.daysOn ?? ''),
+      daysOff: String(template?.daysOff ?? ''),
+      startDate: formatIsoDate(record?.startDate),
+      crewChangeTime: template?.crewChangeTime ? formatTime(template.crewChangeTime) : '',
+      effectiveFrom:
+        record?.effectiveFrom === record?.startDate ? '' : formatIsoDate(record?.effectiveFrom),
+    },
+    parentPath: '/rotations',
+    buildAction,
+    getConfirmation: (values) =>
+      record ? null : getReplacementConfirmation(toRotationFields(values).effectiveFrom),
+    onSaved,
+  });
+  const { control, values, errors } = form;
+  const parsed = form.schema.safeParse(values).data;
+  const preview = parsed && previewSchedule(buildAction(parsed));
+  const deletion =
+    record && cycles.length > 1
+      ? ({
+          key: 'rotations',
+          id: record.id,
+          noun: 'rotation',
+          message: isFirstRotation
+            ? 'Its days will have no schedule.'
+            : 'The rotation before it will cover its days.',
+        } as const)
+      : undefined;
+
+  return (
+    <FormScreen form={form} deletion={deletion} {...screenProps}>
+      <ChoiceField
+        label="Your rotation"
+        options={PRESET_OPTIONS}
+        value={ROTATION_PRESETS.find(
+          ({ daysOn, daysOff }) => `${daysOn}` === values.daysOn && `${daysOff}` === values.daysOff,
+        )}
+        onChange={({ daysOn, daysOff }) => {
+          form.setField('daysOn', String(daysOn));
+          form.setField('daysOff', String(daysOff));
+        }}
+      />
+      <EqualRow>
+        <FormTextField control={control} name="daysOn" label="Days on" inputMode="numeric" />
+        <FormTextField control={control} name="daysOff" label="Days off" inputMode="numeric" />
+      </EqualRow>
+      <FormDateField
+        control={control}
+        name="startDate"
+        label="First day on"
+        hint={
+          isFirstRotation
+            ? 'The day you caught the boat or, if you’re home, the day you go back.'
+            : 'The first day of your first hitch on this rotation.'
+        }
+      />
+      {preview && <RotationPreview schedule={preview} />}
+      <FormTextField
+        control={control}
+        name="crewChangeTime"
+        label="Crew-change time (optional)"
+        autoCorrect={false}
+        hint={parsed?.crewChangeTime ? formatTime(parsed.crewChangeTime) : 'Such as 0600 or 6 PM.'}
+      />
+      <Disclosure shouldExpand={!!values.effectiveFrom || !!errors.effectiveFrom}>
+        <FormDateField
+          control={control}
+          name="effectiveFrom"
+          label={
+            isFirstRotation ? 'I have worked this rotation since' : 'This rotation applies from'
+          }
+          hint="Counts the rotation backwards to this earlier date."
+        />
+      </Disclosure>
+      {renderExtra?.(form.allowLeaving)}
+    </FormScreen>
+  );
+}

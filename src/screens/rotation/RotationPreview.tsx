@@ -1,0 +1,38 @@
+import { OccasionChanges } from '@/components/OccasionChanges';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { formatCount } from '@/domain/formatting';
+import { getHitchStatus } from '@/domain/schedule/hitchStatus';
+import { CREW_CHANGE_LABELS, formatDayCount } from '@/domain/schedule/labels';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { useAppState } from '@/providers/AppProvider';
+import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
+
+/** Shows what Home would say under `schedule`, and what it would change. */
+export function RotationPreview({ schedule }: { schedule: Schedule }) {
+  const currentSchedule = useAppState(selectSchedule);
+  const { formatNearDate } = useAppState(selectFormatters);
+  const status = getHitchStatus(schedule, useAppState(selectToday));
+  if (!status) return null;
+  return (
+    <Card testID="rotation-preview" aria-live="polite">
+      <Text size="overline" color="positive">
+        Today would be
+      </Text>
+      <Text size="title">
+        {status.location === 'waiting' ? 'Before your first hitch' : formatDayCount(status)}
+      </Text>
+      <Text color="secondary">
+        {CREW_CHANGE_LABELS[status.location]}: {formatNearDate(status.crewChangeDay)}
+      </Text>
+      {currentSchedule.cycles.length > 0 && (
+        <OccasionChanges before={currentSchedule} after={schedule} />
+      )}
+      {schedule.flagged.length > 0 && (
+        <Text size="small" color="warning">
+          {formatCount(schedule.flagged.length, 'logged day')} would need review.
+        </Text>
+      )}
+    </Card>
+  );
+}

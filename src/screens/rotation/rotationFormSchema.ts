@@ -1,0 +1,24 @@
+import * as z from 'zod';
+
+import { allowBlank, type FieldSchemas } from '@/domain/input/fieldSchemas';
+import { rotationSchema } from '@/domain/records/schedule';
+
+export function createRotationFormSchema(fields: FieldSchemas) {
+  return z
+    .object({
+      daysOn: fields.integer.pipe(rotationSchema.shape.daysOn),
+      daysOff: fields.integer.pipe(rotationSchema.shape.daysOff),
+      startDate: fields.date,
+      crewChangeTime: allowBlank(fields.time),
+      effectiveFrom: allowBlank(fields.date),
+    })
+    .refine(
+      ({ startDate, effectiveFrom }) => effectiveFrom === null || effectiveFrom <= startDate,
+      {
+        path: ['effectiveFrom'],
+        error: 'This can’t be after the first day on.',
+      },
+    );
+}
+
+export type RotationFormOutput = z.output<ReturnType<typeof createRotationFormSchema>>;

@@ -1,0 +1,56 @@
+import { DownloadIcon, TriangleAlertIcon, UploadIcon } from '@/components/ui/icons';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { getLocalDay } from '@/domain/timeZones';
+import { useBackupExport, useBackupRestore } from '@/hooks/useBackup';
+import { useAppState, useAppStore } from '@/providers/AppProvider';
+import { selectFormatters } from '@/store/selectors';
+
+export function BackupSection() {
+  const store = useAppStore();
+  const lastExportAt = useAppState((state) => state.records.settings.lastExportAt);
+  const timeZone = useAppState((state) => state.timeZone);
+  const { formatDate } = useAppState(selectFormatters);
+  const { exportBackup, exportRawData } = useBackupExport();
+  const restoreBackup = useBackupRestore();
+  const exportStatus = lastExportAt
+    ? `Last export: ${formatDate(getLocalDay(Date.parse(lastExportAt), timeZone))}`
+    : 'Not exported yet';
+
+  return (
+    <Section title="Backup">
+      <RowGroup>
+        <ListRow
+          isCommand
+          icon={DownloadIcon}
+          tone="positive"
+          title="Export all data"
+          subtitle={exportStatus}
+          onPress={exportBackup}
+        />
+        <ListRow
+          isCommand
+          icon={UploadIcon}
+          title="Restore from backup"
+          subtitle="Replaces what is on this device"
+          onPress={() => restoreBackup()}
+        />
+        {store.hasQuarantinedValues() && (
+          <ListRow
+            isCommand
+            icon={TriangleAlertIcon}
+            tone="warning"
+            title="Export damaged data"
+            subtitle="Set aside during a recovery"
+            onPress={exportRawData}
+          />
+        )}
+      </RowGroup>
+      <Text size="caption" color="secondary">
+        Your records are only on this device and stay out of its cloud backup. Keep an export
+        somewhere else.
+      </Text>
+    </Section>
+  );
+}

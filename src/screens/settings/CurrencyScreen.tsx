@@ -1,0 +1,51 @@
+import countryToCurrency from 'country-to-currency';
+import * as z from 'zod';
+
+import { FormTextField } from '@/components/form/fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useRecordForm } from '@/components/form/useRecordForm';
+import { ChoiceField } from '@/components/ui/Chip';
+import { useAppState } from '@/providers/AppProvider';
+import { setCurrency } from '@/store/actions/settings';
+import { selectCurrency } from '@/store/selectors';
+
+const COMMON_CURRENCIES = ['USD', 'CAD', 'EUR', 'GBP', 'AUD', 'MXN'];
+
+function createSchema() {
+  const knownCurrency = z.enum(
+    Object.values(countryToCurrency),
+    'Enter a three-letter currency code, such as USD.',
+  );
+  return z.object({ currency: z.string().trim().toUpperCase().pipe(knownCurrency) });
+}
+
+export function CurrencyScreen() {
+  const deviceCurrency = useAppState((state) => state.locale.currencyCode);
+  const form = useRecordForm({
+    createSchema,
+    defaultValues: { currency: useAppState(selectCurrency) },
+    parentPath: '/settings',
+    buildAction: ({ currency }) => setCurrency(currency),
+  });
+  const options = [...new Set([deviceCurrency, ...COMMON_CURRENCIES])].map((code) => ({
+    value: code,
+    label: code,
+  }));
+  return (
+    <FormScreen form={form} title="Currency" subtitle="Amounts are not converted">
+      <ChoiceField
+        label="Common currencies"
+        options={options}
+        value={form.values.currency}
+        onChange={(code) => form.setField('currency', code)}
+      />
+      <FormTextField
+        control={form.control}
+        name="currency"
+        label="Currency code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+
+import { DeleteAllButton } from '@/components/DeleteAllButton';
+import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
+import { Card } from '@/components/ui/Card';
+import { ChoiceField } from '@/components/ui/Chip';
+import { BanknoteIcon, RepeatIcon, ShieldCheckIcon } from '@/components/ui/icons';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { formatRotation } from '@/domain/schedule/labels';
+import { findInterval } from '@/domain/timeline';
+import { goBack, resetToHome } from '@/hooks/navigation';
+import { useDispatch } from '@/hooks/useDispatch';
+import { APP_VERSION } from '@/lib/version';
+import { useAppState, useAppStore } from '@/providers/AppProvider';
+import { updateSettings } from '@/store/actions/settings';
+import {
+  selectCurrency,
+  selectFirstWeekday,
+  selectHasReminders,
+  selectSchedule,
+  selectShowHolidays,
+  selectToday,
+} from '@/store/selectors';
+
+import { BackupSection } from './BackupSection';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+const WEEK_START_OPTIONS = [
+  { value: 6, label: 'Saturday' },
+  { value: 0, label: 'Sunday' },
+  { value: 1, label: 'Monday' },
+];
+
+export function SettingsScreen() {
+  const store = useAppStore();
+  const settings = useAppState((state) => state.records.settings);
+  const { cycles } = useAppState(selectSchedule);
+  const cycle = findInterval(cycles, useAppState(selectToday)) ?? cycles[0];
+  const currency = useAppState(selectCurrency);
+  const firstWeekday = useAppState(selectFirstWeekday);
+  const showHolidays = useAppState(selectShowHolidays);
+  const hasReminders = useAppState(selectHasReminders);
+  const tryDispatch = useDispatch();
+
+  function setReminderOption(
+    name: 'followUpReminders' | 'crewChangeReminders',
+    isEnabled: boolean,
+  ) {
+    const isSaved = tryDispatch(updateSettings({ [name]: isEnabled }));
+    if (isSaved && isEnabled) void store.requestReminderPermission();
+  }
+
+  return (
+    <Screen title="Settings" onBack={() => goBack('/')}>
+      <RowGroup>
+        <ListRow
+          icon={RepeatIcon}
+          title="Rotation"
+          subtitle={cycle ? formatRotation(cycle.rotation) : 'Not set up'}
+          onPress={() => router.navigate('/rotations')}
+        />
+        <ListRow
+          icon={BanknoteIcon}
+          title="Currency"
+          subtitle={currency}
+          onPress={() => router.navigate('/currency')}
+        />
+      </RowGroup>
+      <BackupSection />
+      <Section title="Reminders">
+        <ReminderStatusBanner offersPrompt={hasReminders} />
+        <RowGroup>
+          <SwitchRow
+            label="Expiry follow-ups"
+            hint="30 and 7 days before a credential expires"
+            value={settings.followUpReminders}
+            onChange={(value) => setReminderOption('followUpReminders', value)}
+          />
+          <SwitchRow
+            label="Crew change"
+            hint="The day before each one"
+            value={settings.crewChangeReminders}
+            onChange={(value) => setReminderOption('crewChangeReminders', value)}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="Display">
+        <Card>
+          <ChoiceField
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={settings.theme}
+            onChange={(theme) => tryDispatch(updateSettings({ theme }))}
+          />
+          <ChoiceField
+            label="Week starts on"
+            options={WEEK_START_OPTIONS}
+            value={firstWeekday}
+            onChange={(value) => tryDispatch(updateSettings({ firstWeekday: value }))}
+          />
+        </Card>
+        <SwitchRow
+          label="US holidays"
+          hint="Mark them in the calendar"
+          value={showHolidays}
+          onChange={(value) => tryDispatch(updateSettings({ showHolidays: value }))}
+        />
+      </Section>
+      <Section title="Hitchlight">
+        <ListRow
+          icon={ShieldCheckIcon}
+          title="About and privacy"
+          subtitle={`Version ${APP_VERSION}`}
+          onPress={() => router.navigate('/about')}
+        />
+        <DeleteAllButton onDeleted={resetToHome} />
+      </Section>
+    </Screen>
+  );
+}
