@@ -60,13 +60,18 @@ export function findUpcomingReminderDay(
   return day >= getFirstReminderDay(now, timeZone) ? day : null;
 }
 
+/** Removes the credential's number from its name, in case the user typed it there too. */
+function getLockScreenName({ name, number }: Credential): string {
+  return (number ? name.replaceAll(number, '').trim() : name) || 'A credential';
+}
+
 function listCredentialCandidates(credential: Credential, { records, formatters }: PlanInput) {
   const expiryDay = toDayNumber(credential.expiryDate);
   const createCandidate = (id: string, leadDays: number): Candidate => ({
     id,
     day: expiryDay - leadDays,
     buildText: () => ({
-      title: `${credential.name} expires ${leadDays === 0 ? 'today' : `in ${formatCount(leadDays, 'day')}`}`,
+      title: `${getLockScreenName(credential)} expires ${leadDays === 0 ? 'today' : `in ${formatCount(leadDays, 'day')}`}`,
       body: `Renew it by ${formatters.formatDate(expiryDay)}.`,
     }),
   });

@@ -1,0 +1,8 @@
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-nitro-modules', () => ({}));
+// FlashList renders rows only after it has measured a layout, which the test renderer lacks.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));

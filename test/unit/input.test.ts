@@ -1,0 +1,130 @@
+import * as fc from 'fast-check';
+
+import { toDayNumber, toIsoDate } from '@/domain/dates';
+import { createFormatters } from '@/domain/formatting';
+import { createFieldSchemas } from '@/domain/input/fieldSchemas';
+
+import { dayArbitrary } from '../support/arbitraries';
+import { US_LOCALE } from '../support/builders';
+
+const TODAY = toDayNumber('2027-01-10');
+const LOCALES = {
+  'en-US': US_LOCALE,
+  'en-CA': { ...US_LOCALE, dateOrder: 'YMD' },
+  'de-DE': { ...US_LOCALE, dateOrder: 'DMY', decimalSeparator: ',', groupSeparator: '.' },
+  'fr-FR': { ...US_LOCALE, dateOrder: 'DMY', decimalSeparator: ',', groupSeparator: '\u202F' },
+};
+
+function parseField(kind, text, languageTag = 'en-US') {
+  const result = createFieldSchemas(LOCALES[languageTag], TODAY)[kind].safeParse(text);
+  return { value: result.data, error: result.error?.issues[0].message };
+}
+
+describe('dates', () => {
+  test.each([
+    '1/5/2027',
+    '01-05-27',
+    '1.5.27',
+    'Jan 5 2027',
+    ' january 5th, 2027 ',
+    '5 Jan 2027',
+    '05JAN27',
+    '2027-01-05',
+    '20270105',
+    '01052027',
+    'Tue, Jan. 5, 2027',
+    '１/５/２０２７',
+    '1–5–2027',
+  ])('reads %j as 2027-01-05', (text) => expect(parseField('date', text).value).toBe('2027-01-05'));
+
+  test('reads the day first in de-DE', () => {
+    expect(parseField('date', '1.5.2027', 'de-DE').value).toBe('2027-05-01');
+  });
+
+  test.each(['2028-02-29', '1970-01-01', '2047-01-10'])('accepts %s', (text) => {
+    expect(parseField('date', text).value).toBe(text);
+  });
+
+  test.each([
+    ['2027-02-29', 'February 2027 has 28 days'],
+    ['13/5/2027', 'no month 13'],
+    ['1/5', 'day, month and year'],
+    ['1/5/202', 'four digits'],
+    ['1969-12-31', 'before 1970'],
+    ['2047-01-11', 'more than 20 years'],
+    ['Mon Jan 5 2027', 'is a Tuesday'],
+    ['soon', 'such as'],
+    ['', 'Enter a date'],
+  ])('rejects %j', (text, message) => expect(parseField('date', text).error).toContain(message));
+
+  test('rejects a numeric date whose order a year-first locale does not define', () => {
+    expect(parseField('date', '1/5/2027', 'en-CA').error).toContain('either way round');
+  });
+
+  test.each(Object.keys(LOCALES))('reads back every date that it formats in %s', (languageTag) => {
+    const { formatDate } = createFormatters(LOCALES[languageTag], 'USD', TODAY);
+    fc.assert(
+      fc.property(dayArbitrary, fc.constantFrom('medium', 'full', 'weekdayYear'), (day, style) => {
+        expect(parseField('date', formatDate(day, style), languageTag).value).toBe(toIsoDate(day));
+      }),
+    );
+  });
+});
+
+describe('amounts', () => {
+  test.each([
+    ['$1,250.50', 'en-US', '1250.50'],
+    [' 325 ', 'en-US', '325.00'],
+    ['1,250', 'en-US', '1250.00'],
+    ['.5', 'en-US', '0.50'],
+    ['325 USD', 'en-US', '325.00'],
+    ['9,999,999.99', 'en-US', '9999999.99'],
+    ['312,50', 'de-DE', '312.50'],
+    ['312,50', 'en-US', '312.50'],
+    ['1.250,50 €', 'de-DE', '1250.50'],
+    ['1.250', 'de-DE', '1250.00'],
+    ['1\u202F250,5', 'fr-FR', '1250.50'],
+  ])('reads %j in %s as %s', (text, languageTag, expected) => {
+    expect(parseField('amount', text, languageTag).value).toBe(expected);
+  });
+
+  test.each([
+    ['-5', 'negative'],
+    ['$-5', 'negative'],
+    ['(5)', 'negative'],
+    ['1.250', 'thousands or decimals'],
+    ['12.3456', 'two decimal places'],
+    ['1,25,0', 'can’t be read'],
+    ['3 25', 'can’t be read'],
+    ['85k', 'can’t be read'],
+    ['1e3', 'can’t be read'],
+    ['.', 'can’t be read'],
+    ['10,000,000', '9,999,999.99'],
+  ])('rejects %j', (text, message) => expect(parseField('amount', text).error).toContain(message));
+});
+
+test.each([
+  ['percent', '6.2%', '6.2'],
+  ['percent', '1,450', '1.450'],
+  ['percent', '100', '100'],
+  ['integer', ' 28 days', 28],
+  ['integer', '−3', -3],
+  ['integer', '1,080', 1080],
+  ['time', '0600', '06:00'],
+  ['time', '630', '06:30'],
+  ['time', '6:30 p.m.', '18:30'],
+  ['time', '12am', '00:00'],
+  ['time', 'Noon', '12:00'],
+])('reads the %s %j', (kind, text, expected) =>
+  expect(parseField(kind, text).value).toBe(expected),
+);
+
+test.each([
+  ['percent', '100.01', '0 to 100'],
+  ['percent', '-1', '0 to 100'],
+  ['integer', '2.5', 'whole number'],
+  ['time', '25:00', 'doesn’t exist'],
+  ['time', '13pm', 'doesn’t exist'],
+])('rejects the %s %j', (kind, text, message) =>
+  expect(parseField(kind, text).error).toContain(message),
+);

@@ -1,0 +1,93 @@
+import { toDayNumber, toIsoDate } from '@/domain/dates';
+import { listHolidays } from '@/domain/planning/holidays';
+import {
+  compareOccasions,
+  findExactOccurrence,
+  getWhereabouts,
+  listOccasions,
+} from '@/domain/planning/occasions';
+import { buildSchedule } from '@/domain/schedule/schedule';
+
+import { buildRange, buildRecords, buildRotation } from '../support/builders';
+
+const LEAP_DAY = { id: 'leap', name: 'Birthday', year: null, month: 2, dayOfMonth: 29 };
+
+function getHolidayDate(name, year) {
+  return toIsoDate(listHolidays(year).find(({ label }) => label === name).day);
+}
+
+test('the holidays of 2027 fall on their actual dates, not the observed ones', () => {
+  expect(
+    listHolidays(2027)
+      .map(({ day }) => toIsoDate(day).slice(5))
+      .join(' '),
+  ).toBe(
+    '01-01 01-18 02-15 03-28 05-09 05-31 06-19 06-20 07-04 09-06 10-11 10-31 11-11 11-25 12-25',
+  );
+});
+
+test.each([
+  [
+    'Easter',
+    [
+      '1981-04-19',
+      '2000-04-23',
+      '2008-03-23',
+      '2019-04-21',
+      '2024-03-31',
+      '2025-04-20',
+      '2026-04-05',
+      '2038-04-25',
+      '2049-04-18',
+    ],
+  ],
+  ['Thanksgiving', ['2023-11-23', '2024-11-28', '2025-11-27', '2029-11-22']],
+  ['Memorial Day', ['2024-05-27', '2025-05-26', '2026-05-25']],
+  ['Mother’s Day', ['2022-05-08', '2023-05-14', '2026-05-10']],
+  ['Labor Day', ['2024-09-02', '2025-09-01', '2026-09-07']],
+])('%s matches its known dates', (name, dates) => {
+  expect(dates.map((date) => getHolidayDate(name, Number(date.slice(0, 4))))).toEqual(dates);
+});
+
+test('a yearly February 29 falls on February 28 in a common year', () => {
+  const occasions = listOccasions(
+    { personalDates: [LEAP_DAY], showHolidays: false },
+    buildRange('2027-01-01', '2028-12-31'),
+  );
+  expect(occasions.map(({ day }) => toIsoDate(day))).toEqual(['2027-02-28', '2028-02-29']);
+});
+
+test('a yearly February 29 is edited as a leap day', () => {
+  expect(toIsoDate(findExactOccurrence(LEAP_DAY, 2027))).toBe('2028-02-29');
+});
+
+test.each([
+  ['2026-12-31', 'none'],
+  ['2027-01-28', 'aboard'],
+  ['2027-01-29', 'crewChange'],
+  ['2027-01-30', 'home'],
+  ['2027-02-12', 'crewChange'],
+])('%s is marked %s', (date, expected) => {
+  expect(getWhereabouts(buildSchedule(buildRecords()), toDayNumber(date))).toBe(expected);
+});
+
+test('a schedule change reports the dates gained and lost at home', () => {
+  const personalDates = [
+    { id: 'first', name: 'Dentist', year: 2027, month: 1, dayOfMonth: 30 },
+    { id: 'second', name: 'Wedding', year: 2027, month: 2, dayOfMonth: 13 },
+  ];
+  const after = buildSchedule(
+    buildRecords({ rotations: [buildRotation({ startDate: '2027-01-04' })] }),
+  );
+  expect(
+    compareOccasions(
+      { personalDates, showHolidays: false },
+      buildSchedule(buildRecords()),
+      after,
+      toDayNumber('2027-01-10'),
+    ),
+  ).toMatchObject({
+    gained: [{ label: 'Wedding' }],
+    lost: [{ label: 'Dentist' }],
+  });
+});
