@@ -10,7 +10,7 @@ function createNativeProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(lucide-react-native|nativewind|'),
+      pattern.replace('(?!(', '(?!(country-to-currency|lucide-react-native|nativewind|'),
     ),
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNative.ts'],
     moduleNameMapper,

@@ -6,3 +6,5 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+
+beforeEach(() => jest.clearAllMocks());

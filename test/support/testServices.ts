@@ -1,11 +1,11 @@
 import { createAppStore } from '@/store/appStore';
 import { createRecordStorage } from '@/store/storage/recordStorage';
 
+import { buildRecords, US_LOCALE } from './builders';
 import { createFakeCrashReporter } from '../standIns/fakeCrashReporter';
 import { createFakeFiles } from '../standIns/fakeFiles';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
 import { createMemoryRepository } from '../standIns/memoryRepository';
-import { buildRecords, US_LOCALE } from './builders';
 
 /** The clock reads noon on 2027-01-10 in Chicago. Without `records`, storage is a fresh install. */
 export function createTestServices(records) {

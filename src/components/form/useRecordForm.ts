@@ -22,6 +22,8 @@ import { useAppState, useAppStore } from '@/providers/AppProvider';
 import type { RecordsAction } from '@/store/actions/action';
 import { selectToday } from '@/store/selectors';
 
+import { useHistoryGuard } from './useHistoryGuard';
+
 interface RecordFormOptions<Input extends FieldValues, Output> {
   /** Must be a stable reference. */
   createSchema(fields: FieldSchemas): z.ZodType<Output, Input>;
@@ -70,12 +72,16 @@ export function useRecordForm<Input extends FieldValues, Output>(
         cancelLabel: 'Keep editing',
         isDestructive: true,
       }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (!canLeave) return;
+    phase.current = 'done';
+    navigation.dispatch(data.action);
   });
 
   function leaveForm() {
     goBack(parentPath);
   }
+
+  useHistoryGuard(() => isDirty && phase.current !== 'done', leaveForm);
 
   function showSaveError(error: unknown) {
     const field = error instanceof ValidationError ? error.field : undefined;

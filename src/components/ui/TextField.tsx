@@ -22,11 +22,10 @@ export function TextField({ label, hint, error, accessory, ...inputProps }: Text
           aria-invalid={!!error}
           accessibilityHint={error ?? hint}
           autoComplete="off"
-          placeholderTextColor={palette.secondary}
           selectionColor={palette.accent}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-0 flex-1 rounded-control border bg-surface px-3 py-3 font-regular text-[1rem] text-primary',
+            'min-w-0 flex-1 rounded-control border bg-surface px-3 py-3 font-regular text-[1rem] text-primary placeholder:text-secondary',
             inputProps.multiline ? 'min-h-24' : 'min-h-12',
             error ? 'border-danger focus:border-danger' : 'border-outline focus:border-accent',
           )}

@@ -86,8 +86,11 @@ export function DayForm({ day }: { day: DayNumber }) {
   });
 
   function removeRange({ from, to }: DayRange) {
-    if (!dispatchWithUndo(removeOverrides(toIsoDate(from), toIsoDate(to)), 'Override removed.'))
-      return;
+    const action = combineActions(
+      setDayNote(date, form.values.note),
+      removeOverrides(toIsoDate(from), toIsoDate(to)),
+    );
+    if (!dispatchWithUndo(action, 'Override removed.')) return;
     form.allowLeaving();
     returnToCalendar();
   }

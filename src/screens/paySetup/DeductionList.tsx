@@ -11,6 +11,7 @@ import { toCents } from '@/domain/pay/money';
 import type { Deduction } from '@/domain/records/pay';
 import { openRecord } from '@/hooks/navigation';
 import { useDispatch } from '@/hooks/useDispatch';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useAppState } from '@/providers/AppProvider';
 import { moveDeduction } from '@/store/actions/pay';
 import { selectFormatters } from '@/store/selectors';
@@ -18,6 +19,7 @@ import { selectFormatters } from '@/store/selectors';
 export function DeductionList() {
   const deductions = sortDeductions(useAppState((state) => state.records.deductions));
   const { formatMoney, formatDecimal, formatIsoDate } = useAppState(selectFormatters);
+  const { isStacked } = useScreenLayout();
   const tryDispatch = useDispatch();
   const [isReordering, setIsReordering] = useState(false);
 
@@ -51,7 +53,7 @@ export function DeductionList() {
             />
           </View>
           {isReordering && (
-            <>
+            <View className={isStacked ? 'gap-2' : 'flex-row gap-2'}>
               <IconButton
                 label={`Move ${deduction.name} up`}
                 icon={ArrowUpIcon}
@@ -64,7 +66,7 @@ export function DeductionList() {
                 disabled={index === deductions.length - 1}
                 onPress={() => tryDispatch(moveDeduction(deduction.id, 1))}
               />
-            </>
+            </View>
           )}
         </View>
       ))}

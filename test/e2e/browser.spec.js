@@ -1,0 +1,145 @@
+const { test, expect } = require('./fixtures');
+const backupV1 = require('../fixtures/backup-v1.json');
+
+test('a logged ride-over survives a reload', async ({ app, page }) => {
+  await app.completeOnboarding('28/14', '1/1/2027');
+  await app.pressControl('Calendar', 'tab');
+  await page.getByTestId('day-2027-01-29').click();
+  await app.pressControl('Log ride-over');
+  await app.pressControl('Save');
+  await expect(page).toHaveURL('/calendar?month=2027-01');
+  await page.reload();
+  await expect(page.getByTestId('day-2027-01-29')).toHaveAccessibleName(/ride-over/);
+});
+
+test('going home early on January 20 puts the user at home', async ({ app, page }) => {
+  await app.setToday('2027-01-20');
+  await app.completeOnboarding('28/14', '1/1/2027');
+  await page.goto('/day/2027-01-20');
+  await app.pressControl('Go home early');
+  await app.pressControl('Save');
+  await expect(page.getByRole('button', { name: /January 2[1-8], 2027, off hitch/ })).toHaveCount(
+    8,
+  );
+  await app.pressControl('Home', 'tab');
+  await expect(page.getByTestId('home-day')).toHaveText('Day 1 of 23 off');
+});
+
+test('a swipe turns the month and updates the URL', async ({ app, page }) => {
+  await app.restoreBackup(backupV1);
+  await page.goto('/calendar?month=2027-01');
+  await page.getByTestId('day-2027-01-15').hover();
+  const { y, height } = await page.getByTestId('day-2027-01-15').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(60, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+  await expect(page).toHaveURL('/calendar?month=2027-02');
+});
+
+test('a typed date opens that day', async ({ app, page }) => {
+  await app.restoreBackup(backupV1);
+  await app.pressControl('Calendar', 'tab');
+  await app.pressControl('January 2027, go to a date');
+  await app.fillFields({ Date: 'Dec 25 2030' });
+  await app.pressControl('Go');
+  await expect(page).toHaveURL('/day/2030-12-25');
+  await app.pressControl('Back');
+  await expect(page.getByTestId('day-2030-12-25')).toBeVisible();
+});
+
+test('the date picker jumps to another decade', async ({ app, page }) => {
+  await page.goto('/onboarding');
+  for (const name of [
+    'Pick from calendar',
+    'January 2027, choose a year',
+    'Next decade',
+    '2032',
+    'Mar 2032',
+  ]) {
+    await app.pressControl(name);
+  }
+  await page.getByTestId('day-2032-03-09').click();
+  await expect(page.getByLabel('First day on')).toHaveValue('Mar 9, 2032');
+});
+
+test('the browser’s back button asks before discarding a form', async ({ app, page }) => {
+  await app.completeOnboarding('28/14', '1/1/2027');
+  await app.pressControl('Add a credential');
+  await app.fillFields({ Name: 'Radio license' });
+  await page.evaluate(() => history.back());
+  await app.pressControl('Keep editing');
+  await expect(page.getByLabel('Name')).toHaveValue('Radio license');
+});
+
+test('blocked browser storage gives a failed write', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    Object.defineProperty(window, 'localStorage', {
+      get() {
+        throw new DOMException('Access is denied.', 'SecurityError');
+      },
+    });
+  });
+  await page.goto('/');
+  await app.submitForm({ 'First day on': '1/1/2027' }, ['28/14']);
+  await expect(page.getByText('Couldn’t save')).toBeInViewport();
+});
+
+test('a truncated backup is refused and changes nothing', async ({ app, page }) => {
+  await app.restoreBackup(backupV1);
+  await page.goto('/settings');
+  const readStorage = () => page.evaluate(() => ({ ...localStorage }));
+  const before = await readStorage();
+  await app.pickBackupFile(JSON.stringify(backupV1).slice(0, 500));
+  await expect(page.getByRole('dialog')).toContainText('cut off');
+  expect(await readStorage()).toEqual(before);
+});
+
+test('deleting all data empties the browser’s storage', async ({ app, page }) => {
+  await app.restoreBackup(backupV1);
+  await app.pressControl('Settings');
+  await app.pressControl('Delete all data');
+  await app.fillFields({ 'Type DELETE to confirm': 'DELETE' });
+  await app.pressControl('Delete everything');
+  await expect(page).toHaveURL('/onboarding');
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+});
+
+test('every tab works after the network is lost', async ({ app, page, context }) => {
+  await app.restoreBackup(backupV1);
+  await page.goto('/', { waitUntil: 'networkidle' });
+  await context.setOffline(true);
+  for (const name of ['Credentials', 'Pay', 'Calendar']) await app.pressControl(name, 'tab');
+  await app.pressControl('Share schedule');
+  expect(await app.downloadText('Calendar file')).toContain('BEGIN:VEVENT');
+});
+
+for (const format of ['Letter', 'A4']) {
+  test(`the year calendar prints on one ${format} page`, async ({ app, page, context }) => {
+    await app.restoreBackup(backupV1);
+    await app.pressControl('Calendar', 'tab');
+    await app.pressControl('Share schedule');
+    const html = await app.readPrintedHtml('Year on one page');
+    const printPage = await context.newPage();
+    await printPage.setContent(html);
+    const pdf = await printPage.pdf({ format });
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  });
+}
+
+test.describe('in de-DE', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('the week starts on Monday', async ({ app, page }) => {
+    await app.completeOnboarding('28/14', '1.1.2027');
+    await page.goto('/calendar?month=2027-08');
+    const sunday = await page.getByTestId('day-2027-08-01').boundingBox();
+    const monday = await page.getByTestId('day-2027-08-02').boundingBox();
+    expect(monday.y).toBeGreaterThan(sunday.y);
+  });
+
+  test('a decimal comma is read as euros and cents', async ({ app, page }) => {
+    await page.goto('/pay-setup');
+    await app.fillFields({ 'Day rate': '312,50' });
+    await expect(page.getByText('312,50 €', { exact: true })).toBeVisible();
+  });
+});

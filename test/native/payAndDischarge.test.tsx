@@ -1,0 +1,108 @@
+import { screen, within } from 'expo-router/testing-library';
+
+import { buildOverride, buildPayProfile } from '../support/builders';
+import {
+  fillFields,
+  pressControl,
+  readStoredRecords,
+  renderApp,
+  renderWithRecords,
+} from '../support/renderApp';
+
+function getCheckAmount(payday, name) {
+  return within(screen.getByTestId(`check-${payday}`)).getByTestId(`check-${name}`);
+}
+
+test('a deduction that exceeds the gross carries over', async () => {
+  await renderApp('/pay');
+  await pressControl('Set up pay');
+  await fillFields({
+    'Day rate': '$100',
+    Payday: '1/22/27',
+    'Last day that check covers': '1/14/27',
+  });
+  await pressControl('Save');
+  await pressControl('Add deduction');
+  await pressControl('Child support', 'radio');
+  await fillFields({ Amount: '3,000' });
+  await pressControl('Save');
+  await pressControl('See my checks');
+  expect(getCheckAmount('2027-01-22', 'net')).toHaveTextContent('$0.00');
+  expect(getCheckAmount('2027-01-22', 'carried')).toHaveTextContent('$1,600.00');
+});
+
+test('a ride-over raises the gross by the amount that its preview shows', async () => {
+  await renderWithRecords('/day/2027-01-29', { payProfile: buildPayProfile() });
+  await pressControl('Log ride-over');
+  expect(screen.getByText('Adds $150.00')).toBeOnTheScreen();
+  await pressControl('Save');
+  await pressControl('Pay', 'tab');
+  expect(getCheckAmount('2027-02-19', 'gross')).toHaveTextContent('$150.00');
+});
+
+test('a changed rate is not saved until it is called a raise or a correction', async () => {
+  const services = await renderWithRecords('/pay-profile', { payProfile: buildPayProfile() });
+  await fillFields({ 'Day rate': '120' });
+  await pressControl('Save');
+  expect(screen.getByText('Choose one.')).toBeOnTheScreen();
+  expect(readStoredRecords(services)).toMatchObject({
+    payProfile: { dayRate: '100.00' },
+    rateChanges: [],
+  });
+});
+
+test('saving an unchanged form keeps a month-end period anchor', async () => {
+  const payProfile = buildPayProfile({
+    frequency: 'monthly',
+    periodAnchor: '2027-01-31',
+    firstPayday: '2027-03-05',
+  });
+  const services = await renderWithRecords('/pay-profile', { payProfile });
+  await pressControl('Save');
+  expect(screen).toHavePathname('/pay');
+  expect(readStoredRecords(services).payProfile).toMatchObject(payProfile);
+});
+
+test('extending the rotation back completes an incomplete check', async () => {
+  await renderWithRecords('/pay', {
+    payProfile: buildPayProfile({ periodAnchor: '2026-12-11', firstPayday: '2027-01-01' }),
+  });
+  expect(screen.getByTestId('check-2027-01-01')).toHaveTextContent(/Incomplete/);
+  await pressControl('Extend rotation back');
+  await pressControl('Extend');
+  expect(getCheckAmount('2027-01-01', 'gross')).toHaveTextContent('$700.00');
+});
+
+test('a hitch with one sick day is 27 days served', async () => {
+  await renderWithRecords('/discharge?from=2027-01-01&to=2027-01-28', {
+    overrides: [buildOverride('2027-01-05', 'sick')],
+  });
+  expect(screen.getByTestId('discharge-total')).toHaveTextContent('27');
+  expect(screen.getByText('9 served so far · 18 still scheduled')).toBeOnTheScreen();
+});
+
+test('a reversed range gets a message and no total', async () => {
+  await renderApp('/discharge?from=2027-01-09&to=2027-01-02');
+  expect(screen.getByText('The end can’t be before the start.')).toBeOnTheScreen();
+  expect(screen.queryByTestId('discharge-total')).toBeNull();
+});
+
+test('an invalid adjustment gets a message at each field', async () => {
+  await renderApp('/adjustment/new');
+  await fillFields({ Days: '366', Date: '1/5/27' });
+  await pressControl('Save');
+  expect(screen.getByHintText('Enter a whole number from -365 to 365.')).toHaveAccessibleName(
+    'Days',
+  );
+  expect(screen.getByHintText('Enter a reason.')).toHaveAccessibleName('Reason');
+});
+
+test('deleting an adjustment updates the total', async () => {
+  await renderWithRecords('/discharge', {
+    adjustments: [{ id: 'yard', date: '2027-01-05', days: -2, reason: 'Shipyard' }],
+  });
+  await pressControl(/Shipyard/);
+  await pressControl('Delete adjustment');
+  await pressControl('Delete');
+  expect(screen.getByTestId('discharge-total')).toHaveTextContent('10');
+});

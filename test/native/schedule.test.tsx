@@ -1,0 +1,137 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildOverride, buildRecords, buildRotation } from '../support/builders';
+import {
+  advanceTime,
+  fillFields,
+  pressControl,
+  readStoredRecords,
+  renderApp,
+  renderWithRecords,
+  resumeApp,
+} from '../support/renderApp';
+import { createTestServices, injectWriteFailures } from '../support/testServices';
+
+function renderHomeAt(instant) {
+  const services = createTestServices(buildRecords());
+  services.clock.now = Date.parse(instant);
+  return renderApp('/', services);
+}
+
+async function completeOnboarding(startDate, services = createTestServices()) {
+  await renderApp('/', services);
+  await pressControl('28/14', 'radio');
+  await fillFields({ 'First day on': startDate });
+  await pressControl('Save');
+}
+
+test('onboarding mid-hitch leads to the hitch day and the relief date', async () => {
+  await completeOnboarding('1/1/2027');
+  expect(screen.getByTestId('home-day')).toHaveTextContent('Day 10 of 28');
+  expect(screen.getByTestId('home-remaining')).toHaveTextContent('18 days remaining');
+  expect(screen.getByTestId('home-date')).toHaveTextContent('Fri, Jan 29');
+});
+
+test('onboarding with the next day on shows the user at home', async () => {
+  await completeOnboarding('Jan 15 2027');
+  expect(screen.getByTestId('home-day')).toHaveTextContent('Day 10 of 14 off');
+});
+
+test('a failed write shows a toast and keeps the form filled', async () => {
+  const services = createTestServices();
+  injectWriteFailures(services);
+  await completeOnboarding('1/1/2027', services);
+  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('First day on')).toHaveDisplayValue('1/1/2027');
+});
+
+test('Home counts the days off', async () => {
+  await renderHomeAt('2027-02-05T18:00:00Z');
+  expect(screen.getByTestId('home-day')).toHaveTextContent('Day 8 of 14 off');
+  expect(screen.getByTestId('home-date')).toHaveTextContent('Fri, Feb 12');
+});
+
+test.each([
+  ['left open', () => advanceTime(120_000)],
+  ['resumed', resumeApp],
+])('Home moves past midnight when %s', async (_name, passMidnight) => {
+  const { clock } = await renderHomeAt('2027-01-28T23:59:00-06:00');
+  clock.now += 120_000;
+  await passMidnight();
+  expect(screen.getByTestId('home-day')).toHaveTextContent('Day 1 of 14 off');
+});
+
+test('Home follows a change of time zone', async () => {
+  const { clock } = await renderApp('/');
+  clock.timeZone = 'Pacific/Auckland';
+  await resumeApp();
+  expect(screen.getByTestId('home-day')).toHaveTextContent('Day 11 of 28');
+});
+
+test('an on day offers no ride-over', async () => {
+  await renderApp('/calendar');
+  fireEvent.press(screen.getByTestId('day-2027-01-20'));
+  expect(screen.getByRole('button', { name: 'Sick day' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Log ride-over' })).toBeNull();
+});
+
+describe('after going home early', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderApp('/day/2027-01-10');
+    await pressControl('Go home early');
+    await pressControl('Save');
+  });
+
+  test('the calendar turns the rest of the hitch off', () => {
+    expect(screen.getByTestId('day-2027-01-10')).toHaveAccessibleName(/went home early/);
+    expect(screen.getByTestId('day-2027-01-28')).toHaveAccessibleName(/off hitch/);
+  });
+
+  test('the phone gives haptic feedback', () => {
+    expect(services.haptics.signalSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  test('undo removes the override', async () => {
+    await pressControl('Undo');
+    expect(readStoredRecords(services).overrides).toEqual([]);
+  });
+});
+
+test('removing an override keeps a note that was typed but not yet saved', async () => {
+  const services = await renderWithRecords('/day/2027-01-05', {
+    overrides: [buildOverride('2027-01-05', 'sick')],
+  });
+  await fillFields({ Note: 'Felt better' });
+  await pressControl('Remove override');
+  expect(readStoredRecords(services)).toMatchObject({
+    overrides: [],
+    notes: [{ text: 'Felt better' }],
+  });
+});
+
+test('a rotation change names the rotation that it replaces', async () => {
+  await renderWithRecords('/rotation/new', {
+    rotations: [buildRotation(), buildRotation({ startDate: '2027-06-01', daysOn: 14 })],
+  });
+  await fillFields({ 'First day on': '3/1/2027' });
+  await pressControl('Save');
+  expect(screen.getByText(/replaces 14 on, 14 off from Jun 1, 2027/)).toBeOnTheScreen();
+});
+
+test.each(['/', '/calendar', '/discharge'])(
+  '%s leads to the overrides that need review',
+  async (url) => {
+    await renderWithRecords(url, { overrides: [buildOverride('2027-01-05', 'rideOver')] });
+    await pressControl('Review');
+    expect(screen.getByTestId('flagged-2027-01-05')).toBeOnTheScreen();
+  },
+);
+
+test('leaving a changed form asks first', async () => {
+  await renderApp('/day/2027-01-20');
+  await fillFields({ Note: 'Lock delay' });
+  await pressControl('Back');
+  await pressControl('Keep editing');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lock delay');
+});

@@ -1,0 +1,48 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { AppProvider } from '@/providers/AppProvider';
+import { createRecordStorage } from '@/store/storage/recordStorage';
+
+import { buildRecords } from './builders';
+import { createTestServices } from './testServices';
+
+export async function advanceTime(milliseconds = 100) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Renders the real routes at `url`, with stand-ins for every service. */
+export async function renderApp(url, services = createTestServices(buildRecords())) {
+  renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <AppProvider services={services}>{children}</AppProvider>,
+  });
+  await advanceTime();
+  await advanceTime();
+  return services;
+}
+
+export function renderWithRecords(url, recordFields) {
+  return renderApp(url, createTestServices(buildRecords(recordFields)));
+}
+
+export async function pressControl(name, role = 'button') {
+  await act(async () => void fireEvent.press(screen.getByRole(role, { name })));
+  await advanceTime();
+}
+
+export async function fillFields(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  }
+}
+
+export async function resumeApp() {
+  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  await act(async () => listeners.forEach(([, listener]) => listener('active')));
+  await advanceTime();
+}
+
+export function readStoredRecords(services) {
+  return createRecordStorage(services.repositories).getRecords();
+}
