@@ -1,6 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
+import { PausedWhenBlurred } from '@/components/PausedWhenBlurred';
 import type { IconComponent } from '@/components/ui/Icon';
 import { CalendarDaysIcon, HouseIcon, IdCardIcon, WalletIcon } from '@/components/ui/icons';
 import { ContentColumn } from '@/components/ui/Screen';
@@ -37,6 +38,7 @@ export function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <Dock {...props} />}
+      screenLayout={({ children }) => <PausedWhenBlurred>{children}</PausedWhenBlurred>}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       {TABS.map(({ name }) => (

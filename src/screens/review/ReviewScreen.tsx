@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { PausedWhenBlurred } from '@/components/PausedWhenBlurred';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
@@ -43,25 +44,27 @@ export function ReviewScreen() {
   const { flagged } = useAppState(selectSchedule);
   return (
     <Screen title="Needs review" isList onBack={() => goBack('/')}>
-      <CardList
-        items={flagged}
-        getKey={({ override }) => override.id}
-        renderItem={(item) => <FlaggedCard {...item} />}
-        header={
-          flagged.length > 0 ? (
-            <Text color="secondary">
-              These days no longer fit your schedule. They count for nothing now, and count again if
-              they fit again.
-            </Text>
-          ) : (
-            <EmptyState
-              icon={CircleCheckIcon}
-              title="Nothing to review"
-              message="Every day you logged fits your schedule."
-            />
-          )
-        }
-      />
+      <PausedWhenBlurred>
+        <CardList
+          items={flagged}
+          getKey={({ override }) => override.id}
+          renderItem={(item) => <FlaggedCard {...item} />}
+          header={
+            flagged.length > 0 ? (
+              <Text color="secondary">
+                These days no longer fit your schedule. They count for nothing now, and count again
+                if they fit again.
+              </Text>
+            ) : (
+              <EmptyState
+                icon={CircleCheckIcon}
+                title="Nothing to review"
+                message="Every day you logged fits your schedule."
+              />
+            )
+          }
+        />
+      </PausedWhenBlurred>
     </Screen>
   );
 }
