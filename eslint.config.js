@@ -23,7 +23,11 @@ const APP_MODULES = {
   regex: '^@/(domain|store|services|screens|registry|providers)/',
   message: 'The UI kit must not depend on the domain.',
 };
-const SHIPPED_CODE_BANS = [DEVELOPMENT_CODE, ADAPTERS, PACKAGE_INDEXES];
+const ZOD_INDEX = {
+  regex: '^zod$',
+  message: 'Import zod/v3: the version 4 entry bundles and evaluates all of its locales at launch.',
+};
+const SHIPPED_CODE_BANS = [ZOD_INDEX, DEVELOPMENT_CODE, ADAPTERS, PACKAGE_INDEXES];
 
 const HERMES_GAPS = [
   'MemberExpression[property.name=/^(toSorted|groupBy|randomUUID|formatToParts)$/]',

@@ -1,3 +1,8 @@
+import AnchorIcon from 'lucide-react-native/icons/anchor';
+import AwardIcon from 'lucide-react-native/icons/award';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import IdCardIcon from 'lucide-react-native/icons/id-card';
+import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 
 import {
@@ -15,7 +20,6 @@ import { selectFormatters, selectToday } from '@/store/selectors';
 
 import type { BadgeProps } from './ui/Badge';
 import type { IconComponent } from './ui/Icon';
-import { AnchorIcon, AwardIcon, FileTextIcon, IdCardIcon, StethoscopeIcon } from './ui/icons';
 import { ListRow } from './ui/ListRow';
 
 const STATUS_BADGES: Record<CredentialStatus, BadgeProps> = {

@@ -1,9 +1,9 @@
+import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { useAppStore } from '@/providers/AppProvider';
 
 import { Button } from './ui/Button';
-import { TrashIcon } from './ui/icons';
 import { Dialog } from './ui/Sheet';
 import { TextField } from './ui/TextField';
 

@@ -1,8 +1,9 @@
+import CompassIcon from 'lucide-react-native/icons/compass';
+
 import { resetToHome } from '@/hooks/navigation';
 
 import { Button } from './ui/Button';
 import { EmptyState } from './ui/EmptyState';
-import { CompassIcon } from './ui/icons';
 import { Screen } from './ui/Screen';
 
 export function NotFoundScreen() {

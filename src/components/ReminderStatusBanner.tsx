@@ -1,9 +1,9 @@
+import BellOffIcon from 'lucide-react-native/icons/bell-off';
 import { Linking } from 'react-native';
 
 import { useAppState, useAppStore } from '@/providers/AppProvider';
 
 import { Banner } from './ui/Banner';
-import { BellOffIcon } from './ui/icons';
 
 /**
  * Explains why reminders cannot fire. `offersPrompt` also covers a permission that has not been

@@ -1,21 +1,20 @@
+import BanknoteIcon from 'lucide-react-native/icons/banknote';
+import CalendarHeartIcon from 'lucide-react-native/icons/calendar-heart';
+import CircleMinusIcon from 'lucide-react-native/icons/circle-minus';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import HouseIcon from 'lucide-react-native/icons/house';
+import IdCardIcon from 'lucide-react-native/icons/id-card';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import ShipIcon from 'lucide-react-native/icons/ship';
+import ThermometerIcon from 'lucide-react-native/icons/thermometer';
+
 import type { DayMarkKind } from '@/domain/dayMarks';
 import type { Whereabouts } from '@/domain/planning/occasions';
 import type { DayStatus } from '@/domain/schedule/schedule';
 
 import type { BadgeProps } from './ui/Badge';
 import type { IconComponent } from './ui/Icon';
-import {
-  BanknoteIcon,
-  CalendarHeartIcon,
-  CircleMinusIcon,
-  ClockIcon,
-  FlagIcon,
-  HouseIcon,
-  IdCardIcon,
-  PencilIcon,
-  ShipIcon,
-  ThermometerIcon,
-} from './ui/icons';
 import type { Tone } from './ui/tones';
 
 interface IconStyle {

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { MILLISECONDS_PER_DAY, type DayNumber } from './dates';
 import { ValidationError } from './errors';
@@ -10,6 +10,7 @@ import {
   type RecordKey,
   type Records,
 } from './records';
+import { timestampSchema } from './records/primitives';
 import type { Settings } from './records/settings';
 import { findDuplicate } from './records/validation';
 
@@ -41,7 +42,7 @@ const headerSchema = z.object({
 });
 const backupSchema = recordsSchema.extend({
   version: z.literal(FORMAT_VERSION),
-  exportedAt: z.iso.datetime({ offset: true }),
+  exportedAt: timestampSchema,
 });
 
 export interface Backup {
@@ -125,7 +126,9 @@ export function parseBackup(fileText: string): Backup {
   }
 
   const result = backupSchema.safeParse(json, {
-    error: (issue) => (issue.input === undefined ? 'It is missing.' : 'Its value isn’t allowed.'),
+    errorMap: (_issue, { data }) => ({
+      message: data === undefined ? 'It is missing.' : 'Its value isn’t allowed.',
+    }),
   });
   if (!result.success) {
     const { path, message } = result.error.issues[0]!;

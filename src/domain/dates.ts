@@ -61,6 +61,16 @@ export function getYearRange(year: number): DayRange {
   return { from: createDay(year, 1, 1), to: createDay(year, 12, 31) };
 }
 
+export type CalendarUnit = 'month' | 'year';
+
+/** Returns the month or year that is `offset` units from the one that contains `day`. */
+export function getUnitRange(unit: CalendarUnit, day: DayNumber, offset = 0): DayRange {
+  const { year, month } = getDateParts(day);
+  return unit === 'year'
+    ? getYearRange(year + offset)
+    : getMonthRange(createDay(year, month + offset, 1));
+}
+
 /** Returns the 12 months that start on `today`. */
 export function getNextTwelveMonths(today: DayNumber): DayRange {
   return { from: today, to: addMonths(today, 12) - 1 };

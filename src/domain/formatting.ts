@@ -18,6 +18,7 @@ const MONTH_FIRST_PATTERNS = {
   weekdayYear: 'EEE, MMM d, yyyy',
   full: 'EEEE, MMMM d, yyyy',
   monthYear: 'MMMM yyyy',
+  year: 'yyyy',
 };
 
 const DAY_FIRST_PATTERNS = {

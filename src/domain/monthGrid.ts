@@ -7,6 +7,8 @@ import {
   type DayRange,
 } from './dates';
 
+export const MAX_ROW_COUNT = 6;
+
 export interface MonthGrid {
   range: DayRange;
   /** The number of empty cells before the first of the month. */

@@ -30,7 +30,10 @@ export function useBackupExport() {
         const exportedAt = new Date(clock.getNow()).toISOString();
         const content = serializeBackup({ exportedAt, records: store.getState().records });
         await files.shareFile({ baseName: getBaseName('backup'), extension: 'json', content });
-        tryDispatch(updateSettings(getExportStatus(exportedAt)));
+        tryDispatch(
+          updateSettings(getExportStatus(exportedAt)),
+          'Exported, but the date of this export couldn’t be saved.',
+        );
       }),
     exportRawData: () =>
       runFileTask((files) =>

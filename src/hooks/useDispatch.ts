@@ -19,12 +19,12 @@ export function showErrorToast(message: string): void {
 /** Returns a function that dispatches an action, shows a failure as a toast, and reports success. */
 export function useDispatch() {
   const store = useAppStore();
-  return function tryDispatch(action: RecordsAction): boolean {
+  return function tryDispatch(action: RecordsAction, failureMessage?: string): boolean {
     try {
       store.dispatch(action);
       return true;
     } catch (error) {
-      showErrorToast(getErrorMessage(error));
+      showErrorToast(getErrorMessage(error, failureMessage));
       return false;
     }
   };

@@ -1,9 +1,12 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
+import HouseIcon from 'lucide-react-native/icons/house';
+import IdCardIcon from 'lucide-react-native/icons/id-card';
+import WalletIcon from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
 
 import { PausedWhenBlurred } from '@/components/PausedWhenBlurred';
 import type { IconComponent } from '@/components/ui/Icon';
-import { CalendarDaysIcon, HouseIcon, IdCardIcon, WalletIcon } from '@/components/ui/icons';
 import { ContentColumn } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 

@@ -9,8 +9,8 @@ import { useAppState } from '@/providers/AppProvider';
 import { MONTH_NAMES } from '@/registry/calendarNames';
 import { selectToday } from '@/store/selectors';
 
+import { CalendarStepper } from './CalendarStepper';
 import { MonthCalendar } from './MonthCalendar';
-import { MonthStepper } from './MonthStepper';
 
 const YEARS_PER_PAGE = 10;
 
@@ -80,8 +80,9 @@ export function DatePicker({ selectedDay, onSelectDay }: DatePickerProps) {
     return <MonthChooser initialYear={getDateParts(monthDay).year} onSelect={selectMonth} />;
   return (
     <>
-      <MonthStepper
-        monthDay={monthDay}
+      <CalendarStepper
+        unit="month"
+        day={monthDay}
         onChange={setMonthDay}
         labelAction={{ name: 'choose a year', onPress: () => setIsChoosingMonth(true) }}
       />

@@ -1,11 +1,11 @@
-import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { memo, useMemo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { CappedText } from '@/components/ui/Text';
 import { DAYS_PER_WEEK, toIsoDate, type DayNumber } from '@/domain/dates';
 import type { DayMark } from '@/domain/dayMarks';
-import { buildMonthGrid, listWeekdays } from '@/domain/monthGrid';
+import { buildMonthGrid, listWeekdays, MAX_ROW_COUNT } from '@/domain/monthGrid';
 import { DAY_STATUS_LABELS } from '@/domain/schedule/labels';
 import { listDayStatuses } from '@/domain/schedule/schedule';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -19,12 +19,12 @@ import {
 } from '@/store/selectors';
 import { FONT_SIZES } from '@/theme/tokens';
 
+import { CellOverlay } from './CellOverlay';
 import { buildMonthPaths, type CellMetrics } from './monthPaths';
 import { ShapeLayers } from './ShapeLayers';
 
 /** Two digits fill the band at this fraction of the cell width. */
 const MAX_FONT_FRACTION = 0.55;
-const MAX_ROW_COUNT = 6;
 const MARK_RADIUS = 3;
 const MARK_ROW_HEIGHT = 14;
 /** Leaves room above the first row for the roof of the home-early shape. */
@@ -44,6 +44,19 @@ function getCellMetrics(width: number, fontScale: number): CellMetrics & { fontS
     markRadius: MARK_RADIUS,
     fontSize,
   };
+}
+
+function createCellStyles({ width, height, radius, fontSize }: ReturnType<typeof getCellMetrics>) {
+  return StyleSheet.create({
+    cell: {
+      width,
+      height,
+      fontSize,
+      lineHeight: 2 * radius,
+      paddingTop: TOP_INSET,
+      paddingBottom: MARK_ROW_HEIGHT,
+    },
+  });
 }
 
 const WeekdayRow = memo(function WeekdayRow({ cellWidth }: { cellWidth: number }) {
@@ -90,23 +103,16 @@ export function MonthCalendar({
   const { formatDate } = useAppState(selectFormatters);
   const grid = buildMonthGrid(monthDay, useAppState(selectFirstWeekday));
   const statuses = listDayStatuses(useAppState(selectSchedule), grid.range);
-  const metrics = getCellMetrics(width, useFontScale());
+  const fontScale = useFontScale();
+  const metrics = useMemo(() => getCellMetrics(width, fontScale), [width, fontScale]);
+  const styles = useMemo(() => createCellStyles(metrics), [metrics]);
   const gridSize = {
     width: metrics.width * DAYS_PER_WEEK,
     height: metrics.height * (hasFixedHeight ? MAX_ROW_COUNT : grid.rowCount),
   };
-  const cellStyle = {
-    width: metrics.width,
-    height: metrics.height,
-    paddingTop: TOP_INSET,
-    paddingBottom: MARK_ROW_HEIGHT,
-    lineHeight: 2 * metrics.radius,
-    fontSize: metrics.fontSize,
-  };
 
   const cells = statuses.map((status, dayIndex) => {
     const day = grid.range.from + dayIndex;
-    const cellIndex = grid.leadingCellCount + dayIndex;
     const labelParts = [
       formatDate(day, 'full'),
       DAY_STATUS_LABELS[status].toLowerCase(),
@@ -115,18 +121,14 @@ export function MonthCalendar({
     ];
     return (
       <Text
-        key={cellIndex}
+        key={dayIndex}
         role="button"
         testID={`day-${toIsoDate(day)}`}
         aria-label={labelParts.join(', ')}
         allowFontScaling={false}
         onPress={() => onSelectDay(day)}
-        className={`absolute text-center font-semibold active:opacity-40 web:select-none ${status === 'none' ? 'text-secondary' : 'text-primary'}`}
-        style={{
-          ...cellStyle,
-          left: (cellIndex % DAYS_PER_WEEK) * metrics.width,
-          top: Math.floor(cellIndex / DAYS_PER_WEEK) * metrics.height,
-        }}
+        className={`text-center font-semibold active:opacity-40 web:select-none ${status === 'none' ? 'text-secondary' : 'text-primary'}`}
+        style={styles.cell}
       >
         {dayIndex + 1}
       </Text>
@@ -140,12 +142,17 @@ export function MonthCalendar({
         <Svg aria-hidden {...gridSize}>
           <ShapeLayers
             paths={buildMonthPaths(
-              { grid, statuses, marks, highlightedDay: highlightedDay ?? today },
+              [{ grid, statuses, origin: { x: 0, y: 0 } }],
+              marks,
+              highlightedDay ?? today,
               metrics,
             )}
           />
         </Svg>
-        {cells}
+        <CellOverlay>
+          <View style={{ width: grid.leadingCellCount * metrics.width }} />
+          {cells}
+        </CellOverlay>
       </View>
     </View>
   );

@@ -24,8 +24,13 @@ function buildCirclePath(x: number, y: number, radius: number): string {
 
 /** `points` are offsets from the center, in units of the radius. */
 function createPolygonBuilder(...points: [number, number][]): Shape['buildPath'] {
-  return (x, y, radius) =>
-    `M${points.map(([dx, dy]) => `${(x + dx * radius).toFixed(1)} ${(y + dy * radius).toFixed(1)}`).join('L')}Z`;
+  const roundCoordinate = (value: number) => Math.round(value * 10) / 10;
+  return (x, y, radius) => {
+    const vertices = points.map(
+      ([dx, dy]) => `${roundCoordinate(x + dx * radius)} ${roundCoordinate(y + dy * radius)}`,
+    );
+    return `M${vertices.join('L')}Z`;
+  };
 }
 
 const buildSquarePath = createPolygonBuilder([-1, -1], [1, -1], [1, 1], [-1, 1]);

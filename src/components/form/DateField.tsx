@@ -1,9 +1,9 @@
+import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { DatePicker } from '@/components/calendar/DatePicker';
 import { IconButton } from '@/components/ui/Button';
-import { CalendarDaysIcon } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { DayNumber } from '@/domain/dates';

@@ -1,10 +1,10 @@
+import TrashIcon from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useConfirmation } from '@/components/ui/ConfirmationProvider';
-import { TrashIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { CollectionKey } from '@/domain/records';

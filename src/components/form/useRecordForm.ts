@@ -10,7 +10,7 @@ import {
   type Path,
   type PathValue,
 } from 'react-hook-form';
-import type * as z from 'zod';
+import type { z } from 'zod/v3';
 
 import { useConfirmation, type ConfirmationRequest } from '@/components/ui/ConfirmationProvider';
 import { ValidationError } from '@/domain/errors';
@@ -26,7 +26,7 @@ import { useHistoryGuard } from './useHistoryGuard';
 
 interface RecordFormOptions<Input extends FieldValues, Output> {
   /** Must be a stable reference. */
-  createSchema(fields: FieldSchemas): z.ZodType<Output, Input>;
+  createSchema(fields: FieldSchemas): z.ZodType<Output, z.ZodTypeDef & { typeName: string }, Input>;
   defaultValues: NoInfer<Input>;
   /** The screen that the form returns to after a deep link. */
   parentPath: string;
@@ -131,5 +131,6 @@ export type RecordForm<Input extends FieldValues, Output> = ReturnType<
 >;
 
 /** The form that `useRecordForm` returns for the schema factory `CreateSchema`. */
-export type FormOf<CreateSchema extends (fields: FieldSchemas) => z.ZodType<unknown, FieldValues>> =
-  RecordForm<z.input<ReturnType<CreateSchema>>, z.output<ReturnType<CreateSchema>>>;
+export type FormOf<
+  CreateSchema extends (fields: FieldSchemas) => z.ZodType<unknown, z.ZodTypeDef, FieldValues>,
+> = RecordForm<z.input<ReturnType<CreateSchema>>, z.output<ReturnType<CreateSchema>>>;

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
+import InfoIcon from 'lucide-react-native/icons/info';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
-import { InfoIcon, TriangleAlertIcon } from './icons';
 import { Text } from './Text';
 import { TONES } from './tones';
 

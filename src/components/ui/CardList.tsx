@@ -6,6 +6,9 @@ import { ContentColumn } from './Screen';
 /** These lists are re-sorted and replaced rather than prepended to, so the offset must stay put. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+/** The library's default on phones. Its browser default renders twice as many off-screen rows. */
+const DRAW_DISTANCE = 250;
+
 interface CardListProps<Item> {
   items: readonly Item[];
   header?: ReactNode;
@@ -19,6 +22,7 @@ export function CardList<Item>({ items, header, footer, getKey, renderItem }: Ca
   return (
     <FlashList
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getKey}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       renderItem={({ item }) => <ContentColumn className="pt-3">{renderItem(item)}</ContentColumn>}

@@ -1,7 +1,8 @@
+import InfoIcon from 'lucide-react-native/icons/info';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 
 import { Button } from './Button';
-import { InfoIcon, TriangleAlertIcon } from './icons';
 import { Dialog } from './Sheet';
 
 export interface ConfirmationRequest {

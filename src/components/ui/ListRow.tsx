@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { Children, createContext, use, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { Badge, type BadgeProps } from './Badge';
 import { CARD_CLASSES } from './Card';
 import { Icon, IconTile, type IconComponent } from './Icon';
-import { ChevronRightIcon } from './icons';
 import { Text } from './Text';
 import type { Tone } from './tones';
 

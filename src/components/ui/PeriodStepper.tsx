@@ -1,8 +1,10 @@
+import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { ChevronDownIcon, ChevronLeftIcon, ChevronRightIcon } from './icons';
 import { CappedText } from './Text';
 
 /** The longest month name fits between the arrows of a 320-point screen at this size. */

@@ -1,6 +1,6 @@
+import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
-import { PlusIcon } from './icons';
 import { ListRow, RowGroup } from './ListRow';
 
 const COLLAPSED_ROW_COUNT = 5;

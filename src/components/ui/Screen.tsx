@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_MAX_WIDTH, TWO_COLUMN_MAX_WIDTH, useScreenLayout } from '@/hooks/useScreenLayout';
 
 import { IconButton } from './Button';
-import { ChevronLeftIcon } from './icons';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
 import { CappedText } from './Text';
 

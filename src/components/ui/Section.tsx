@@ -1,10 +1,11 @@
+import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
+import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 
 import { Icon } from './Icon';
-import { ChevronDownIcon, ChevronUpIcon } from './icons';
 import { Text } from './Text';
 
 export function SectionTitle({ title }: { title: string }) {

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +9,6 @@ import { ThemeScope } from '@/theme/ThemeProvider';
 
 import { IconButton } from './Button';
 import { IconTile, type IconComponent } from './Icon';
-import { XIcon } from './icons';
 import { KeyboardInsetView } from './keyboard';
 import { Text } from './Text';
 import type { Tone } from './tones';

@@ -1,10 +1,11 @@
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { CircleCheckIcon, TriangleAlertIcon } from './icons';
 import { Text } from './Text';
 
 /** Keeps the toast above the dock and above a form's Save button. */

@@ -1,6 +1,6 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
-import { toIsoDate, type DayNumber } from '../dates';
+import { toIsoDate, type DayNumber, type IsoDate } from '../dates';
 import type { Locale } from '../locale';
 import { parseDate } from './parseDate';
 import { parseAmount, parseInteger, parsePercent } from './parseNumber';
@@ -8,17 +8,30 @@ import type { ParseResult } from './parseResult';
 import { parseTime } from './parseTime';
 import { moneySchema, percentSchema, shortTextSchema } from '../records/primitives';
 
-function createTextSchema<Value>(parseText: (text: string) => ParseResult<Value>) {
+/** A schema from typed text to `Output`. */
+type TextSchema<Output> = z.ZodType<Output, z.ZodTypeDef, string>;
+
+export interface FieldSchemas {
+  date: TextSchema<IsoDate>;
+  time: TextSchema<string>;
+  integer: TextSchema<number>;
+  amount: TextSchema<string>;
+  percent: TextSchema<string>;
+}
+
+function createTextSchema<Value>(
+  parseText: (text: string) => ParseResult<Value>,
+): TextSchema<Value> {
   return z.string().transform((text, context) => {
     const result = parseText(text);
     if (result.ok) return result.value;
-    context.addIssue({ code: 'custom', message: result.error });
+    context.addIssue({ code: 'custom', message: result.error, fatal: true });
     return z.NEVER;
   });
 }
 
 /** Outputs null for blank text, and applies `schema` to any other text. */
-export function allowBlank<Output>(schema: z.ZodType<Output, string>) {
+export function allowBlank<Output>(schema: TextSchema<Output>): TextSchema<Output | null> {
   return z
     .string()
     .transform((text) => text.trim() || null)
@@ -26,7 +39,7 @@ export function allowBlank<Output>(schema: z.ZodType<Output, string>) {
 }
 
 /** Returns schemas from typed text to record values. Pipe `integer` into the record's own schema. */
-export function createFieldSchemas(locale: Locale, today: DayNumber) {
+export function createFieldSchemas(locale: Locale, today: DayNumber): FieldSchemas {
   return {
     date: createTextSchema((text) => parseDate(text, locale.dateOrder, today)).transform(toIsoDate),
     time: createTextSchema(parseTime),
@@ -36,8 +49,6 @@ export function createFieldSchemas(locale: Locale, today: DayNumber) {
   };
 }
 
-export type FieldSchemas = ReturnType<typeof createFieldSchemas>;
-
 /**
  * For a form whose fields apply only in some cases: call the result inside a zod transform for each
  * field that applies. A failure becomes an issue at that field, and the transform's output is unused.
@@ -45,7 +56,7 @@ export type FieldSchemas = ReturnType<typeof createFieldSchemas>;
 export function createFieldReader<Values>(values: Values, context: z.RefinementCtx) {
   return function readField<Output>(
     name: keyof Values & string,
-    schema: z.ZodType<Output>,
+    schema: z.ZodType<Output, z.ZodTypeDef, unknown>,
   ): Output {
     const result = schema.safeParse(values[name]);
     if (result.success) return result.data;
@@ -55,6 +66,9 @@ export function createFieldReader<Values>(values: Values, context: z.RefinementC
 }
 
 /** A yes-or-no question that has no default: null is unanswered. */
-export const answerSchema = z.boolean().nullable().pipe(z.boolean('Choose one.'));
+export const answerSchema = z
+  .boolean()
+  .nullable()
+  .pipe(z.boolean({ message: 'Choose one.' }));
 
 export const optionalTextSchema = allowBlank(shortTextSchema);

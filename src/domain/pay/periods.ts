@@ -1,5 +1,5 @@
 import {
-  createDay,
+  getUnitRange,
   getDateParts,
   getMonthRange,
   toDayNumber,
@@ -41,8 +41,7 @@ export function getRepeatDay(date: IsoDate, keepDayOfMonth: boolean): number {
 
 /** Returns `repeatDay` of the month `monthOffset` months from `day`, clamped to the month's length. */
 export function getMonthlyDay(day: DayNumber, monthOffset: number, repeatDay: number): DayNumber {
-  const { year, month } = getDateParts(day);
-  const { from, to } = getMonthRange(createDay(year, month + monthOffset, 1));
+  const { from, to } = getUnitRange('month', day, monthOffset);
   return Math.min(from + repeatDay - 1, to);
 }
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import {
   allowMissing,
@@ -10,22 +10,25 @@ import {
   timestampSchema,
 } from './primitives';
 
-export const credentialSchema = z
-  .object({
-    id: idSchema,
-    type: z.enum(['mmc', 'twic', 'medical', 'endorsement', 'other']),
-    name: createNameSchema('Enter a name.'),
-    number: allowMissing(shortTextSchema),
-    issueDate: allowMissing(isoDateSchema),
-    expiryDate: isoDateSchema,
-    reminderDays: createIntegerSchema(0, 365),
-    notificationId: allowMissing(z.string()),
-    updatedAt: timestampSchema,
-  })
-  .refine(({ issueDate, expiryDate }) => issueDate === null || issueDate <= expiryDate, {
+export const credentialFieldsSchema = z.object({
+  id: idSchema,
+  type: z.enum(['mmc', 'twic', 'medical', 'endorsement', 'other']),
+  name: createNameSchema('Enter a name.'),
+  number: allowMissing(shortTextSchema),
+  issueDate: allowMissing(isoDateSchema),
+  expiryDate: isoDateSchema,
+  reminderDays: createIntegerSchema(0, 365),
+  notificationId: allowMissing(z.string()),
+  updatedAt: timestampSchema,
+});
+
+export const credentialSchema = credentialFieldsSchema.refine(
+  ({ issueDate, expiryDate }) => issueDate === null || issueDate <= expiryDate,
+  {
     path: ['issueDate'],
-    error: 'The issue date can’t be after the expiry date.',
-  });
+    message: 'The issue date can’t be after the expiry date.',
+  },
+);
 
 export type Credential = z.infer<typeof credentialSchema>;
 export type CredentialType = Credential['type'];

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { credentialSchema } from './credentials';
 import { deductionSchema, extraPaySchema, payProfileSchema, rateChangeSchema } from './pay';
@@ -24,7 +24,7 @@ export const recordsSchema = z.object({
   assignments: z.array(assignmentSchema).default([]),
   goals: z.array(goalSchema).default([]),
   personalDates: z.array(personalDateSchema).default([]),
-  settings: settingsSchema.prefault({}),
+  settings: settingsSchema.default({}),
 });
 
 export type Records = z.infer<typeof recordsSchema>;

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { createDay, getDateParts, MIN_YEAR } from '../dates';
 import {
@@ -23,7 +23,7 @@ export const personalDateSchema = z
   .refine(
     ({ year, month, dayOfMonth }) =>
       getDateParts(createDay(year ?? LEAP_YEAR, month, dayOfMonth)).month === month,
-    { path: ['dayOfMonth'], error: 'That date doesn’t exist.' },
+    { path: ['dayOfMonth'], message: 'That date doesn’t exist.' },
   );
 
 export type PersonalDate = z.infer<typeof personalDateSchema>;

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { DATE_TOO_EARLY_MESSAGE, MIN_YEAR } from '../dates';
 
@@ -9,14 +9,15 @@ export const MAX_STORED_YEAR = 2199;
 export const idSchema = z.string().min(1).max(100);
 
 /** The upper limit does not depend on today, so a wrong device clock cannot invalidate a record. */
-export const isoDateSchema = z.iso
+export const isoDateSchema = z
+  .string()
   .date('That date doesn’t exist.')
   .refine((date) => date >= `${MIN_YEAR}-01-01`, DATE_TOO_EARLY_MESSAGE)
   .refine((date) => date <= `${MAX_STORED_YEAR}-12-31`, 'That date is too far in the future.');
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+export const timestampSchema = z.string().datetime({ offset: true });
 
-export const timeSchema = z.iso.time({ precision: -1, error: 'That time doesn’t exist.' });
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'That time doesn’t exist.');
 
 export const moneySchema = z
   .string()
@@ -49,10 +50,10 @@ export function createNameSchema(emptyMessage: string, maxLength = MAX_NAME_LENG
 
 export function createIntegerSchema(min: number, max: number) {
   const message = `Enter a whole number from ${min} to ${max}.`;
-  return z.int(message).min(min, message).max(max, message);
+  return z.number({ message }).int(message).min(min, message).max(max, message);
 }
 
 /** Accepts a missing or null value, and outputs null for both. */
-export function allowMissing<Schema extends z.ZodType>(schema: Schema) {
+export function allowMissing<Value>(schema: z.ZodType<Value>) {
   return schema.nullable().default(null);
 }

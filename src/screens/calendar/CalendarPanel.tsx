@@ -1,21 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
+import { CalendarStepper } from '@/components/calendar/CalendarStepper';
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
-import { MonthStepper } from '@/components/calendar/MonthStepper';
-import { YearStepper } from '@/components/calendar/YearStepper';
-import { Button } from '@/components/ui/Button';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import {
-  addMonths,
-  createDay,
   findDateLimitError,
   getDateParts,
-  getMonthRange,
-  getYearRange,
-  isInRange,
+  getUnitRange,
   toIsoDate,
   type DayNumber,
 } from '@/domain/dates';
@@ -31,9 +23,8 @@ import { JumpToDateSheet } from './JumpToDateSheet';
 import { Legend } from './Legend';
 import { SwipeArea } from './SwipeArea';
 import { useCalendarPeriod } from './useCalendarPeriod';
+import { ViewToolbar } from './ViewToolbar';
 import { YearCalendar } from './YearCalendar';
-
-const MAX_VIEW_LABEL_FONT_SIZE = 20;
 
 export function CalendarPanel() {
   const today = useAppState(selectToday);
@@ -44,20 +35,11 @@ export function CalendarPanel() {
   const [{ view, day }, showPeriod] = useCalendarPeriod();
   const [isJumpOpen, setIsJumpOpen] = useState(false);
 
-  const isMonthView = view === 'month';
   const { year } = getDateParts(day);
-  const range = isMonthView ? getMonthRange(day) : getYearRange(year);
+  const range = getUnitRange(view, day);
   const marks = listCalendarMarks(records, showHolidays, range);
   const showMonth = (monthDay: DayNumber) => showPeriod({ view: 'month', day: monthDay });
   const jumpAction = { name: 'go to a date', onPress: () => setIsJumpOpen(true) };
-  const viewSegments = [
-    {
-      label: 'Month',
-      isSelected: isMonthView,
-      onPress: () => showMonth(isInRange(today, range) ? today : day),
-    },
-    { label: 'Year', isSelected: !isMonthView, onPress: () => showPeriod({ view: 'year', day }) },
-  ];
 
   function openDay(selectedDay: DayNumber) {
     const limitError = findDateLimitError(selectedDay, today);
@@ -73,34 +55,20 @@ export function CalendarPanel() {
 
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <SegmentedControl
-            label="View"
-            segments={viewSegments}
-            maxFontSize={MAX_VIEW_LABEL_FONT_SIZE}
-          />
-        </View>
-        <Button label="Today" onPress={() => showPeriod({ view, day: today })} />
-      </View>
-      {isMonthView ? (
-        <MonthStepper monthDay={day} onChange={showMonth} labelAction={jumpAction} />
-      ) : (
-        <YearStepper
-          year={year}
-          onChange={(nextYear) => showPeriod({ view, day: createDay(nextYear, 1, 1) })}
-          labelAction={jumpAction}
-        />
-      )}
+      <ViewToolbar view={view} year={year} onChange={showPeriod} />
+      <CalendarStepper
+        unit={view}
+        day={day}
+        onChange={(nextDay) => showPeriod({ view, day: nextDay })}
+        labelAction={jumpAction}
+      />
       <Text testID="calendar-totals" size="small" color="secondary" className="text-center">
         {formatLocationCounts(countDaysByLocation(schedule, range))}
       </Text>
       <SwipeArea
-        onSwipe={(offset) =>
-          showPeriod({ view, day: addMonths(day, isMonthView ? offset : 12 * offset) })
-        }
+        onSwipe={(offset) => showPeriod({ view, day: getUnitRange(view, day, offset).from })}
       >
-        {isMonthView ? (
+        {view === 'month' ? (
           <MonthCalendar monthDay={day} width={columnWidth} marks={marks} onSelectDay={openDay} />
         ) : (
           <YearCalendar year={year} marks={marks} onSelectMonth={showMonth} />

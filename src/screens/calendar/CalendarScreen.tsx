@@ -1,9 +1,9 @@
+import ShareIcon from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
 import { MissingScheduleBanner } from '@/components/MissingScheduleBanner';
 import { ReviewBanner } from '@/components/ReviewBanner';
 import { IconButton } from '@/components/ui/Button';
-import { ShareIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { Columns } from '@/components/ui/Section';
 import { useAppState } from '@/providers/AppProvider';

@@ -1,8 +1,10 @@
+import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import MessageSquareIcon from 'lucide-react-native/icons/message-square';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { CalendarPlusIcon, FileTextIcon, MessageSquareIcon } from '@/components/ui/icons';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';

@@ -43,10 +43,13 @@ export function useCalendarPeriod() {
     }, [navigation, pendingPeriod]),
   );
 
-  function showPeriod({ view, day }: CalendarPeriod) {
-    const { from, to } = getAllowedRange(today);
-    setPendingPeriod({ view, day: getMonthRange(Math.min(Math.max(day, from), to)).from });
-  }
+  const showPeriod = useCallback(
+    ({ view, day }: CalendarPeriod) => {
+      const { from, to } = getAllowedRange(today);
+      setPendingPeriod({ view, day: getMonthRange(Math.min(Math.max(day, from), to)).from });
+    },
+    [today],
+  );
 
   const monthDay = parseDayParam(`${monthParam}-01`, today);
   const yearDay = parseDayParam(`${yearParam}-01-01`, today);

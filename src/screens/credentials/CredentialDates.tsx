@@ -1,10 +1,10 @@
+import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 
 import { useParsedDate } from '@/components/form/DateField';
 import { FormDateField } from '@/components/form/fields';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { RefreshCwIcon } from '@/components/ui/icons';
 import { findCurrentMmc } from '@/domain/credentials';
 import { addMonths, toDayNumber } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';

@@ -1,9 +1,11 @@
+import IdCardIcon from 'lucide-react-native/icons/id-card';
+import PlusIcon from 'lucide-react-native/icons/plus';
+
 import { CredentialRow } from '@/components/CredentialRow';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IdCardIcon, PlusIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { sortByExpiry } from '@/domain/credentials';
 import { toDayNumber } from '@/domain/dates';

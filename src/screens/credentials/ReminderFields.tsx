@@ -1,9 +1,10 @@
+import BellOffIcon from 'lucide-react-native/icons/bell-off';
+
 import { FormTextField } from '@/components/form/fields';
 import { useFieldSchemas } from '@/components/form/useRecordForm';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Banner } from '@/components/ui/Banner';
 import { ChoiceField } from '@/components/ui/Chip';
-import { BellOffIcon } from '@/components/ui/icons';
 import { findUpcomingReminderDay, REMINDER_TIME } from '@/domain/reminders';
 import { useAppState, useServices } from '@/providers/AppProvider';
 import { MMC_REMINDER_DAYS, REMINDER_DAY_PRESETS } from '@/registry/credentials';

@@ -1,11 +1,11 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import type { FormOf } from '@/components/form/useRecordForm';
 import { allowBlank, optionalTextSchema, type FieldSchemas } from '@/domain/input/fieldSchemas';
-import { credentialSchema } from '@/domain/records/credentials';
+import { credentialFieldsSchema } from '@/domain/records/credentials';
 
 export function createCredentialFormSchema(fields: FieldSchemas) {
-  const { type, name, reminderDays } = credentialSchema.shape;
+  const { type, name, reminderDays } = credentialFieldsSchema.shape;
   return z.object({
     type,
     name,

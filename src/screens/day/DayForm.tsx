@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
+import CalendarHeartIcon from 'lucide-react-native/icons/calendar-heart';
 
 import { FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { CalendarHeartIcon } from '@/components/ui/icons';
 import { countDays, toIsoDate, type DayNumber, type DayRange } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
 import { DAY_STATUS_LABELS } from '@/domain/schedule/labels';

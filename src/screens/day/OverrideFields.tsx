@@ -1,3 +1,4 @@
+import CheckIcon from 'lucide-react-native/icons/check';
 import { useMemo } from 'react';
 
 import { STATUS_ICONS } from '@/components/dayPresentation';
@@ -5,7 +6,6 @@ import { FormChoiceField, FormDateField } from '@/components/form/fields';
 import type { FormOf } from '@/components/form/useRecordForm';
 import { Button } from '@/components/ui/Button';
 import { EqualRow } from '@/components/ui/EqualRow';
-import { CheckIcon } from '@/components/ui/icons';
 import { toIsoDate, type DayNumber } from '@/domain/dates';
 import type { OverrideKind } from '@/domain/records/schedule';
 import { planScheduleShift } from '@/domain/schedule/rotationChanges';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { FormChoiceField, FormDateField, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -20,7 +20,7 @@ const REPEAT_OPTIONS = [
 
 function createSchema(fields: FieldSchemas) {
   return z.object({
-    name: personalDateSchema.shape.name,
+    name: personalDateSchema.innerType().shape.name,
     date: fields.date,
     isYearly: z.boolean(),
   });

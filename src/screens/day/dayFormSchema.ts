@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { allowBlank, createFieldReader, type FieldSchemas } from '@/domain/input/fieldSchemas';
 import { noteSchema } from '@/domain/records/primitives';

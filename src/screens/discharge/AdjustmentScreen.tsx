@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { FormDateField, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';

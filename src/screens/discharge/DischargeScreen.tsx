@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { DayRange } from '@/domain/dates';
 import { buildServiceReport, type ServiceReport } from '@/domain/seaService/report';
-import { goBack, openRecord } from '@/hooks/navigation';
+import { goBack, openRecord, useRouteParam } from '@/hooks/navigation';
 import { useAppState } from '@/providers/AppProvider';
 import { selectFormatters, selectServiceLog, selectToday } from '@/store/selectors';
 
@@ -13,7 +13,7 @@ import { ProgressSection } from './ProgressSection';
 import { QueryFields } from './QueryFields';
 import { RecordSections } from './RecordSections';
 import { ReportDetails } from './ReportDetails';
-import { useServiceQuery } from './useServiceQuery';
+import { useServiceQuery, type RangeParams } from './useServiceQuery';
 
 const ADD_ADJUSTMENT_ACTION = { label: 'Add those days', onPress: () => openRecord('adjustment') };
 
@@ -48,10 +48,10 @@ function ReportTotal({ report, range }: { report: ServiceReport; range: DayRange
   );
 }
 
-export function DischargeScreen() {
+function DischargeCalculator({ params }: { params: RangeParams }) {
   const today = useAppState(selectToday);
   const log = useAppState(selectServiceLog);
-  const queryState = useServiceQuery();
+  const queryState = useServiceQuery(params);
   const { range, vesselName } = queryState;
   const query = range && { range, vesselName, today };
   const report = query && buildServiceReport(log, query);
@@ -81,4 +81,9 @@ export function DischargeScreen() {
       <ProgressSection />
     </Screen>
   );
+}
+
+export function DischargeScreen() {
+  const params = { from: useRouteParam('from'), to: useRouteParam('to') };
+  return <DischargeCalculator key={JSON.stringify(params)} params={params} />;
 }

@@ -1,7 +1,9 @@
+import AnchorIcon from 'lucide-react-native/icons/anchor';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import TargetIcon from 'lucide-react-native/icons/target';
 import { memo } from 'react';
 
 import type { IconComponent } from '@/components/ui/Icon';
-import { PlusIcon, AnchorIcon, TargetIcon } from '@/components/ui/icons';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { DateField } from '@/components/form/DateField';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
@@ -13,9 +15,13 @@ const MAX_VESSEL_SHORTCUTS = 4;
 export function QueryFields({ query }: { query: ServiceQueryState }) {
   const log = useAppState(selectServiceLog);
   const quickRanges = listQuickRanges(log.schedule, useAppState(selectToday));
-  const selectedRange = quickRanges
-    .filter(({ from, to }) => from === query.range?.from && to === query.range.to)
-    .at(-1);
+  // Two quick ranges can cover the same days, so the one that was pressed takes precedence.
+  const [pressedLabel, setPressedLabel] = useState<string>();
+  const matchingRanges = quickRanges.filter(
+    ({ from, to }) => from === query.range?.from && to === query.range.to,
+  );
+  const selectedRange =
+    matchingRanges.find(({ label }) => label === pressedLabel) ?? matchingRanges.at(-1);
   const vesselNamesByKey = new Map(
     log.assignments.map(({ assignment }) => [
       getVesselKey(assignment.vesselName),
@@ -33,7 +39,10 @@ export function QueryFields({ query }: { query: ServiceQueryState }) {
             label={range.label}
             isWide
             isSelected={range === selectedRange}
-            onPress={() => query.setRange(range)}
+            onPress={() => {
+              setPressedLabel(range.label);
+              query.setRange(range);
+            }}
           />
         ))}
       </ChipRow>

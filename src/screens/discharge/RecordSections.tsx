@@ -1,6 +1,7 @@
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import ShipIcon from 'lucide-react-native/icons/ship';
 import { memo } from 'react';
 
-import { PencilIcon, ShipIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { RecordGroup } from '@/components/ui/RecordGroup';
 import { Section } from '@/components/ui/Section';

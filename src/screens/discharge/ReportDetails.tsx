@@ -1,5 +1,7 @@
+import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+
 import { Card } from '@/components/ui/Card';
-import { FileSpreadsheetIcon, FileTextIcon } from '@/components/ui/icons';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';

@@ -3,17 +3,17 @@ import { useState } from 'react';
 import { useParsedDate } from '@/components/form/DateField';
 import { toIsoDate, type DayRange } from '@/domain/dates';
 import { getYearToDate } from '@/domain/seaService/quickRanges';
-import { parseDayParam, useRouteParam } from '@/hooks/navigation';
+import { parseDayParam } from '@/hooks/navigation';
 import { useAppState } from '@/providers/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
+export type RangeParams = Partial<Record<keyof DayRange, string>>;
 export type ServiceQueryState = ReturnType<typeof useServiceQuery>;
 
-/** Holds the calculator's typed range and vessel. The range starts as the route's `from` and `to`. */
-export function useServiceQuery() {
+/** Holds the calculator's typed range and vessel. The range starts as `params`, or as this year. */
+export function useServiceQuery(params: RangeParams) {
   const today = useAppState(selectToday);
   const { formatDate } = useAppState(selectFormatters);
-  const params = { from: useRouteParam('from'), to: useRouteParam('to') };
 
   /** An invalid parameter stays as text, so that its field shows the error. */
   function getInitialText(end: keyof DayRange): string {

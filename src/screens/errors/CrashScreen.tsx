@@ -1,9 +1,9 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { TriangleAlertIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { useBackupExport } from '@/hooks/useBackup';
 import { useServices } from '@/providers/AppProvider';

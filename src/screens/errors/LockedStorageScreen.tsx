@@ -1,7 +1,8 @@
+import LockIcon from 'lucide-react-native/icons/lock';
+
 import { DeleteAllButton } from '@/components/DeleteAllButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { LockIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { useBackupExport, useBackupRestore } from '@/hooks/useBackup';
 import { useAppState, useAppStore } from '@/providers/AppProvider';

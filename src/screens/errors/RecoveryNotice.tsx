@@ -1,7 +1,7 @@
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ShieldCheckIcon } from '@/components/ui/icons';
 import { Dialog } from '@/components/ui/Sheet';
 
 export function RecoveryNotice() {

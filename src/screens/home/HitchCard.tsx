@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
 import { STATUS_ICONS } from '@/components/dayPresentation';
 import { Icon } from '@/components/ui/Icon';
-import { ChevronRightIcon } from '@/components/ui/icons';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { CappedText, Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
+import DownloadIcon from 'lucide-react-native/icons/download';
 
 import { CredentialRow } from '@/components/CredentialRow';
 import { MARK_ICONS, WHEREABOUTS_BADGES } from '@/components/dayPresentation';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Button } from '@/components/ui/Button';
-import { DownloadIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { isExportOverdue } from '@/domain/backup';
 import { listUrgentCredentials } from '@/domain/credentials';

@@ -1,9 +1,11 @@
 import { Redirect, router } from 'expo-router';
+import AnchorIcon from 'lucide-react-native/icons/anchor';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
+import SettingsIcon from 'lucide-react-native/icons/settings';
 
 import { ReviewBanner } from '@/components/ReviewBanner';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { AnchorIcon, RepeatIcon, SettingsIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { Columns } from '@/components/ui/Section';
 import { hasUserRecords } from '@/domain/records';

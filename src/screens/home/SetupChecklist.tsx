@@ -1,8 +1,12 @@
 import { router } from 'expo-router';
+import CheckIcon from 'lucide-react-native/icons/check';
+import DownloadIcon from 'lucide-react-native/icons/download';
+import IdCardIcon from 'lucide-react-native/icons/id-card';
+import WalletIcon from 'lucide-react-native/icons/wallet';
+import XIcon from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
-import { CheckIcon, DownloadIcon, IdCardIcon, WalletIcon, XIcon } from '@/components/ui/icons';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useDispatch } from '@/hooks/useDispatch';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { YearStepper } from '@/components/calendar/YearStepper';
+import { CalendarStepper } from '@/components/calendar/CalendarStepper';
 import { ReviewBanner } from '@/components/ReviewBanner';
 import { CardList } from '@/components/ui/CardList';
-import { getDateParts } from '@/domain/dates';
+import { getDateParts, getYearRange } from '@/domain/dates';
 import type { PayLedger } from '@/domain/pay/ledger';
 import { parseDayParam, useRouteParam } from '@/hooks/navigation';
 import { useAppState } from '@/providers/AppProvider';
@@ -14,7 +14,8 @@ import { YearSummary } from './YearSummary';
 
 export function PayOverview({ ledger }: { ledger: PayLedger }) {
   const today = useAppState(selectToday);
-  const { year } = getDateParts(parseDayParam(`${useRouteParam('year')}-01-01`, today) ?? today);
+  const day = parseDayParam(`${useRouteParam('year')}-01-01`, today) ?? today;
+  const { year } = getDateParts(day);
   const nextPayday = ledger.getNextPayday(today);
   return (
     <CardList
@@ -24,10 +25,11 @@ export function PayOverview({ ledger }: { ledger: PayLedger }) {
       header={
         <>
           <ReviewBanner />
-          <YearStepper
-            year={year}
-            minYear={Math.min(ledger.firstYear, getDateParts(today).year)}
-            onChange={(nextYear) => router.setParams({ year: String(nextYear) })}
+          <CalendarStepper
+            unit="year"
+            day={day}
+            minDay={Math.min(getYearRange(ledger.firstYear).from, today)}
+            onChange={(nextDay) => router.setParams({ year: String(getDateParts(nextDay).year) })}
           />
           <YearSummary ledger={ledger} year={year} />
         </>

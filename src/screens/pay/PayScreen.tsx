@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
+import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
+import WalletIcon from 'lucide-react-native/icons/wallet';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SlidersHorizontalIcon, WalletIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { useAppState } from '@/providers/AppProvider';
 import { selectPayLedger } from '@/store/selectors';

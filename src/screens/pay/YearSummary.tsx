@@ -1,4 +1,7 @@
 import { router } from 'expo-router';
+import BanknoteIcon from 'lucide-react-native/icons/banknote';
+import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
+import TrendingUpIcon from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
 
 import { MissingScheduleBanner } from '@/components/MissingScheduleBanner';
@@ -6,7 +9,6 @@ import { BarChart } from '@/components/ui/BarChart';
 import { Button } from '@/components/ui/Button';
 import { EqualRow } from '@/components/ui/EqualRow';
 import { HeadlineFigure } from '@/components/ui/HeadlineFigure';
-import { BanknoteIcon, FileSpreadsheetIcon, TrendingUpIcon } from '@/components/ui/icons';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { getDateParts, getNextTwelveMonths, toIsoDate } from '@/domain/dates';

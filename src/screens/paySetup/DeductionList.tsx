@@ -1,8 +1,10 @@
+import ArrowDownIcon from 'lucide-react-native/icons/arrow-down';
+import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
+import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
-import { ArrowDownIcon, ArrowUpIcon, PlusIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';

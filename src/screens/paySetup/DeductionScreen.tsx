@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import {
   FormAmountField,

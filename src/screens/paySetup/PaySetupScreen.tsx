@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import BanknoteIcon from 'lucide-react-native/icons/banknote';
+import TrendingUpIcon from 'lucide-react-native/icons/trending-up';
+import WalletIcon from 'lucide-react-native/icons/wallet';
 
 import { Button } from '@/components/ui/Button';
-import { BanknoteIcon, TrendingUpIcon, WalletIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { RecordGroup } from '@/components/ui/RecordGroup';
 import { Screen } from '@/components/ui/Screen';

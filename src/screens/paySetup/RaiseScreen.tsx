@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { FormAmountField, FormDateField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { FormAmountField } from '@/components/form/fields';
 import { useFieldSchemas } from '@/components/form/useRecordForm';
@@ -18,7 +18,7 @@ function createSchema(fields: FieldSchemas) {
     })
     .refine(({ gross, taken }) => taken <= gross, {
       path: ['taken'],
-      error: 'This can’t be more than the gross.',
+      message: 'This can’t be more than the gross.',
     });
 }
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import type { FormOf } from '@/components/form/useRecordForm';
 import type { IsoDate } from '@/domain/dates';
@@ -11,7 +11,7 @@ import {
 import { findPayCalendarError } from '@/domain/pay/calendarRules';
 import { buildPayCalendar, type StubDates } from '@/domain/pay/calendarSetup';
 import { FIXED_PERIOD_DAYS, getRepeatDay, type PayFrequency } from '@/domain/pay/periods';
-import { payProfileSchema } from '@/domain/records/pay';
+import { payProfileFieldsSchema } from '@/domain/records/pay';
 
 const ZERO_AMOUNT = '0.00';
 
@@ -30,7 +30,7 @@ export function findAmbiguousPayday(
 export function createStubDatesSchema(fields: FieldSchemas) {
   return z
     .object({
-      frequency: payProfileSchema.shape.frequency,
+      frequency: payProfileFieldsSchema.shape.frequency,
       firstPayday: fields.date,
       periodEnd: fields.date,
       secondPayday: z.string(),
@@ -67,14 +67,14 @@ export function createStubDatesSchema(fields: FieldSchemas) {
 export function createRatesSchema(fields: FieldSchemas) {
   return z
     .object({
-      basis: payProfileSchema.shape.basis,
+      basis: payProfileFieldsSchema.shape.basis,
       dayRate: z.string(),
       annualSalary: z.string(),
       dockRate: z.string(),
       rideOverRate: z.string(),
       sickPaid: z.boolean(),
       sickRate: z.string(),
-      crewChangePay: payProfileSchema.shape.crewChangePay.unwrap(),
+      crewChangePay: payProfileFieldsSchema.shape.crewChangePay.removeDefault(),
     })
     .transform((values, context) => {
       const readField = createFieldReader(values, context);

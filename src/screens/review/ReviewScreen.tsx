@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 
 import { PausedWhenBlurred } from '@/components/PausedWhenBlurred';
 import { Button } from '@/components/ui/Button';
@@ -6,7 +7,6 @@ import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EqualRow } from '@/components/ui/EqualRow';
-import { CircleCheckIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { toDayNumber } from '@/domain/dates';

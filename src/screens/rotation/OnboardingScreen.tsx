@@ -1,5 +1,6 @@
+import UploadIcon from 'lucide-react-native/icons/upload';
+
 import { Button } from '@/components/ui/Button';
-import { UploadIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { hasUserRecords } from '@/domain/records';
 import { resetToHome } from '@/hooks/navigation';

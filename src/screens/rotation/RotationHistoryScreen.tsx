@@ -1,6 +1,7 @@
+import RepeatIcon from 'lucide-react-native/icons/repeat';
+
 import { ReviewBanner } from '@/components/ReviewBanner';
 import { Button } from '@/components/ui/Button';
-import { RepeatIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';

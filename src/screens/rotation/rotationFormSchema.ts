@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { allowBlank, type FieldSchemas } from '@/domain/input/fieldSchemas';
 import { rotationSchema } from '@/domain/records/schedule';
@@ -16,7 +16,7 @@ export function createRotationFormSchema(fields: FieldSchemas) {
       ({ startDate, effectiveFrom }) => effectiveFrom === null || effectiveFrom <= startDate,
       {
         path: ['effectiveFrom'],
-        error: 'This can’t be after the first day on.',
+        message: 'This can’t be after the first day on.',
       },
     );
 }

@@ -1,4 +1,8 @@
-import { InfoIcon, LockIcon, ShieldCheckIcon, TriangleAlertIcon } from '@/components/ui/icons';
+import InfoIcon from 'lucide-react-native/icons/info';
+import LockIcon from 'lucide-react-native/icons/lock';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/hooks/navigation';

@@ -1,4 +1,7 @@
-import { DownloadIcon, TriangleAlertIcon, UploadIcon } from '@/components/ui/icons';
+import DownloadIcon from 'lucide-react-native/icons/download';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import UploadIcon from 'lucide-react-native/icons/upload';
+
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';

@@ -1,5 +1,5 @@
 import countryToCurrency from 'country-to-currency';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -12,11 +12,14 @@ import { selectCurrency } from '@/store/selectors';
 const COMMON_CURRENCIES = ['USD', 'CAD', 'EUR', 'GBP', 'AUD', 'MXN'];
 
 function createSchema() {
-  const knownCurrency = z.enum(
-    Object.values(countryToCurrency),
-    'Enter a three-letter currency code, such as USD.',
-  );
-  return z.object({ currency: z.string().trim().toUpperCase().pipe(knownCurrency) });
+  const knownCodes: string[] = Object.values(countryToCurrency);
+  return z.object({
+    currency: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .refine((code) => knownCodes.includes(code), 'Enter a currency code, such as USD.'),
+  });
 }
 
 export function CurrencyScreen() {

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import BanknoteIcon from 'lucide-react-native/icons/banknote';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 
 import { DeleteAllButton } from '@/components/DeleteAllButton';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/Chip';
-import { BanknoteIcon, RepeatIcon, ShieldCheckIcon } from '@/components/ui/icons';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';

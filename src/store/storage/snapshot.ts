@@ -1,5 +1,5 @@
 import { str as computeChecksum } from 'crc-32';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import {
   createEmptyRecords,
@@ -18,9 +18,9 @@ export const SNAPSHOT_KEYS = [...RECORD_KEYS, 'manifest'] as const;
 export type Snapshot = Partial<Record<RecordKey | 'manifest', string>>;
 
 const manifestSchema = z.object({
-  version: z.int(),
-  revision: z.int(),
-  checksums: z.record(z.string(), z.int().optional()),
+  version: z.number().int(),
+  revision: z.number().int(),
+  checksums: z.record(z.string(), z.number().int().optional()),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
