@@ -14,16 +14,27 @@ const MAX_PENDING_REMINDERS = 60;
 
 export interface Reminder {
   id: string;
+  day: DayNumber;
   /** Epoch milliseconds. */
   fireDate: number;
   title: string;
   body: string;
 }
 
+export type PendingReminder = Pick<Reminder, 'id' | 'day'>;
+
+export interface ReminderPlan {
+  /** The reminders to schedule: the soonest 60, credentials first. */
+  upcoming: Reminder[];
+  /**
+   * Today's reminders whose time has passed. They are neither scheduled nor cancelled: one may still
+   * be pending because Android delayed its alarm, or because the user traveled east.
+   */
+  elapsedToday: PendingReminder[];
+}
+
 /** A reminder whose text is built only if it is among the ones that get scheduled. */
-interface Candidate {
-  id: string;
-  day: DayNumber;
+interface Candidate extends PendingReminder {
   buildText(): Pick<Reminder, 'title' | 'body'>;
 }
 
@@ -103,21 +114,24 @@ function listCrewChangeCandidates(
   );
 }
 
-/** Returns the notifications that should be pending: the soonest 60, credentials first. */
-export function planReminders(input: PlanInput): Reminder[] {
+export function planReminders(input: PlanInput): ReminderPlan {
+  const today = getLocalDay(input.now, input.timeZone);
   const firstDay = getFirstReminderDay(input.now, input.timeZone);
   const groups = [
     input.records.credentials.flatMap((credential) => listCredentialCandidates(credential, input)),
     listCrewChangeCandidates(firstDay, input),
   ];
-  return groups
+  const upcoming = groups
     .flatMap((group) =>
       group.filter(({ day }) => day >= firstDay).sort((left, right) => left.day - right.day),
     )
     .slice(0, MAX_PENDING_REMINDERS)
     .map(({ id, day, buildText }) => ({
       id,
+      day,
       fireDate: getLocalInstant(day, REMINDER_HOUR, input.timeZone),
       ...buildText(),
     }));
+  const elapsedToday = groups.flat().filter(({ day }) => day === today && day < firstDay);
+  return { upcoming, elapsedToday };
 }

@@ -57,14 +57,14 @@ export function createAppStore(services: Services) {
       const state = store.getState();
       // Locked storage presents no records, which must not cancel the pending reminders.
       if (isStorageLocked(state.storageStatus)) return;
-      const reminders = planReminders({
+      const plan = planReminders({
         records: state.records,
         schedule: selectSchedule(state),
         formatters: selectFormatters(state),
         now: clock.getNow(),
         timeZone: clock.getTimeZone(),
       });
-      store.setState({ reminderStatus: await syncReminders(notifications, reminders) });
+      store.setState({ reminderStatus: await syncReminders(notifications, plan) });
     }
     reminderQueue = reminderQueue.then(runRebuild, runRebuild);
     return reminderQueue;

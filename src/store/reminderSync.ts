@@ -1,4 +1,4 @@
-import type { Reminder } from '@/domain/reminders';
+import type { ReminderPlan } from '@/domain/reminders';
 import type {
   NotificationPermission,
   NotificationScheduler,
@@ -11,27 +11,28 @@ export interface ReminderStatus {
 }
 
 /**
- * Makes the pending notifications equal `reminders`. Never prompts and never rejects.
+ * Makes the pending notifications match the plan. Never prompts and never rejects.
  * It does not start with `cancelAll`, so an interrupted run loses no reminder.
  */
 export async function syncReminders(
   scheduler: NotificationScheduler,
-  reminders: Reminder[],
+  { upcoming, elapsedToday }: ReminderPlan,
 ): Promise<ReminderStatus> {
-  const dueIds = reminders.map((reminder) => reminder.id);
+  const upcomingIds = upcoming.map((reminder) => reminder.id);
   // A failed cancellation stays in the pending list, so the next run retries it.
   const cancelReminder = (id: string) => scheduler.cancelReminder(id).catch(() => {});
 
-  for (const id of await scheduler.listPendingIds().catch(() => [])) {
-    if (!dueIds.includes(id)) await cancelReminder(id);
+  for (const { id, day } of await scheduler.listPending().catch(() => [])) {
+    const isLate = elapsedToday.some((reminder) => reminder.id === id && reminder.day === day);
+    if (!isLate && !upcomingIds.includes(id)) await cancelReminder(id);
   }
 
   const permission = await scheduler.getPermission().catch(() => null);
-  if (permission === null) return { permission: 'undetermined', failedIds: dueIds };
+  if (permission === null) return { permission: 'undetermined', failedIds: upcomingIds };
 
   const failedIds: string[] = [];
   // Android lists requests whose alarms no longer exist, so every reminder is scheduled again.
-  for (const reminder of reminders) {
+  for (const reminder of upcoming) {
     try {
       if (permission === 'granted') await scheduler.scheduleReminder(reminder);
       else await cancelReminder(reminder.id);

@@ -43,7 +43,7 @@ export function createFakeNotifications(): FakeNotifications {
     },
     cancelReminder: async (reminderId) => removePending(({ id }) => id === reminderId),
     cancelAll: async () => removePending(() => true),
-    listPendingIds: async () => fake.pending.map(({ id }) => id),
+    listPending: async () => fake.pending,
     subscribeToTaps(listener) {
       tapListener = listener;
       if (launchId) listener(launchId);

@@ -61,11 +61,25 @@ test('restoring twice after deleting all data gives one reminder', async () => {
 test.each([
   ['2027-06-03T13:59:00Z', 1],
   ['2027-06-03T14:00:00Z', 0],
-])('at %s, %d reminders are pending for today', async (now, expected) => {
+])('at %s, %d reminders are scheduled for today', async (now, expected) => {
   const { store, services } = await launchWithCredential();
+  services.notifications.pending = [];
   services.clock.now = Date.parse(now);
   store.refreshAll();
   expect(await listFireDates(services)).toHaveLength(expected);
+});
+
+test('opening the app does not cancel a reminder that the system is late to deliver', async () => {
+  const { store, services } = await launchWithCredential();
+  services.clock.now = Date.parse('2027-06-03T14:10:00Z');
+  store.refreshAll();
+  expect(await listFireDates(services)).toEqual(['2027-06-03T14:00:00.000Z']);
+});
+
+test('moving a reminder to earlier today cancels the old one', async () => {
+  const { store, services } = await launchWithCredential();
+  store.dispatch(saveCredential(buildCredential({ expiryDate: '2027-01-10', reminderDays: 0 })));
+  expect(await listFireDates(services)).toEqual([]);
 });
 
 test('a rebuild never prompts for permission', async () => {

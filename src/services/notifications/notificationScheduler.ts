@@ -1,4 +1,4 @@
-import type { Reminder } from '@/domain/reminders';
+import type { PendingReminder, Reminder } from '@/domain/reminders';
 
 /** `undetermined` means that the system can still prompt; `denied` means that it cannot. */
 export type NotificationPermission = 'granted' | 'undetermined' | 'denied' | 'unsupported';
@@ -12,7 +12,7 @@ export interface NotificationScheduler {
   cancelReminder(id: string): Promise<void>;
   /** Cancels pending notifications and dismisses delivered ones. */
   cancelAll(): Promise<void>;
-  listPendingIds(): Promise<string[]>;
+  listPending(): Promise<PendingReminder[]>;
   /** Reports each tapped notification, including one that launched the app. Returns unsubscribe. */
   subscribeToTaps(listener: (id: string) => void): () => void;
 }

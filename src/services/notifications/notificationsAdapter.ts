@@ -41,11 +41,11 @@ export function createNotificationScheduler(): NotificationScheduler {
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
 
-    async scheduleReminder({ id, fireDate, title, body }) {
+    async scheduleReminder({ id, day, fireDate, title, body }) {
       await ensureChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true },
+        content: { title, body, sound: true, data: { day } },
         // A trigger that has `channelId` but no `type` fires immediately.
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -62,9 +62,12 @@ export function createNotificationScheduler(): NotificationScheduler {
       await Notifications.dismissAllNotificationsAsync();
     },
 
-    async listPendingIds() {
+    async listPending() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map((request) => request.identifier);
+      return requests.map(({ identifier, content }) => ({
+        id: identifier,
+        day: Number(content.data?.day),
+      }));
     },
 
     subscribeToTaps(listener) {

@@ -8,7 +8,7 @@ export function createNotificationScheduler(): NotificationScheduler {
     scheduleReminder: () => Promise.reject(new Error('Browsers cannot schedule notifications.')),
     cancelReminder: async () => {},
     cancelAll: async () => {},
-    listPendingIds: async () => [],
+    listPending: async () => [],
     subscribeToTaps: () => () => {},
   };
 }

@@ -38,13 +38,14 @@ beforeEach(() => {
 test('a reminder reaches the native module as a date trigger under its own id', async () => {
   await createNotificationScheduler().scheduleReminder({
     id: 'credential:twic',
+    day: 20_972,
     fireDate: 1_812_031_200_000,
     title: 'Title',
     body: 'Body',
   });
   expect(nativeScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
     'credential:twic',
-    { title: 'Title', body: 'Body', sound: true },
+    { title: 'Title', body: 'Body', sound: true, data: { day: 20_972 } },
     { type: 'date', timestamp: 1_812_031_200_000, channelId: 'reminders' },
   );
 });
@@ -69,6 +70,15 @@ test('of 100 credentials, the soonest 60 are scheduled', async () => {
   expect(nativeScheduler.scheduleNotificationAsync.mock.calls.map(([id]) => id)).toEqual(
     credentials.slice(0, 60).map(({ id }) => `credential:${id}`),
   );
+});
+
+test('a pending request is listed with its day', async () => {
+  nativeScheduler.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: 'credential:twic', content: { dataString: '{"day":20972}' } },
+  ]);
+  expect(await createNotificationScheduler().listPending()).toEqual([
+    { id: 'credential:twic', day: 20_972 },
+  ]);
 });
 
 test('cancelling passes the id to the native module', async () => {
