@@ -110,6 +110,13 @@ function describePath([key, ...rest]: PropertyKey[]): string {
   return (recordKey ? RECORD_NOUNS[recordKey] : toWords(key)) + segments.join('');
 }
 
+/** Replaces zod's default messages, which are written for programmers. */
+function describeIssue(issue: z.ZodIssueOptionalMessage, { data }: z.ErrorMapCtx) {
+  if (data === undefined || data === null) return { message: 'It is missing.' };
+  if (issue.code !== 'invalid_type') return { message: 'Its value isn’t allowed.' };
+  return { message: `It must be of type ${issue.expected}, not ${issue.received}.` };
+}
+
 function createInvalidRecordError(path: PropertyKey[], reason: string): ValidationError {
   return new ValidationError(`This backup has an invalid entry (${describePath(path)}). ${reason}`);
 }
@@ -125,11 +132,7 @@ export function parseBackup(fileText: string): Backup {
     );
   }
 
-  const result = backupSchema.safeParse(json, {
-    errorMap: (_issue, { data }) => ({
-      message: data === undefined ? 'It is missing.' : 'Its value isn’t allowed.',
-    }),
-  });
+  const result = backupSchema.safeParse(json, { errorMap: describeIssue });
   if (!result.success) {
     const { path, message } = result.error.issues[0]!;
     throw createInvalidRecordError(path, message);

@@ -11,11 +11,13 @@ export const idSchema = z.string().min(1).max(100);
 /** The upper limit does not depend on today, so a wrong device clock cannot invalidate a record. */
 export const isoDateSchema = z
   .string()
-  .date('That date doesn’t exist.')
+  .date('That date doesn’t exist or isn’t written as YYYY-MM-DD.')
   .refine((date) => date >= `${MIN_YEAR}-01-01`, DATE_TOO_EARLY_MESSAGE)
   .refine((date) => date <= `${MAX_STORED_YEAR}-12-31`, 'That date is too far in the future.');
 
-export const timestampSchema = z.string().datetime({ offset: true });
+export const timestampSchema = z
+  .string()
+  .datetime({ offset: true, message: 'It must be written like 2027-01-05T12:00:00Z.' });
 
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'That time doesn’t exist.');
 

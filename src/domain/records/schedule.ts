@@ -41,4 +41,3 @@ export const dayNoteSchema = z.object({
 export type Rotation = z.infer<typeof rotationSchema>;
 export type DayOverride = z.infer<typeof overrideSchema>;
 export type OverrideKind = DayOverride['kind'];
-export type DayNote = z.infer<typeof dayNoteSchema>;
