@@ -7,7 +7,8 @@ import { usePalette } from '@/theme/ThemeProvider';
 
 const STROKE_WIDTH = 10;
 // Reanimated is the largest dependency of the first screen, so it loads after the figure is drawn.
-const ProgressArc = lazy(() => import('./ProgressArc'));
+// A browser that goes offline in between still shows the figure, without the arc.
+const ProgressArc = lazy(() => import('./ProgressArc').catch(() => ({ default: () => <></> })));
 
 interface ProgressRingProps {
   /** From 0 to 1. */
