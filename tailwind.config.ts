@@ -30,6 +30,10 @@ export default {
     ),
     fontFamily: FONT_FAMILIES,
   },
-  // Each weight is a separate font family, so `font-bold` selects a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is a separate font family, so `font-bold` selects a family.
+    fontWeight: false,
+    // react-native-web has its own reset, and Tailwind's sets a low-contrast placeholder color.
+    preflight: false,
+  },
 } satisfies Config;

@@ -8,18 +8,12 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function SectionTitle({ title }: { title: string }) {
-  return (
-    <Text role="heading" aria-level={2} size="overline" color="secondary" className="pt-3">
-      {title}
-    </Text>
-  );
-}
-
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View className="gap-3">
-      <SectionTitle title={title} />
+      <Text role="heading" aria-level={2} size="overline" color="secondary" className="pt-3">
+        {title}
+      </Text>
       {children}
     </View>
   );

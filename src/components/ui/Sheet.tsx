@@ -8,10 +8,9 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { ThemeScope } from '@/theme/ThemeProvider';
 
 import { IconButton } from './Button';
-import { IconTile, type IconComponent } from './Icon';
+import { IconMessage, type IconMessageProps } from './IconMessage';
 import { KeyboardInsetView } from './keyboard';
 import { Text } from './Text';
-import type { Tone } from './tones';
 
 export const SHEET_MAX_WIDTH = 440;
 
@@ -82,25 +81,11 @@ export function Sheet({ title, onClose, children }: OverlayProps) {
   );
 }
 
-interface DialogProps extends OverlayProps {
-  icon: IconComponent;
-  tone: Tone;
-  message: string;
-}
-
 /** A centered question or notice. It is open while it is mounted. */
-export function Dialog({ icon, tone, title, message, onClose, children }: DialogProps) {
+export function Dialog({ onClose, children, ...messageProps }: OverlayProps & IconMessageProps) {
   return (
-    <Overlay title={title} isCentered onClose={onClose}>
-      <View className="items-center gap-3 py-2">
-        <IconTile icon={icon} tone={tone} size="large" />
-        <Text role="heading" aria-level={2} size="heading" className="max-w-full text-center">
-          {title}
-        </Text>
-        <Text color="secondary" className="max-w-full text-center">
-          {message}
-        </Text>
-      </View>
+    <Overlay title={messageProps.title} isCentered onClose={onClose}>
+      <IconMessage {...messageProps} />
       {children}
     </Overlay>
   );

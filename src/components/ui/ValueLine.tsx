@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+
 import { Text } from './Text';
 
 interface ValueLineProps {
@@ -12,13 +14,14 @@ interface ValueLineProps {
 
 /** One line of a calculation. A total is bold, under a hairline. */
 export function ValueLine({ label, detail, value, isTotal }: ValueLineProps) {
+  const { isStacked } = useScreenLayout();
   return (
     <View accessible className={clsx(isTotal && 'border-t border-hairline pt-3')}>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text weight={isTotal ? 'bold' : 'regular'} className="max-w-full">
+      <View className={clsx(!isStacked && 'flex-row gap-3')}>
+        <Text weight={isTotal ? 'bold' : 'regular'} className={clsx(!isStacked && 'flex-1')}>
           {label}
         </Text>
-        <Text weight={isTotal ? 'bold' : 'semibold'} isTabular className="max-w-full">
+        <Text weight={isTotal ? 'bold' : 'semibold'} isTabular>
           {value}
         </Text>
       </View>

@@ -1,10 +1,17 @@
 import { serializeCsv } from '@/lib/csv';
 import { buildPrintDocument, html, type SafeHtml } from '@/lib/html';
+import { MONTH_NAMES } from '@/registry/calendarNames';
 
-import { countDays, toIsoDate, type DayNumber } from '../dates';
+import { countDays, getDateParts, toIsoDate, type DayNumber } from '../dates';
 import { ValidationError } from '../errors';
 import type { Formatters } from '../formatting';
-import { buildServiceReport, listSumTerms, type ServiceQuery } from './report';
+import {
+  buildServiceReport,
+  groupMonthsByYear,
+  listSumTerms,
+  type ServiceQuery,
+  type ServiceReport,
+} from './report';
 import { getDayCredit, type ServiceLog } from './serviceLog';
 import { listVesselTotals } from './vesselTotals';
 import type { Assignment } from '../records/seaService';
@@ -21,16 +28,23 @@ interface Table {
   rows: Cell[][];
 }
 
-interface DateFormats {
-  formatDay(day: DayNumber): string;
-  formatMonth(day: DayNumber): string;
+/** Returns one row per year, with an empty cell for each month outside the range. */
+function listYearRows(report: ServiceReport): Cell[][] {
+  return groupMonthsByYear(report.months).map(({ year, months, dayCount }) => [
+    String(year),
+    ...MONTH_NAMES.map(
+      (_, index) =>
+        months.find(({ from }) => getDateParts(from).month === index + 1)?.dayCount ?? '',
+    ),
+    dayCount,
+  ]);
 }
 
 /** Builds the content that the PDF and the CSV share. It excludes every day after today. */
 function buildTables(
   log: ServiceLog,
   query: ServiceQuery,
-  { formatDay, formatMonth }: DateFormats,
+  formatDay: (day: DayNumber) => string,
 ): Table[] {
   const range = { from: query.range.from, to: Math.min(query.range.to, query.today) };
   if (range.from > range.to) {
@@ -41,8 +55,10 @@ function buildTables(
   const vesselTotals = listVesselTotals(report);
   const withCredit = <Value extends Cell>(cell: Value) =>
     report.credit === report.total ? [] : [cell];
+  const getVesselName = (assignment: Assignment | null) =>
+    assignment?.vesselName ?? (label || 'Not recorded');
   const getVesselCells = (assignment: Assignment | null) => [
-    assignment?.vesselName ?? label,
+    getVesselName(assignment),
     assignment?.position ?? '',
   ];
   const sumTerms = listSumTerms(report);
@@ -108,24 +124,21 @@ function buildTables(
       rows: report.adjustments.map(({ day, adjustment, assignment }) => [
         formatDay(day),
         adjustment.reason,
-        assignment?.vesselName ?? label,
+        getVesselName(assignment),
         adjustment.days,
       ]),
     },
     {
       title: 'Monthly totals',
-      columns: ['Month', 'Days'],
-      rows: report.months.map(({ from, dayCount }) => [formatMonth(from), dayCount]),
+      columns: ['Year', ...MONTH_NAMES.map((name) => name.slice(0, 3)), 'Total'],
+      rows: listYearRows(report),
     },
   ];
   return tables.filter((table) => table.rows.length > 0);
 }
 
 export function buildServiceCsv(log: ServiceLog, query: ServiceQuery): string {
-  const tables = buildTables(log, query, {
-    formatDay: toIsoDate,
-    formatMonth: (day) => toIsoDate(day).slice(0, 7),
-  });
+  const tables = buildTables(log, query, toIsoDate);
   return serializeCsv([
     [TITLE],
     [DISCLAIMER],
@@ -141,18 +154,18 @@ const STYLES = html`<style>
   th { border-bottom: 1pt solid #000; vertical-align: bottom; }
   td { max-width: 170pt; overflow-wrap: break-word; }
   .number { text-align: right; }
-  .narrow { width: 45%; }
 </style>`;
 
 function renderTable({ title, columns, rows }: Table): SafeHtml {
-  const getCellClass = (index: number) => (typeof rows[0]?.[index] === 'number' ? 'number' : '');
+  const getCellClass = (index: number) =>
+    rows.some((row) => typeof row[index] === 'number') ? 'number' : '';
   const headings = columns.map(
     (column, index) => html`<th class="${getCellClass(index)}">${column}</th>`,
   );
   const renderCell = (cell: Cell, index: number) =>
     html`<td class="${getCellClass(index)}">${cell}</td>`;
   return html`<h2>${title}</h2>
-    <table class="${columns.length <= 2 ? 'narrow' : ''}">
+    <table>
       <thead><tr>${headings}</tr></thead>
       <tbody>${rows.map((row) => html`<tr>${row.map(renderCell)}</tr>`)}</tbody>
     </table>`;
@@ -163,11 +176,8 @@ export function buildServiceDocument(
   query: ServiceQuery,
   { formatDate }: Formatters,
 ): SafeHtml {
-  const tables = buildTables(log, query, {
-    // Non-breaking spaces keep a date on one line.
-    formatDay: (day) => formatDate(day).replaceAll(' ', '\u00A0'),
-    formatMonth: (day) => formatDate(day, 'monthYear'),
-  });
+  // Non-breaking spaces keep a date on one line.
+  const tables = buildTables(log, query, (day) => formatDate(day).replaceAll(' ', '\u00A0'));
   return buildPrintDocument(
     TITLE,
     html`${STYLES}<p>${DISCLAIMER} Printed ${formatDate(query.today)}.</p>${tables.map(renderTable)}`,

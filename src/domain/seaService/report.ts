@@ -1,4 +1,4 @@
-import { getMonthRange, isInRange, type DayNumber, type DayRange } from '../dates';
+import { getDateParts, getMonthRange, isInRange, type DayNumber, type DayRange } from '../dates';
 import type { Adjustment, Assignment } from '../records/seaService';
 import { getScheduledStatus, listDayStatuses } from '../schedule/schedule';
 import { findInterval } from '../timeline';
@@ -120,4 +120,16 @@ export function listSumTerms(report: ServiceReport) {
       dayCount: Math.abs(report.adjustmentDays),
     },
   ];
+}
+
+export function groupMonthsByYear(months: ServiceReport['months']) {
+  const years: { year: number; months: ServiceReport['months']; dayCount: number }[] = [];
+  for (const month of months) {
+    const { year } = getDateParts(month.from);
+    if (years.at(-1)?.year !== year) years.push({ year, months: [], dayCount: 0 });
+    const group = years.at(-1)!;
+    group.months.push(month);
+    group.dayCount += month.dayCount;
+  }
+  return years;
 }

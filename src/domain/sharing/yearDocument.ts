@@ -18,8 +18,8 @@ interface YearDocumentInput {
 /** Days aboard are bold and ruled as well as shaded, so they survive a printer that omits fills. */
 const STYLES = html`<style>
   .year { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8pt 16pt; margin-top: 10pt; }
-  .month { display: grid; grid-template-columns: repeat(7, 1fr); grid-auto-rows: 15pt; row-gap: 2pt; }
-  .month div { text-align: center; line-height: 13pt; font-size: 9pt; border: solid transparent; border-width: 1pt 0; }
+  .month { display: grid; grid-template-columns: repeat(7, 1fr); grid-auto-rows: 16.5pt; row-gap: 2pt; }
+  .month div { text-align: center; line-height: 14.5pt; font-size: 10pt; border: solid transparent; border-width: 1pt 0; }
   h2 { font-size: 11pt; margin: 0 0 3pt; }
   .month .aboard, .key.aboard { background: #d4d4d4; border-color: #000; font-weight: 700; }
   .month .none, .key.none { color: #666; font-style: italic; text-decoration: line-through; }

@@ -1,10 +1,11 @@
+import { View } from 'react-native';
+
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
 import { Disclosure, Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';
-import { getDateParts } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
-import type { ServiceReport } from '@/domain/seaService/report';
+import { groupMonthsByYear, type ServiceReport } from '@/domain/seaService/report';
 import { useAppState } from '@/providers/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
@@ -17,18 +18,6 @@ function formatDays(dayCount: number): string {
   return formatCount(dayCount, 'day');
 }
 
-function groupByYear(months: Months) {
-  const years: { year: number; months: Months; dayCount: number }[] = [];
-  for (const month of months) {
-    const { year } = getDateParts(month.from);
-    if (years.at(-1)?.year !== year) years.push({ year, months: [], dayCount: 0 });
-    const group = years.at(-1)!;
-    group.months.push(month);
-    group.dayCount += month.dayCount;
-  }
-  return years;
-}
-
 function MonthLines({ months }: { months: Months }) {
   const { formatDate } = useAppState(selectFormatters);
   return months.map(({ from, dayCount }) => (
@@ -38,7 +27,7 @@ function MonthLines({ months }: { months: Months }) {
 
 export function MonthlyTotals({ months }: { months: Months }) {
   const { formatDate } = useAppState(selectFormatters);
-  const years = months.length > MAX_BAR_COUNT ? groupByYear(months) : null;
+  const years = months.length > MAX_BAR_COUNT ? groupMonthsByYear(months) : null;
   const periods = years
     ? years.map(({ year, dayCount }) => ({
         name: String(year),
@@ -62,11 +51,17 @@ export function MonthlyTotals({ months }: { months: Months }) {
         <BarChart title="Days served" bars={bars} formatValue={formatDays} />
       )}
       <Card>
-        {years?.map((group) => (
-          <Disclosure key={group.year} label={`${group.year}: ${formatDays(group.dayCount)}`}>
-            <MonthLines months={group.months} />
-          </Disclosure>
-        )) ?? <MonthLines months={months} />}
+        {years ? (
+          <View className="-my-2">
+            {years.map((group) => (
+              <Disclosure key={group.year} label={`${group.year}: ${formatDays(group.dayCount)}`}>
+                <MonthLines months={group.months} />
+              </Disclosure>
+            ))}
+          </View>
+        ) : (
+          <MonthLines months={months} />
+        )}
       </Card>
     </Section>
   );

@@ -110,7 +110,7 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
             : 'The first day of your first hitch on this rotation.'
         }
       />
-      {preview && <RotationPreview schedule={preview} />}
+      {preview && <RotationPreview schedule={preview} startDate={parsed.startDate} />}
       <FormTextField
         control={control}
         name="crewChangeTime"
