@@ -28,7 +28,9 @@ export default {
     borderRadius: Object.fromEntries(
       Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`]),
     ),
-    fontFamily: FONT_FAMILIES,
+    fontFamily: Object.fromEntries(
+      Object.entries(FONT_FAMILIES).map(([name, family]) => [name, [family, 'sans-serif']]),
+    ),
   },
   corePlugins: {
     // Each weight is a separate font family, so `font-bold` selects a family.

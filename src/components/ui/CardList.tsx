@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
+import { useIsAfterFirstPaint } from '@/hooks/useIsAfterFirstPaint';
+
 import { ContentColumn } from './Screen';
 
 /** These lists are re-sorted and replaced rather than prepended to, so the offset must stay put. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
-/** The library's default on phones. Its browser default renders twice as many off-screen rows. */
-const DRAW_DISTANCE = 250;
+/** About half a screen of rows is kept ready beyond each edge. */
+const DRAW_DISTANCE = 500;
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -19,10 +21,12 @@ interface CardListProps<Item> {
 
 /** A virtualized list of cards, for a Screen with `isList`. */
 export function CardList<Item>({ items, header, footer, getKey, renderItem }: CardListProps<Item>) {
+  // The first frame renders only the visible rows.
+  const isAfterFirstPaint = useIsAfterFirstPaint();
   return (
     <FlashList
       data={items}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isAfterFirstPaint ? DRAW_DISTANCE : 0}
       keyExtractor={getKey}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       renderItem={({ item }) => <ContentColumn className="pt-3">{renderItem(item)}</ContentColumn>}

@@ -41,13 +41,14 @@ export function getDayStatus(schedule: Schedule, day: DayNumber): DayStatus {
   return schedule.overriddenStatuses.get(day) ?? getScheduledStatus(schedule, day);
 }
 
-/** Returns the status of each day of `range`; index 0 is `range.from`. */
-export function listDayStatuses(schedule: Schedule, range: DayRange): DayStatus[] {
+/** Returns the status of each day of the range; index 0 is `from`. */
+export function listDayStatuses(schedule: Schedule, { from, to }: DayRange): DayStatus[] {
+  const { cycles, overriddenStatuses } = schedule;
   const statuses: DayStatus[] = [];
   let cycle: Cycle | undefined;
-  for (let day = range.from; day <= range.to; day++) {
-    if (!cycle || day > cycle.to) cycle = findInterval(schedule.cycles, day);
-    statuses.push(schedule.overriddenStatuses.get(day) ?? getCycleStatus(cycle, day));
+  for (let day = from; day <= to; day++) {
+    if (!cycle || day > cycle.to) cycle = findInterval(cycles, day);
+    statuses[day - from] = overriddenStatuses.get(day) ?? getCycleStatus(cycle, day);
   }
   return statuses;
 }
