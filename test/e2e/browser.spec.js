@@ -106,7 +106,9 @@ test('deleting all data empties the browser’s storage', async ({ app, page }) 
 
 test('every tab works after the network is lost', async ({ app, page, context }) => {
   await app.restoreBackup(backupV1);
-  await page.goto('/', { waitUntil: 'networkidle' });
+  // The ring's arc and the fonts load after the first paint.
+  await expect(page.getByRole('img', { name: 'Day 10 of 28' }).locator('circle')).toHaveCount(2);
+  await page.evaluate(() => document.fonts.ready);
   await context.setOffline(true);
   for (const name of ['Credentials', 'Pay', 'Calendar']) await app.pressControl(name, 'tab');
   await app.pressControl('Share schedule');
