@@ -12,6 +12,7 @@ import {
   type CredentialStatus,
 } from '@/domain/credentials';
 import { toDayNumber } from '@/domain/dates';
+import { joinDetails } from '@/domain/formatting';
 import type { Credential, CredentialType } from '@/domain/records/credentials';
 import { openRecord } from '@/hooks/navigation';
 import { useAppState } from '@/providers/AppProvider';
@@ -58,7 +59,7 @@ export function CredentialRow({ credential, testID, children }: CredentialRowPro
       tone={badge.tone}
       title={credential.name}
       badge={badge}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(details)}
       onPress={() => openRecord('credential', credential.id)}
     >
       {children}

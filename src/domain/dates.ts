@@ -10,6 +10,7 @@ export interface DayRange {
   to: DayNumber;
 }
 
+export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 export const MIN_YEAR = 1970;
@@ -82,6 +83,14 @@ export function countDays(range: DayRange): number {
 
 export function isInRange(day: DayNumber, range: DayRange): boolean {
   return day >= range.from && day <= range.to;
+}
+
+/** Returns `day` and the consecutive days on both sides of it that satisfy `isIncluded`. */
+export function expandRange(day: DayNumber, isIncluded: (day: DayNumber) => boolean): DayRange {
+  const range = { from: day, to: day };
+  while (isIncluded(range.from - 1)) range.from--;
+  while (isIncluded(range.to + 1)) range.to++;
+  return range;
 }
 
 /** Returns the range of dates that the user may enter. */

@@ -38,6 +38,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${Math.abs(count) === 1 ? singular : plural}`;
 }
 
+/** Joins the details that are present with a middle dot. */
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
 /** Month and weekday names are English, like the rest of the UI; their order follows `locale`. */
 export function createFormatters(locale: Locale, currency: string, today: DayNumber) {
   const patterns = locale.dateOrder === 'DMY' ? DAY_FIRST_PATTERNS : MONTH_FIRST_PATTERNS;

@@ -7,7 +7,7 @@ import type { Schedule } from './schedule/schedule';
 import { getLocalDay, getLocalInstant } from './timeZones';
 
 export const REMINDER_TIME = '09:00';
-const REMINDER_HOUR = 9;
+const REMINDER_HOUR = Number(REMINDER_TIME.slice(0, 2));
 const FOLLOW_UP_LEAD_DAYS = [30, 7];
 /** iOS keeps only 64 pending notifications. */
 const MAX_PENDING_REMINDERS = 60;

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { MILLISECONDS_PER_MINUTE } from '@/domain/dates';
 import { useAppStore, useServices } from '@/providers/AppProvider';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Keeps today's date, the locale and the reminders current while the app runs. */
 export function useAppLifecycle(): void {

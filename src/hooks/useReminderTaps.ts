@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { showToast } from '@/components/ui/Toast';
 import { parseCredentialId } from '@/domain/reminders';
 import { useAppStore, useServices } from '@/providers/AppProvider';
 
 import { openRecord } from './navigation';
+import { showErrorToast } from './useDispatch';
 
 /** Opens the screen that a tapped reminder is about. Requires a mounted navigator. */
 export function useReminderTaps(): void {
@@ -22,7 +22,7 @@ export function useReminderTaps(): void {
           openRecord('credential', credentialId);
         } else {
           router.navigate('/credentials');
-          showToast({ message: 'That credential has been deleted.', isError: true });
+          showErrorToast('That credential has been deleted.');
         }
       }),
     [notifications, store],

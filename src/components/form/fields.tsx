@@ -10,6 +10,7 @@ import {
 import { ChoiceField, type ChoiceFieldProps } from '@/components/ui/Chip';
 import { SwitchRow, type SwitchRowProps } from '@/components/ui/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { joinDetails } from '@/domain/formatting';
 import { toCents } from '@/domain/pay/money';
 import { useAppState } from '@/providers/AppProvider';
 import { selectFormatters } from '@/store/selectors';
@@ -71,7 +72,7 @@ export function FormAmountField<Values extends FieldValues, Output>(
   const binding = useTextBinding(props);
   const { formatMoney } = useAppState(selectFormatters);
   const amount = useFieldSchemas().amount.safeParse(binding.value).data;
-  const hint = [amount && formatMoney(toCents(amount)), props.hint].filter(Boolean).join(' · ');
+  const hint = joinDetails([amount && formatMoney(toCents(amount)), props.hint]);
   return <TextField inputMode="decimal" {...binding} hint={hint} />;
 }
 

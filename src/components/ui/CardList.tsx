@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useIsAfterFirstPaint } from '@/hooks/useIsAfterFirstPaint';
 
@@ -14,13 +15,12 @@ const DRAW_DISTANCE = 500;
 interface CardListProps<Item> {
   items: readonly Item[];
   header?: ReactNode;
-  footer?: ReactNode;
   getKey(item: Item): string;
   renderItem(item: Item): ReactNode;
 }
 
 /** A virtualized list of cards, for a Screen with `isList`. */
-export function CardList<Item>({ items, header, footer, getKey, renderItem }: CardListProps<Item>) {
+export function CardList<Item>({ items, header, getKey, renderItem }: CardListProps<Item>) {
   // The first frame renders only the visible rows.
   const isAfterFirstPaint = useIsAfterFirstPaint();
   return (
@@ -31,7 +31,7 @@ export function CardList<Item>({ items, header, footer, getKey, renderItem }: Ca
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       renderItem={({ item }) => <ContentColumn className="pt-3">{renderItem(item)}</ContentColumn>}
       ListHeaderComponent={<ContentColumn className="gap-3">{header}</ContentColumn>}
-      ListFooterComponent={<ContentColumn className="gap-3 pb-6 pt-3">{footer}</ContentColumn>}
+      ListFooterComponent={<View className="pb-6 pt-3" />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
-import { Children, createContext, use, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -15,7 +15,6 @@ const IsGroupedContext = createContext(false);
 
 /** Joins its rows into one card, with a hairline between them. */
 export function RowGroup({ children }: { children: ReactNode }) {
-  if (Children.toArray(children).length === 0) return null;
   return (
     <View className={clsx(CARD_CLASSES, 'overflow-hidden')}>
       <IsGroupedContext value>

@@ -17,12 +17,11 @@ interface StatTileProps {
   label: string;
   value: string;
   detail?: string;
-  testID?: string;
   onPress?(): void;
 }
 
 /** One of two tiles in an EqualRow. */
-export function StatTile({ icon, tone, label, value, detail, testID, onPress }: StatTileProps) {
+export function StatTile({ icon, tone, label, value, detail, onPress }: StatTileProps) {
   const { columnWidth, isStacked } = useScreenLayout();
   const textWidth = columnWidth / (isStacked ? 1 : 2) - 2 * TILE_PADDING;
   const content = (
@@ -46,14 +45,14 @@ export function StatTile({ icon, tone, label, value, detail, testID, onPress }: 
   return onPress ? (
     <Pressable
       role="button"
-      testID={testID}
+
       onPress={onPress}
       className={clsx(TILE_CLASSES, 'active:opacity-60')}
     >
       {content}
     </Pressable>
   ) : (
-    <View accessible testID={testID} className={TILE_CLASSES}>
+    <View accessible className={TILE_CLASSES}>
       {content}
     </View>
   );

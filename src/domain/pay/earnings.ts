@@ -1,6 +1,7 @@
 import { countDays, isInRange, toDayNumber, type DayNumber, type DayRange } from '../dates';
 import type { ExtraPay, PayProfile, RateChange } from '../records/pay';
 import {
+  isCrewChange,
   getScheduledStatus,
   isAboard,
   listDayStatuses,
@@ -56,7 +57,7 @@ function getDayRatePay(
 ): DayPay {
   const amount = getStatusRate(status, rates, profile);
   const { crewChangePay } = profile;
-  if (crewChangePay === 'boardingDay' || isAboard(status) === isAboard(previousStatus)) {
+  if (crewChangePay === 'boardingDay' || !isCrewChange(previousStatus, status)) {
     return { amount, rule: null };
   }
   if (crewChangePay === 'half') {

@@ -10,7 +10,7 @@ import {
 import type { DayMark } from '../dayMarks';
 import { listHolidays } from './holidays';
 import type { PersonalDate } from '../records/personalDates';
-import { getDayStatus, isAboard, type Schedule } from '../schedule/schedule';
+import { getDayStatus, isCrewChange, type Schedule } from '../schedule/schedule';
 import { getLocation, type CrewLocation } from '../schedule/stretches';
 
 export interface OccasionSources {
@@ -75,8 +75,8 @@ export function findNextPersonalDate(personalDates: readonly PersonalDate[], tod
 
 export function getWhereabouts(schedule: Schedule, day: DayNumber): Whereabouts {
   const status = getDayStatus(schedule, day);
-  const isCrewChange = isAboard(status) !== isAboard(getDayStatus(schedule, day - 1));
-  return isCrewChange ? 'crewChange' : (getLocation(status) ?? 'none');
+  if (isCrewChange(getDayStatus(schedule, day - 1), status)) return 'crewChange';
+  return getLocation(status) ?? 'none';
 }
 
 /** Returns the next 12 months' occasions that become, or stop being, days at home under `after`. */

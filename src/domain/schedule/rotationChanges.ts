@@ -1,4 +1,11 @@
-import { toDayNumber, toIsoDate, type DayNumber, type DayRange, type IsoDate } from '../dates';
+import {
+  expandRange,
+  toDayNumber,
+  toIsoDate,
+  type DayNumber,
+  type DayRange,
+  type IsoDate,
+} from '../dates';
 import type { Rotation } from '../records/schedule';
 import { findInterval } from '../timeline';
 import { getDayStatus, isAboard, type Schedule } from './schedule';
@@ -21,10 +28,7 @@ export function getInitialEffectiveDate(
 /** Returns the consecutive days around `day` that have its status. `day` must have a schedule. */
 export function findStatusRun(schedule: Schedule, day: DayNumber): DayRange {
   const status = getDayStatus(schedule, day);
-  const run = { from: day, to: day };
-  while (getDayStatus(schedule, run.from - 1) === status) run.from--;
-  while (getDayStatus(schedule, run.to + 1) === status) run.to++;
-  return run;
+  return expandRange(day, (other) => getDayStatus(schedule, other) === status);
 }
 
 /**

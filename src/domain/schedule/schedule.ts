@@ -57,6 +57,11 @@ export function isAboard(status: DayStatus): boolean {
   return status === 'on' || status === 'sick' || status === 'rideOver';
 }
 
+/** Returns whether a day of `status` is a first day aboard or a first day home after one. */
+export function isCrewChange(previousStatus: DayStatus, status: DayStatus): boolean {
+  return isAboard(previousStatus) !== isAboard(status);
+}
+
 /** Returns the first day that has a schedule, or null if no rotation exists. */
 export function getFirstScheduledDay(schedule: Schedule): DayNumber | null {
   return schedule.cycles[0]?.from ?? null;

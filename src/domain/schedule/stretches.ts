@@ -1,4 +1,4 @@
-import type { DayNumber, DayRange } from '../dates';
+import { expandRange, type DayNumber, type DayRange } from '../dates';
 import {
   getDayStatus,
   getFirstScheduledDay,
@@ -25,11 +25,11 @@ export function getLocation(status: DayStatus): CrewLocation | null {
 export function findStretch(schedule: Schedule, day: DayNumber): Stretch | null {
   const location = getLocation(getDayStatus(schedule, day));
   if (!location) return null;
-  let from = day;
-  while (getLocation(getDayStatus(schedule, from - 1)) === location) from--;
-  let to = day;
-  while (getLocation(getDayStatus(schedule, to + 1)) === location) to++;
-  return { location, from, to };
+  const range = expandRange(
+    day,
+    (other) => getLocation(getDayStatus(schedule, other)) === location,
+  );
+  return { location, ...range };
 }
 
 /** Returns the stretches that overlap `range`, in date order. They are not clamped to `range`. */

@@ -157,8 +157,8 @@ const STYLES = html`<style>
 </style>`;
 
 function renderTable({ title, columns, rows }: Table): SafeHtml {
-  const getCellClass = (index: number) =>
-    rows.some((row) => typeof row[index] === 'number') ? 'number' : '';
+  const isNumeric = columns.map((_, index) => rows.some((row) => typeof row[index] === 'number'));
+  const getCellClass = (index: number) => (isNumeric[index] ? 'number' : '');
   const headings = columns.map(
     (column, index) => html`<th class="${getCellClass(index)}">${column}</th>`,
   );

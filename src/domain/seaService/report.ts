@@ -37,7 +37,6 @@ export interface ServiceReport {
   months: (DayRange & { dayCount: number })[];
   stretches: ServiceStretch[];
   adjustments: { day: DayNumber; adjustment: Adjustment; assignment: Assignment | null }[];
-  isFiltered: boolean;
 }
 
 function listMonths(range: DayRange): ServiceReport['months'] {
@@ -68,7 +67,6 @@ export function buildServiceReport(
     months: listMonths(range),
     stretches: [],
     adjustments: [],
-    isFiltered: filter.size > 0,
   };
 
   function addToTotals(day: DayNumber, dayCount: number, credit: number): void {

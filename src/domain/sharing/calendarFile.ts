@@ -1,15 +1,13 @@
 import { str as computeChecksum } from 'crc-32';
 import ICAL from 'ical.js';
 
-import { getNextTwelveMonths, toIsoDate, type DayNumber } from '../dates';
+import { MILLISECONDS_PER_MINUTE, getNextTwelveMonths, toIsoDate, type DayNumber } from '../dates';
 import type { Formatters } from '../formatting';
 import { getCrewChangeTime } from '../schedule/crewChanges';
 import type { Schedule } from '../schedule/schedule';
 import { listStretches, type Stretch } from '../schedule/stretches';
 import { findAssignment, type ServiceLog } from '../seaService/serviceLog';
 import { findInterval } from '../timeline';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 interface CalendarFileInput {
   log: ServiceLog;

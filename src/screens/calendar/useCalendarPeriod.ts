@@ -2,7 +2,13 @@ import { useFocusEffect, useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { useCallback, useState } from 'react';
 
-import { getAllowedRange, getMonthRange, toIsoDate, type DayNumber } from '@/domain/dates';
+import {
+  getAllowedRange,
+  getMonthRange,
+  toIsoDate,
+  type CalendarUnit,
+  type DayNumber,
+} from '@/domain/dates';
 import { parseDayParam, useRouteParam } from '@/hooks/navigation';
 import { useAppState } from '@/providers/AppProvider';
 import { selectToday } from '@/store/selectors';
@@ -11,7 +17,7 @@ import { selectToday } from '@/store/selectors';
 const ROUTE_SYNC_DELAY_MS = 400;
 
 export interface CalendarPeriod {
-  view: 'month' | 'year';
+  view: CalendarUnit;
   /** Any day of the visible month or year. */
   day: DayNumber;
 }

@@ -1,4 +1,5 @@
 import BellOffIcon from 'lucide-react-native/icons/bell-off';
+import { useMemo } from 'react';
 
 import { FormTextField } from '@/components/form/fields';
 import { useFieldSchemas } from '@/components/form/useRecordForm';
@@ -27,10 +28,11 @@ export function ReminderFields({ form }: { form: CredentialFormState }) {
   const hasReminders = useAppState(selectHasReminders);
   const { formatDate, formatTime } = useAppState(selectFormatters);
   const { control, values } = form;
-  const timingSchema = createCredentialFormSchema(useFieldSchemas()).pick({
-    expiryDate: true,
-    reminderDays: true,
-  });
+  const fields = useFieldSchemas();
+  const timingSchema = useMemo(
+    () => createCredentialFormSchema(fields).pick({ expiryDate: true, reminderDays: true }),
+    [fields],
+  );
   const timing = timingSchema.safeParse(values).data;
   const reminderDay = timing && findUpcomingReminderDay(timing, clock.getNow(), timeZone);
 

@@ -42,6 +42,7 @@ export function DayForm({ day }: { day: DayNumber }) {
   const records = useAppState((state) => state.records);
   const schedule = useAppState(selectSchedule);
   const date = toIsoDate(day);
+  const calendarPath = `/calendar?month=${date.slice(0, 7)}`;
   const override = records.overrides.find((candidate) => candidate.date === date);
   const conflict = schedule.flagged.find((flagged) => flagged.override === override);
   const activeOverride = conflict ? undefined : override;
@@ -55,7 +56,7 @@ export function DayForm({ day }: { day: DayNumber }) {
 
   function returnToCalendar() {
     haptics.signalSuccess();
-    router.dismissTo(`/calendar?month=${date.slice(0, 7)}`);
+    router.dismissTo(calendarPath);
   }
 
   const form = useRecordForm({
@@ -67,7 +68,7 @@ export function DayForm({ day }: { day: DayNumber }) {
       shiftsSchedule: false,
       note: getDayNote(records, date),
     },
-    parentPath: `/calendar?month=${date.slice(0, 7)}`,
+    parentPath: calendarPath,
     buildAction(values) {
       const { kind, lastDate, returnDate, note } = values;
       const actions = [setDayNote(date, note)];

@@ -5,6 +5,7 @@ import { MARK_ICONS, STATUS_ICONS, WHEREABOUTS_BADGES } from '@/components/dayPr
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { toIsoDate, type DayNumber } from '@/domain/dates';
 import type { DayMark } from '@/domain/dayMarks';
+import { joinDetails } from '@/domain/formatting';
 import { listCalendarMarks } from '@/domain/planning/calendarMarks';
 import { getWhereabouts } from '@/domain/planning/occasions';
 import { getHitchStatus } from '@/domain/schedule/hitchStatus';
@@ -42,12 +43,12 @@ export const DaySummary = memo(function DaySummary({ day }: { day: DayNumber }) 
     <RowGroup>
       <ListRow
         {...STATUS_ICONS[status]}
-        testID="selected-day-status"
+
         title={DAY_STATUS_LABELS[status]}
         badge={
           getWhereabouts(schedule, day) === 'crewChange' ? WHEREABOUTS_BADGES.crewChange : undefined
         }
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
       />
       {marks
         .filter((mark) => mark.kind !== 'note')

@@ -39,7 +39,7 @@ export const OverridePreview = memo(function OverridePreview({
   const newlyFlaggedCount = result.flagged.length - current.flagged.length;
 
   return (
-    <Card testID="override-preview" aria-live="polite">
+    <Card aria-live="polite">
       {crewChanges.slice(0, boardingIndex + 1).map((change) => (
         <ValueLine
           key={change.day}

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RecordGroup } from '@/components/ui/RecordGroup';
 import { Section } from '@/components/ui/Section';
+import { joinDetails } from '@/domain/formatting';
 import { openRecord } from '@/hooks/navigation';
 import { useAppState } from '@/providers/AppProvider';
 import { selectFormatters, selectServiceLog } from '@/store/selectors';
@@ -36,9 +37,11 @@ export const RecordSections = memo(function RecordSections() {
               key={id}
               icon={ShipIcon}
               title={vesselName}
-              subtitle={[`From ${formatDate(from)}`, position, twelveHourDays && '12-hour days']
-                .filter(Boolean)
-                .join(' · ')}
+              subtitle={joinDetails([
+                `From ${formatDate(from)}`,
+                position,
+                twelveHourDays && '12-hour days',
+              ])}
               onPress={() => openRecord('boat', id)}
             />
           ))}

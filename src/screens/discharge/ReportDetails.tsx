@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';
+import { joinDetails } from '@/domain/formatting';
 import { buildServiceCsv, buildServiceDocument } from '@/domain/seaService/recordExport';
 import { listSumTerms, type ServiceQuery, type ServiceReport } from '@/domain/seaService/report';
 import { listVesselTotals } from '@/domain/seaService/vesselTotals';
@@ -83,9 +84,10 @@ export function ReportDetails({ report, query }: { report: ServiceReport; query:
               <ValueLine
                 key={key}
                 label={assignment?.vesselName ?? 'No boat recorded'}
-                detail={[assignment?.position, credit !== dayCount && `${credit} estimated credit`]
-                  .filter(Boolean)
-                  .join(' · ')}
+                detail={joinDetails([
+                  assignment?.position,
+                  credit !== dayCount && `${credit} estimated credit`,
+                ])}
                 value={String(dayCount)}
               />
             ))}

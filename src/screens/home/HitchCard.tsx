@@ -9,6 +9,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { CappedText, Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
 import { toIsoDate } from '@/domain/dates';
+import { joinDetails } from '@/domain/formatting';
 import type { HitchStatus, StretchStatus } from '@/domain/schedule/hitchStatus';
 import {
   CREW_CHANGE_LABELS,
@@ -59,11 +60,11 @@ function CrewChangeLink({ status }: { status: HitchStatus }) {
   const { formatNearDate, formatTime } = useAppState(selectFormatters);
   const { crewChangeDay, crewChangeTime } = status;
   const scheduledDay = status.location === 'waiting' ? null : status.scheduledCrewChangeDay;
-  const details = [
+  const details = joinDetails([
     crewChangeDay === today + 1 && 'Tomorrow',
     crewChangeTime && `Crew change at ${formatTime(crewChangeTime)}`,
     scheduledDay !== null && `Scheduled for ${formatNearDate(scheduledDay)}`,
-  ].filter(Boolean);
+  ]);
 
   return (
     <Pressable
@@ -78,9 +79,9 @@ function CrewChangeLink({ status }: { status: HitchStatus }) {
         <Text testID="home-date" size="figure">
           {formatNearDate(crewChangeDay)}
         </Text>
-        {details.length > 0 && (
+        {!!details && (
           <Text size="small" color="secondary">
-            {details.join(' · ')}
+            {details}
           </Text>
         )}
       </View>

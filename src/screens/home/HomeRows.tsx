@@ -54,7 +54,7 @@ function NextPaydayRow() {
   return (
     <ListRow
       {...MARK_ICONS.payday}
-      testID="home-payday"
+
       title={check.payday === today ? 'Payday today' : 'Next payday'}
       badge={check.isIncomplete ? { label: 'Incomplete', tone: 'warning' } : undefined}
       subtitle={`${formatNearDate(check.payday)} · est. net`}

@@ -5,6 +5,7 @@ import { HeadlineFigure } from '@/components/ui/HeadlineFigure';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';
+import { joinDetails } from '@/domain/formatting';
 import type { DeductionLine } from '@/domain/pay/deductions';
 import type { Paycheck } from '@/domain/pay/ledger';
 import { DAY_STATUS_LABELS } from '@/domain/schedule/labels';
@@ -28,7 +29,7 @@ function DeductionLineRow({ line }: { line: DeductionLine }) {
   return (
     <ValueLine
       label={line.deduction.name}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinDetails(details)}
       value={formatMoney(line.taken)}
     />
   );

@@ -45,7 +45,6 @@ function UpcomingTiles({ ledger }: { ledger: PayLedger }) {
         onPress={() => router.navigate(`/check/${toIsoDate(nextCheck.payday)}`)}
       />
       <StatTile
-        testID="pay-next-12-months"
         icon={TrendingUpIcon}
         tone="info"
         label="12 months"

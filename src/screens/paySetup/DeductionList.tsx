@@ -8,6 +8,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/formatting';
 import { sortDeductions } from '@/domain/pay/deductions';
 import { toCents } from '@/domain/pay/money';
 import type { Deduction } from '@/domain/records/pay';
@@ -34,7 +35,7 @@ export function DeductionList() {
       until && `until ${formatIsoDate(until)}`,
       yearlyCap && `up to ${formatMoney(toCents(yearlyCap))} a year`,
     ];
-    return details.filter(Boolean).join(' · ');
+    return joinDetails(details);
   }
 
   return (

@@ -22,7 +22,7 @@ function CheckPreview({ calendar }: { calendar: PayCalendar }) {
     getPayPeriod(calendar, firstIndex + offset),
   );
   return (
-    <Card testID="payday-preview" aria-live="polite">
+    <Card aria-live="polite">
       <Text size="overline" color="positive">
         Your next three checks
       </Text>

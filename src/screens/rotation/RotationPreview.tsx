@@ -24,7 +24,7 @@ export function RotationPreview({
   if (!status) return null;
   const hitch = findStretch(schedule, toDayNumber(startDate));
   return (
-    <Card testID="rotation-preview" aria-live="polite">
+    <Card aria-live="polite">
       <Text size="overline" color="positive">
         Today would be
       </Text>
