@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFontScale } from './useFontScale';
 
@@ -12,7 +13,8 @@ const TWO_COLUMN_MIN_WIDTH = 900;
 const STACKED_MAX_TEXT_WIDTH = 300;
 
 export function useScreenLayout() {
-  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = useWindowDimensions().width - insets.left - insets.right;
   const fontScale = useFontScale();
   const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH;
   const columnWidth = hasTwoColumns
