@@ -38,7 +38,7 @@ if (fixedDate) {
 // `?sample` replaces the stored records with a sample mariner's.
 if (query.has('sample')) {
   const today = getLocalDay(services.clock.getNow(), getTimeZone());
-  createRecordStorage(services.repositories).saveChanges(createSampleRecords(today));
+  createRecordStorage(services.repositories).saveRecords(createSampleRecords(today));
   // Without the parameter, a reload keeps later edits.
   window.history.replaceState(null, '', window.location.pathname);
 }

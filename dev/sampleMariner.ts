@@ -1,7 +1,9 @@
 import { addMonths, getDateParts, toIsoDate, type DayNumber } from '@/domain/dates';
-import { recordsSchema, type Records } from '@/domain/records';
+import type { Records } from '@/domain/records';
+import { parseRecords } from '@/domain/records/parsing';
 
 const FRIDAY = 5;
+const jobId = 'job';
 
 /** Returns the records of a 28/14 mate who is on day 10 of a hitch on `today`. */
 export function createSampleRecords(today: DayNumber): Records {
@@ -9,25 +11,31 @@ export function createSampleRecords(today: DayNumber): Records {
   const timestamp = `${getDate(0)}T12:00:00.000Z`;
   const firstPaydayOffset = FRIDAY - getDateParts(today).weekday - 7 * 53;
   const anniversary = getDateParts(today + 26);
+  const currentService = {
+    vesselId: 'belle-riviere',
+    position: 'Mate',
+    route: 'Western Rivers',
+    twelveHourDays: true,
+  };
 
-  return recordsSchema.parse({
+  return parseRecords({
+    jobs: [{ id: jobId }],
     rotations: [
       {
         id: 'rotation',
-        daysOn: 28,
-        daysOff: 14,
+        jobId,
+        segments: [{ daysOn: 28, daysOff: 14 }],
         startDate: getDate(-9),
         crewChangeTime: '06:00',
         effectiveFrom: toIsoDate(addMonths(today, -30)),
         createdAt: timestamp,
       },
     ],
-    overrides: [
-      { id: 'ride-1', date: getDate(-23), kind: 'rideOver', note: 'Relief held up by fog.' },
-      { id: 'ride-2', date: getDate(-22), kind: 'rideOver' },
-      { id: 'sick', date: getDate(-4), kind: 'sick' },
-      { id: 'early', date: getDate(-68), kind: 'homeEarly' },
-    ].map((override) => ({ ...override, createdAt: timestamp })),
+    events: [
+      { id: 'ride', kind: 'rideOver', from: getDate(-23), to: getDate(-22) },
+      { id: 'sick', kind: 'sick', from: getDate(-4), to: getDate(-4) },
+      { id: 'early', kind: 'homeEarly', from: getDate(-68) },
+    ].map((event) => ({ ...event, createdAt: timestamp })),
     credentials: [
       {
         id: 'medical',
@@ -45,49 +53,73 @@ export function createSampleRecords(today: DayNumber): Records {
         reminderDays: 242,
       },
     ].map((credential) => ({ ...credential, updatedAt: timestamp })),
-    payProfile: {
-      id: 'pay',
-      basis: 'dayRate',
-      dayRate: '385.00',
-      rideOverRate: '460.00',
-      sickPaid: false,
-      sickRate: '0.00',
-      frequency: 'biweekly',
-      firstPayday: getDate(firstPaydayOffset),
-      periodAnchor: getDate(firstPaydayOffset - 18),
-      currency: 'USD',
-    },
+    payCalendars: [
+      {
+        id: 'paydays',
+        jobId,
+        frequency: 'biweekly',
+        firstPayday: getDate(firstPaydayOffset),
+        periodAnchor: getDate(firstPaydayOffset - 18),
+        movesToBusinessDay: true,
+      },
+    ],
+    payTerms: [
+      { id: 'first-rate', from: null, dayRate: '385.00' },
+      { id: 'raise', from: getDate(-93), dayRate: '405.00' },
+    ].map((terms) => ({ ...terms, jobId, basis: 'dayRate', rideOverRate: '460.00' })),
+    withholdings: [
+      {
+        id: 'w4',
+        jobId,
+        filingStatus: 'married',
+        twoJobs: false,
+        credits: '0.00',
+        otherIncome: '0.00',
+        deductions: '0.00',
+        extra: '0.00',
+        statePercent: '3',
+      },
+    ],
     deductions: [
-      { name: 'Social Security', mode: 'percent', value: '6.2' },
-      { name: 'Medicare', mode: 'percent', value: '1.45' },
-      { name: 'Federal withholding', mode: 'percent', value: '11.5' },
-      { name: 'Health insurance', mode: 'fixed', value: '186.40' },
-    ].map((deduction, index) => ({
-      ...deduction,
-      id: `deduction-${index + 1}`,
-      profileId: 'pay',
-      priority: index + 1,
-      active: true,
-    })),
-    rateChanges: [{ id: 'raise', effectiveFrom: getDate(-93), dayRate: '405.00' }],
-    extraPay: [{ id: 'travel', date: getDate(-9), amount: '175.00', label: 'Travel' }],
-    adjustments: [{ id: 'shipyard', date: getDate(-200), days: -3, reason: 'Shipyard' }],
+      {
+        id: 'insurance',
+        jobId,
+        name: 'Health insurance',
+        priority: 1,
+        taxTreatment: 'beforeAllTax',
+        amounts: [{ mode: 'fixed', value: '186.40', active: true }],
+      },
+      {
+        id: 'retirement',
+        jobId,
+        name: '401(k)',
+        priority: 2,
+        taxTreatment: 'beforeIncomeTax',
+        amounts: [{ mode: 'percent', value: '5', active: true }],
+      },
+    ],
+    extraPay: [
+      { id: 'travel', jobId, date: getDate(-9), amount: '175.00', label: 'Travel', taxed: true },
+    ],
+    vessels: [
+      { id: 'cedar-bend', name: 'M/V Cedar Bend' },
+      { id: 'belle-riviere', name: 'M/V Belle Rivière', horsepower: '6000' },
+    ],
     assignments: [
       {
         id: 'first-boat',
         from: getDate(-900),
-        vesselName: 'M/V Cedar Bend',
-        position: 'Deckhand',
-        twelveHourDays: true,
+        service: { vesselId: 'cedar-bend', position: 'Deckhand', twelveHourDays: true },
       },
+      { id: 'second-boat', from: getDate(-261), service: currentService },
+    ],
+    adjustments: [
       {
-        id: 'second-boat',
-        from: getDate(-261),
-        vesselName: 'M/V Belle Rivière',
-        position: 'Mate',
-        twelveHourDays: true,
-        horsepower: '6000',
-        route: 'Western Rivers',
+        id: 'shipyard',
+        date: getDate(-200),
+        days: -3,
+        reason: 'Shipyard',
+        service: currentService,
       },
     ],
     goals: [
@@ -99,7 +131,10 @@ export function createSampleRecords(today: DayNumber): Records {
         countsCredit: true,
       },
     ],
-    notes: [{ id: 'note', date: getDate(3), text: 'Grocery order due.' }],
+    notes: [
+      { id: 'fog', date: getDate(-23), text: 'Relief held up by fog.' },
+      { id: 'note', date: getDate(3), text: 'Grocery order due.' },
+    ],
     personalDates: [
       {
         id: 'anniversary',
@@ -108,6 +143,6 @@ export function createSampleRecords(today: DayNumber): Records {
         dayOfMonth: anniversary.dayOfMonth,
       },
     ],
-    settings: { lastExportAt: timestamp },
+    settings: { currency: 'USD', lastExportAt: timestamp },
   });
 }

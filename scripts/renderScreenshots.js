@@ -3,7 +3,7 @@ const { chromium } = require('@playwright/test');
 const { chromiumLaunchOptions } = require('./chromium');
 const { serveDirectory } = require('../bench/browser');
 const { createDriver } = require('../test/e2e/fixtures');
-const sampleBackup = require('../test/fixtures/backup-v1.json');
+const sampleBackup = require('../test/fixtures/backup-v2.json');
 
 const SCREENSHOTS = [
   { name: 'home', path: '/', colorScheme: 'dark' },

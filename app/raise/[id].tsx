@@ -1,1 +1,1 @@
-export { RaiseScreen as default } from '@/screens/paySetup/RaiseScreen';
+export { RaiseScreen as default } from '@/screens/paySetup/PayProfileScreen';

@@ -15,8 +15,8 @@ import { toDayNumber } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatting';
 import type { Credential, CredentialType } from '@/domain/records/credentials';
 import { openRecord } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
 import { CREDENTIAL_TYPE_LABELS } from '@/registry/credentials';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
 import type { BadgeProps } from './ui/Badge';

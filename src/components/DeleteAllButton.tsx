@@ -1,7 +1,7 @@
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { useAppStore } from '@/providers/AppProvider';
+import { useAppStore } from '@/store/AppProvider';
 
 import { Button } from './ui/Button';
 import { Dialog } from './ui/Sheet';

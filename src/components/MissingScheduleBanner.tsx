@@ -3,13 +3,12 @@ import type { ComponentProps } from 'react';
 
 import { toIsoDate, type DayNumber } from '@/domain/dates';
 import { formatRotation } from '@/domain/schedule/labels';
-import { useDispatch } from '@/hooks/useDispatch';
-import { useAppState } from '@/providers/AppProvider';
+import { useEdit } from '@/hooks/useEdit';
 import { extendRotationBack } from '@/store/actions/rotations';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule } from '@/store/selectors';
 
 import { Banner } from './ui/Banner';
-import { useConfirmation } from './ui/ConfirmationProvider';
 
 interface MissingScheduleBannerProps {
   /** The first day that the screen's figures cover. */
@@ -27,8 +26,7 @@ export function MissingScheduleBanner({
 }: MissingScheduleBannerProps) {
   const [firstCycle] = useAppState(selectSchedule).cycles;
   const { formatDate } = useAppState(selectFormatters);
-  const requestConfirmation = useConfirmation();
-  const tryDispatch = useDispatch();
+  const { tryEdit } = useEdit();
 
   if (!firstCycle) {
     const setupAction = { label: 'Set up rotation', onPress: () => router.navigate('/onboarding') };
@@ -41,13 +39,13 @@ export function MissingScheduleBanner({
   }
   if (firstDay >= firstCycle.from) return null;
 
-  const extendRotation = async () => {
-    const isConfirmed = await requestConfirmation({
+  const extendRotation = () => {
+    const confirmation = {
       title: 'Extend your rotation back?',
       message: `This counts you as working ${formatRotation(firstCycle.rotation)} since ${formatDate(firstDay)}. For another date, correct the rotation in Settings.`,
       confirmLabel: 'Extend',
-    });
-    if (isConfirmed) tryDispatch(extendRotationBack(toIsoDate(firstDay)));
+    };
+    return tryEdit(extendRotationBack(toIsoDate(firstDay)), { confirmation });
   };
   return (
     <Banner

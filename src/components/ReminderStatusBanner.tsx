@@ -1,7 +1,7 @@
 import BellOffIcon from 'lucide-react-native/icons/bell-off';
 import { Linking } from 'react-native';
 
-import { useAppState, useAppStore } from '@/providers/AppProvider';
+import { useAppState, useAppStore } from '@/store/AppProvider';
 
 import { Banner } from './ui/Banner';
 

@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 
 import { formatCount } from '@/domain/formatting';
-import { useAppState } from '@/providers/AppProvider';
-import { selectSchedule } from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
+import { selectConflicts } from '@/store/selectors';
 
 import { Banner } from './ui/Banner';
 
 export function ReviewBanner() {
-  const flaggedCount = useAppState((state) => selectSchedule(state).flagged.length);
-  if (flaggedCount === 0) return null;
+  const conflictCount = useAppState((state) => selectConflicts(state).length);
+  if (conflictCount === 0) return null;
   return (
     <Banner
       message={formatCount(
-        flaggedCount,
-        'logged day no longer fits your schedule and isn’t counted.',
-        'logged days no longer fit your schedule and aren’t counted.',
+        conflictCount,
+        'record no longer fits and isn’t fully counted.',
+        'records no longer fit and aren’t fully counted.',
       )}
       actions={[{ label: 'Review', onPress: () => router.navigate('/review') }]}
     />

@@ -1,17 +1,20 @@
+import ArrowLeftRightIcon from 'lucide-react-native/icons/arrow-left-right';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
 import CalendarHeartIcon from 'lucide-react-native/icons/calendar-heart';
 import CircleMinusIcon from 'lucide-react-native/icons/circle-minus';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import FlagIcon from 'lucide-react-native/icons/flag';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import HouseIcon from 'lucide-react-native/icons/house';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import ShipIcon from 'lucide-react-native/icons/ship';
 import ThermometerIcon from 'lucide-react-native/icons/thermometer';
+import WrenchIcon from 'lucide-react-native/icons/wrench';
 
 import type { DayMarkKind } from '@/domain/dayMarks';
-import type { Whereabouts } from '@/domain/planning/occasions';
-import type { DayStatus } from '@/domain/schedule/schedule';
+import type { DayLocation } from '@/domain/planning/occasions';
+import type { DayStatus } from '@/domain/schedule/dayKinds';
 
 import type { BadgeProps } from './ui/Badge';
 import type { IconComponent } from './ui/Icon';
@@ -28,6 +31,11 @@ export const STATUS_ICONS: Record<DayStatus, IconStyle> = {
   rideOver: { icon: ClockIcon, tone: 'warning' },
   homeEarly: { icon: HouseIcon, tone: 'info' },
   sick: { icon: ThermometerIcon, tone: 'danger' },
+  tradeOn: { icon: ArrowLeftRightIcon, tone: 'positive' },
+  tradeOff: { icon: ArrowLeftRightIcon, tone: 'info' },
+  otherWork: { icon: WrenchIcon, tone: 'positive' },
+  paidAshore: { icon: GraduationCapIcon, tone: 'info' },
+  betweenJobs: { icon: HouseIcon, tone: 'neutral' },
   none: { icon: CircleMinusIcon, tone: 'neutral' },
 };
 
@@ -39,7 +47,7 @@ export const MARK_ICONS: Record<DayMarkKind, IconStyle> = {
   note: { icon: PencilIcon, tone: 'neutral' },
 };
 
-export const WHEREABOUTS_BADGES: Record<Whereabouts, BadgeProps> = {
+export const LOCATION_BADGES: Record<DayLocation, BadgeProps> = {
   home: { label: 'Home', tone: 'info' },
   aboard: { label: 'Aboard', tone: 'positive' },
   crewChange: { label: 'Crew-change day', tone: 'warning' },

@@ -1,49 +1,19 @@
 import { z } from 'zod/v3';
 
 import { MILLISECONDS_PER_DAY, type DayNumber } from './dates';
-import { ValidationError } from './errors';
-import { formatCount } from './formatting';
-import {
-  FORMAT_VERSION,
-  RECORD_KEYS,
-  recordsSchema,
-  type RecordKey,
-  type Records,
-} from './records';
+import { RecordError, ValidationError } from './errors';
+import { findFormat, FORMATS, readRecords } from './migrations';
+import { FORMAT_VERSION, type Records } from './records';
+import { parseValue, type RawValues } from './records/parsing';
 import { timestampSchema } from './records/primitives';
 import type { Settings } from './records/settings';
-import { findDuplicate } from './records/validation';
 
 const BACKUP_FORMAT = 'hitchlight-backup';
 const MAX_BACKUP_MEGABYTES = 20;
 const EXPORT_OVERDUE_DAYS = 90;
 const FOREIGN_FILE_MESSAGE = 'This file isn’t a Hitchlight backup.';
-
-/** The singular, user-facing noun of each record type. */
-const RECORD_NOUNS: Record<RecordKey, string> = {
-  rotations: 'rotation',
-  overrides: 'logged day',
-  credentials: 'credential',
-  payProfile: 'pay setup',
-  deductions: 'deduction',
-  adjustments: 'adjustment',
-  notes: 'note',
-  rateChanges: 'raise',
-  extraPay: 'extra payment',
-  assignments: 'boat',
-  goals: 'goal',
-  personalDates: 'personal date',
-  settings: 'settings',
-};
-
-const headerSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
-  version: z.unknown().optional(),
-});
-const backupSchema = recordsSchema.extend({
-  version: z.literal(FORMAT_VERSION),
-  exportedAt: timestampSchema,
-});
+export const NEWER_VERSION_MESSAGE =
+  'This backup is from a newer version of Hitchlight. Update the app, then restore it.';
 
 export interface Backup {
   exportedAt: string;
@@ -57,11 +27,12 @@ export function getExportStatus(
   return { lastExportAt: exportedAt, unexportedSince: null };
 }
 
+/** A change dated in the future was made under a wrong clock. Its age is unknown, so it is overdue. */
 export function isExportOverdue({ unexportedSince }: Settings, today: DayNumber): boolean {
   if (unexportedSince === null) return false;
-  return (
-    today - Math.floor(Date.parse(unexportedSince) / MILLISECONDS_PER_DAY) >= EXPORT_OVERDUE_DAYS
-  );
+  const age = today - Math.floor(Date.parse(unexportedSince) / MILLISECONDS_PER_DAY);
+  // The UTC date of a change can be one day ahead of the local date.
+  return age >= EXPORT_OVERDUE_DAYS || age < -1;
 }
 
 export function serializeBackup({ exportedAt, records }: Backup): string {
@@ -83,14 +54,17 @@ export function assertBackupSize(byteCount: number): void {
   }
 }
 
-function parseBackupJson(fileText: string): unknown {
+const objectSchema = z.custom<RawValues>((json) => typeof json === 'object' && json !== null);
+
+/** Returns the top-level object of `fileText`, or throws a ValidationError. */
+export function parseBackupJson(fileText: string): RawValues {
   // `trim` also removes a byte-order mark.
   const text = fileText.trim();
   if (text === '') throw new ValidationError('This file is empty.');
   try {
-    return JSON.parse(text);
+    return objectSchema.parse(JSON.parse(text));
   } catch {
-    if (text.startsWith('{') && text.includes(BACKUP_FORMAT)) {
+    if (text.startsWith('{') && text.includes('hitchlight-')) {
       throw new ValidationError('This backup is cut off or damaged. Try another copy of it.');
     }
     throw new ValidationError(
@@ -99,71 +73,26 @@ function parseBackupJson(fileText: string): unknown {
   }
 }
 
-/** Turns the path `['credentials', 1, 'expiryDate']` into "credential 2, expiry date". */
-function describePath([key, ...rest]: PropertyKey[]): string {
-  const toWords = (name: PropertyKey | undefined) =>
-    String(name).replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-  const recordKey = RECORD_KEYS.find((candidate) => candidate === key);
-  const segments = rest.map((segment) =>
-    typeof segment === 'number' ? ` ${segment + 1}` : `, ${toWords(segment)}`,
-  );
-  return (recordKey ? RECORD_NOUNS[recordKey] : toWords(key)) + segments.join('');
-}
-
-/** Replaces zod's default messages, which are written for programmers. */
-function describeIssue(issue: z.ZodIssueOptionalMessage, { data }: z.ErrorMapCtx) {
-  if (data === undefined || data === null) return { message: 'It is missing.' };
-  if (issue.code !== 'invalid_type') return { message: 'Its value isn’t allowed.' };
-  return { message: `It must be of type ${issue.expected}, not ${issue.received}.` };
-}
-
-function createInvalidRecordError(path: PropertyKey[], reason: string): ValidationError {
-  return new ValidationError(`This backup has an invalid entry (${describePath(path)}). ${reason}`);
-}
-
-/** Validates the whole of `fileText`. Throws a ValidationError that names the first problem. */
-export function parseBackup(fileText: string): Backup {
-  const json = parseBackupJson(fileText);
-  const header = headerSchema.safeParse(json).data;
-  if (!header) throw new ValidationError(FOREIGN_FILE_MESSAGE);
-  if (typeof header.version === 'number' && header.version > FORMAT_VERSION) {
-    throw new ValidationError(
-      'This backup is from a newer version of Hitchlight. Update the app, then restore it.',
-    );
+/** Migrates and validates `json`. Throws a ValidationError that names the first fault. */
+export function readBackup(json: RawValues): Backup {
+  if (json.format !== BACKUP_FORMAT) throw new ValidationError(FOREIGN_FILE_MESSAGE);
+  if (typeof json.version === 'number' && json.version > FORMAT_VERSION) {
+    throw new ValidationError(NEWER_VERSION_MESSAGE);
   }
+  const format = findFormat(json.version);
+  if (!format) throw new ValidationError('This backup has no valid version number.');
 
-  const result = backupSchema.safeParse(json, { errorMap: describeIssue });
-  if (!result.success) {
-    const { path, message } = result.error.issues[0]!;
-    throw createInvalidRecordError(path, message);
+  try {
+    const exportedAt = parseValue(timestampSchema, json.exportedAt, 'exportedAt', 'exported at');
+    format.assertCounts(json);
+    const records = readRecords(format, json);
+    FORMATS.at(-1)!.assertCounts(records);
+    const settings = { ...records.settings, ...getExportStatus(exportedAt) };
+    return { exportedAt, records: { ...records, settings } };
+  } catch (error) {
+    if (!(error instanceof RecordError)) throw error;
+    const fieldWords = error.field?.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+    const location = fieldWords ? `${error.location}, ${fieldWords}` : error.location;
+    throw new ValidationError(`This backup has an invalid entry (${location}). ${error.message}`);
   }
-
-  const { version: _version, exportedAt, ...records } = result.data;
-  for (const key of RECORD_KEYS) {
-    const duplicate = findDuplicate(key, records[key]);
-    if (duplicate) throw createInvalidRecordError([key], duplicate.message);
-  }
-  const { payProfile, settings } = records;
-  return {
-    exportedAt,
-    records: {
-      ...records,
-      payProfile: payProfile && {
-        ...payProfile,
-        currency: settings.currency ?? payProfile.currency,
-      },
-      settings: { ...settings, ...getExportStatus(exportedAt) },
-    },
-  };
-}
-
-/** Returns a summary such as "2 rotations, 14 logged days, pay setup", or "no records". */
-export function describeRecords(records: Records): string {
-  const parts = RECORD_KEYS.flatMap((key) => {
-    const value = records[key];
-    if (Array.isArray(value))
-      return value.length > 0 ? [formatCount(value.length, RECORD_NOUNS[key])] : [];
-    return key === 'payProfile' && value ? [RECORD_NOUNS[key]] : [];
-  });
-  return parts.join(', ') || 'no records';
 }

@@ -3,8 +3,9 @@ import { sortByText } from '@/lib/sorting';
 import { toDayNumber, type DayNumber, type DayRange } from './dates';
 import { formatCount } from './formatting';
 import type { Credential } from './records/credentials';
-import { getDayStatus, isAboard, type Schedule } from './schedule/schedule';
-import { countDaysByLocation, findStretch } from './schedule/stretches';
+import { isAboard } from './schedule/dayKinds';
+import { countDaysByLocation, findLocationInterval } from './schedule/locationIntervals';
+import { getDayStatus, type Schedule } from './schedule/schedule';
 
 const DUE_SOON_DAYS = 90;
 
@@ -52,7 +53,7 @@ export interface RenewalWindow {
   /** The days at home from today to the day before expiry. */
   homeDayCount: number;
   /** The last run of those days. */
-  lastHomeStretch: DayRange | null;
+  lastHomeRange: DayRange | null;
   expiresAboard: boolean;
 }
 
@@ -67,13 +68,13 @@ export function getRenewalWindow(
 
   const lastDay = expiryDay - 1;
   const homeDayCount = countDaysByLocation(schedule, { from: today, to: lastDay }).home;
-  let stretch = homeDayCount > 0 ? findStretch(schedule, lastDay) : null;
-  if (stretch?.location === 'aboard') stretch = findStretch(schedule, stretch.from - 1);
+  let interval = homeDayCount > 0 ? findLocationInterval(schedule, lastDay) : null;
+  if (interval?.location === 'aboard') interval = findLocationInterval(schedule, interval.from - 1);
   return {
     homeDayCount,
-    lastHomeStretch: stretch && {
-      from: Math.max(stretch.from, today),
-      to: Math.min(stretch.to, lastDay),
+    lastHomeRange: interval && {
+      from: Math.max(interval.from, today),
+      to: Math.min(interval.to, lastDay),
     },
     expiresAboard: isAboard(expiryStatus),
   };

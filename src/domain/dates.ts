@@ -21,6 +21,15 @@ export function toDayNumber(date: IsoDate): DayNumber {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
+/** A null `from` or `to` leaves that end unbounded. */
+export function toDayRange(from: IsoDate | null, to: IsoDate | null): DayRange {
+  return { from: from ? toDayNumber(from) : -Infinity, to: to ? toDayNumber(to) : Infinity };
+}
+
+export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(toDayNumber(date) + dayCount);
+}
+
 export function toIsoDate(day: DayNumber): IsoDate {
   return new Date(day * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
@@ -85,12 +94,22 @@ export function isInRange(day: DayNumber, range: DayRange): boolean {
   return day >= range.from && day <= range.to;
 }
 
-/** Returns `day` and the consecutive days on both sides of it that satisfy `isIncluded`. */
-export function expandRange(day: DayNumber, isIncluded: (day: DayNumber) => boolean): DayRange {
-  const range = { from: day, to: day };
-  while (isIncluded(range.from - 1)) range.from--;
-  while (isIncluded(range.to + 1)) range.to++;
-  return range;
+/** Returns the days that are in both ranges, or null if there are none. */
+export function intersectRanges(left: DayRange, right: DayRange): DayRange | null {
+  const from = Math.max(left.from, right.from);
+  const to = Math.min(left.to, right.to);
+  return from <= to ? { from, to } : null;
+}
+
+/** Joins ascending `days` into ranges of consecutive days. */
+export function groupConsecutiveDays(days: readonly DayNumber[]): DayRange[] {
+  const ranges: DayRange[] = [];
+  for (const day of days) {
+    const range = ranges.at(-1);
+    if (range?.to === day - 1) range.to = day;
+    else ranges.push({ from: day, to: day });
+  }
+  return ranges;
 }
 
 /** Returns the range of dates that the user may enter. */

@@ -11,6 +11,20 @@ export class ValidationError extends Error {
   }
 }
 
+/** A record that violates its schema or an invariant. */
+export class RecordError extends ValidationError {
+  /** The record key that holds the record. */
+  readonly key: string;
+  /** The user-facing name of the record or list, such as "credential 2". */
+  readonly location: string;
+
+  constructor(message: string, details: { key: string; location: string; field?: string }) {
+    super(message, details.field);
+    this.key = details.key;
+    this.location = details.location;
+  }
+}
+
 /** Throws a ValidationError for `field` if `date` is outside the allowed range. Accepts null. */
 export function assertDateAllowed(date: IsoDate | null, today: DayNumber, field?: string): void {
   const message = date === null ? null : findDateLimitError(toDayNumber(date), today);

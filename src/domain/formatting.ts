@@ -38,6 +38,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${Math.abs(count) === 1 ? singular : plural}`;
 }
 
+/** Returns "+3", "−3" or "0". */
+export function formatSigned(count: number): string {
+  return count === 0 ? '0' : `${count < 0 ? '−' : '+'}${Math.abs(count)}`;
+}
+
 /** Joins the details that are present with a middle dot. */
 export function joinDetails(details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates';
-import { useAppStore, useServices } from '@/providers/AppProvider';
+import { useAppStore, useServices } from '@/store/AppProvider';
 
 /** Keeps today's date, the locale and the reminders current while the app runs. */
 export function useAppLifecycle(): void {

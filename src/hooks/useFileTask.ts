@@ -1,24 +1,25 @@
 import { useRef } from 'react';
 
-import { useServices } from '@/providers/AppProvider';
+import { hideErrorToast, showErrorToast } from '@/components/ui/Toast';
 import type { FileExchange } from '@/services/files/fileExchange';
+import { useServices } from '@/store/AppProvider';
 
-import { getErrorMessage, showErrorToast } from './useDispatch';
-
-const SHARE_FAILED_MESSAGE = 'Couldn’t share that. Check that there is free storage and try again.';
+import { useErrorMessage } from './useErrorMessage';
 
 /** Returns a runner that ignores a task while another is running: a second share sheet throws. */
-export function useFileTask(onError = showErrorToast, failureMessage = SHARE_FAILED_MESSAGE) {
+export function useFileTask(onError = showErrorToast, failureSummary = 'Couldn’t share that.') {
   const { files } = useServices();
+  const explainError = useErrorMessage();
   const isRunning = useRef(false);
 
   return async function runFileTask(task: (files: FileExchange) => Promise<void>): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
+    hideErrorToast();
     try {
       await task(files);
     } catch (error) {
-      onError(getErrorMessage(error, failureMessage));
+      onError(explainError(error, failureSummary));
     } finally {
       isRunning.current = false;
     }

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import type { OccasionSources } from '@/domain/planning/occasions';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectShowHolidays } from '@/store/selectors';
 
 export function useOccasionSources(): OccasionSources {

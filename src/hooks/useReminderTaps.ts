@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { showErrorToast } from '@/components/ui/Toast';
 import { parseCredentialId } from '@/domain/reminders';
-import { useAppStore, useServices } from '@/providers/AppProvider';
+import { useAppStore, useServices } from '@/store/AppProvider';
 
 import { openRecord } from './navigation';
-import { showErrorToast } from './useDispatch';
 
 /** Opens the screen that a tapped reminder is about. Requires a mounted navigator. */
 export function useReminderTaps(): void {

@@ -4,8 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import type { Services } from '@/services';
-
-import { AppProvider } from './AppProvider';
+import { AppProvider } from '@/store/AppProvider';
 
 const routeContext = require.context('../../app', true, /\.tsx$/);
 

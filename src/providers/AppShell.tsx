@@ -7,11 +7,10 @@ import { Appearance, Platform, useColorScheme } from 'react-native';
 import { ConfirmationProvider } from '@/components/ui/ConfirmationProvider';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost } from '@/components/ui/Toast';
+import { useAppState } from '@/store/AppProvider';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { PALETTES } from '@/theme/tokens';
 import { useAppFonts } from '@/theme/useAppFonts';
-
-import { useAppState } from './AppProvider';
 
 /** Provides the theme, fonts, keyboard handling, dialogs and toasts. */
 export function AppShell({ children }: { children: ReactNode }) {

@@ -4,10 +4,10 @@ import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useReminderTaps } from '@/hooks/useReminderTaps';
 import { LockedStorageScreen } from '@/screens/errors/LockedStorageScreen';
 import { RecoveryNotice } from '@/screens/errors/RecoveryNotice';
-import { isStorageLocked } from '@/store/storage/recordStorage';
+import { useAppState } from '@/store/AppProvider';
+import { isStorageLocked } from '@/store/storage/revision';
 import { usePalette } from '@/theme/ThemeProvider';
 
-import { useAppState } from './AppProvider';
 import { AppShell } from './AppShell';
 
 function RootStack() {

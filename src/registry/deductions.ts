@@ -1,7 +1,7 @@
-import type { Deduction } from '@/domain/records/pay';
+import type { DeductionAmount } from '@/domain/records/pay';
 
 /** An empty `value` differs per person and comes from the pay stub. */
-export const DEDUCTION_PRESETS: Pick<Deduction, 'name' | 'mode' | 'value'>[] = [
+export const DEDUCTION_PRESETS: ({ name: string } & Pick<DeductionAmount, 'mode' | 'value'>)[] = [
   { name: 'Social Security', mode: 'percent', value: '6.2' },
   { name: 'Medicare', mode: 'percent', value: '1.45' },
   { name: 'Federal withholding', mode: 'percent', value: '' },

@@ -3,24 +3,30 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { DayNumber } from '@/domain/dates';
+import { measureImpact, type Impact } from '@/domain/editing/impact';
+import { deriveFigures, type Figures } from '@/domain/figures';
 import type { Locale } from '@/domain/locale';
 import type { Records } from '@/domain/records';
-import { assertValidChanges } from '@/domain/records/validation';
 import { planReminders } from '@/domain/reminders';
 import { getLocalDay } from '@/domain/timeZones';
 import type { Services } from '@/services';
 
-import type { ActionContext, RecordsAction } from './actions/action';
-import { trackUnexportedChanges } from './actions/settings';
+import { applyAction, type ActionContext, type RecordsAction } from './actions/action';
+import { stampChange } from './actions/settings';
+import { revertChanges } from './actions/undo';
 import { syncReminders, type ReminderStatus } from './reminderSync';
 import { selectFormatters, selectSchedule } from './selectors';
-import { createRecordStorage, isStorageLocked, type StorageStatus } from './storage/recordStorage';
+import { createRecordStorage } from './storage/recordStorage';
+import { isStorageLocked, type StorageStatus } from './storage/revision';
 
 const ID_LENGTH = 12;
 
 export interface AppState {
   records: Records;
+  figures: Figures;
   storageStatus: StorageStatus;
+  /** What the last restore replaced, as the text of a stored-data file. */
+  restorePoint: string | undefined;
   today: DayNumber;
   timeZone: string;
   locale: Locale;
@@ -40,8 +46,14 @@ export function createAppStore(services: Services) {
     return { timeZone, today: getLocalDay(clock.getNow(), timeZone) };
   }
 
-  function readStorage() {
-    return { records: storage.getRecords(), storageStatus: storage.getStatus() };
+  function readStorage(base?: Figures) {
+    const records = storage.getRecords();
+    return {
+      records,
+      figures: records === base?.records ? base : deriveFigures(records, base),
+      storageStatus: storage.getStatus(),
+      restorePoint: storage.getRestorePoint(),
+    };
   }
 
   const store = createStore<AppState>(() => ({
@@ -71,8 +83,15 @@ export function createAppStore(services: Services) {
   }
 
   function publishStorage(): void {
-    store.setState(readStorage());
+    store.setState(readStorage(store.getState().figures));
     void rebuildReminders();
+  }
+
+  /** Returns the stored records, which another browser window may have changed. */
+  function readStoredRecords(): Records {
+    storage.reloadIfStale();
+    if (storage.getRecords() !== store.getState().records) publishStorage();
+    return storage.getRecords();
   }
 
   function createActionContext(): ActionContext {
@@ -89,44 +108,52 @@ export function createAppStore(services: Services) {
     subscribe: store.subscribe,
     rebuildReminders,
     hasQuarantinedValues: storage.hasQuarantinedValues,
-    dumpRawData: storage.dumpRawData,
+    dumpStoredData: storage.dumpStoredData,
+    readIntactRecords: storage.readIntactRecords,
+    readStoredRecords,
 
-    /** Validates and stores the result of `action`. If it throws, nothing has changed. */
-    dispatch(action: RecordsAction): void {
-      storage.reloadIfStale();
+    /**
+     * Runs `action` on the stored records and stores its result. If it throws, nothing has changed.
+     * Returns the action that undoes it.
+     */
+    dispatch(action: RecordsAction): RecordsAction {
+      const before = readStoredRecords();
       if (isStorageLocked(storage.getStatus())) {
         throw new Error(`Cannot write while the storage status is "${storage.getStatus()}".`);
       }
-      const records = storage.getRecords();
       const context = createActionContext();
-      const changes = action(records, context);
-      assertValidChanges(changes, records);
-      storage.saveChanges(trackUnexportedChanges(records, changes, context.timestamp));
-      publishStorage();
+      const after = applyAction(before, action, context);
+      if (after !== before) {
+        storage.saveRecords(stampChange(before, after, context.timestamp));
+        publishStorage();
+      }
+      return revertChanges(before, after);
     },
 
-    /** Returns the records that `action` would produce, without storing them. */
-    previewAction(action: RecordsAction): Records {
-      const { records } = store.getState();
-      return { ...records, ...action(records, createActionContext()) };
+    /** Runs `action` as `dispatch` does, and returns what it would move instead of storing it. */
+    previewAction(action: RecordsAction): Impact {
+      const { records, figures } = store.getState();
+      const context = createActionContext();
+      const after = deriveFigures(applyAction(records, action, context), figures);
+      return measureImpact(figures, after, context.today);
     },
 
-    /** Replaces every record, even if storage is locked. `records` must come from `parseBackup`. */
+    /** Replaces every record, even if storage is locked. `records` must be valid. */
     restoreRecords(records: Records): void {
       storage.reloadIfStale();
-      storage.saveChanges(records);
+      storage.replaceRecords(records);
       publishStorage();
     },
 
     async deleteAllData(): Promise<void> {
       try {
-        files.deleteCachedFiles();
         storage.eraseAll();
       } finally {
         publishStorage();
       }
       await reminderQueue;
       await notifications.cancelAll();
+      files.deleteCachedFiles();
     },
 
     async requestReminderPermission(): Promise<void> {

@@ -1,18 +1,18 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 
 const { test, expect } = require('./fixtures');
-const backupV1 = require('../fixtures/backup-v1.json');
-const { backup: newUserBackup } = require('../fixtures/cases/rotation-change.json');
+const backupV2 = require('../fixtures/backup-v2.json');
+const { backup: newUserBackup } = require('../fixtures/cases/v1/rotation-change.json');
 const { SCREEN_PATHS } = require('../support/screenPaths');
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Each state is a URL, followed by the buttons that lead from it to a dialog or an error. */
 const STATE_GROUPS = [
-  { name: 'screens', backup: backupV1, states: SCREEN_PATHS.map((path) => [path]) },
+  { name: 'screens', backup: backupV2, states: SCREEN_PATHS.map((path) => [path]) },
   {
     name: 'dialogs and errors',
-    backup: backupV1,
+    backup: backupV2,
     states: [
       ['/calendar', 'Share schedule'],
       ['/calendar', 'January 2027, go to a date', 'Go'],
@@ -71,13 +71,13 @@ function testEveryState(listProblems, textSize = '100%') {
   }
 
   test('storage errors', async ({ app, page }) => {
-    await app.restoreBackup(backupV1);
+    await app.restoreBackup(backupV2);
     for (const [damagedCopyCount, title] of [
       [1, 'Your records were recovered'],
-      [2, 'Your records can’t be read'],
+      [2, 'Some records can’t be read'],
     ]) {
       await page.evaluate((copyCount) => {
-        const keys = Object.keys(localStorage).filter((key) => key.endsWith('rotations'));
+        const keys = Object.keys(localStorage).filter((key) => key.endsWith('rotations.v2'));
         for (const key of keys.slice(0, copyCount)) localStorage.setItem(key, '[{');
       }, damagedCopyCount);
       await page.reload();
@@ -108,7 +108,7 @@ for (const [width, textSize] of [
 
 test('the month’s numerals grow with 200% text at width 360', async ({ app, page }) => {
   await page.setViewportSize({ width: 360, height: 740 });
-  await app.restoreBackup(backupV1);
+  await app.restoreBackup(backupV2);
   await page.goto('/calendar');
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
   await expect(page.getByTestId('day-2027-01-28')).toHaveCSS('font-size', /^25/);

@@ -1,5 +1,6 @@
 const { test, expect } = require('./fixtures');
 const backupV1 = require('../fixtures/backup-v1.json');
+const storedV1 = require('../fixtures/stored-v1.json');
 
 test('a logged ride-over survives a reload', async ({ app, page }) => {
   await app.completeOnboarding('28/14', '1/1/2027');
@@ -92,6 +93,30 @@ test('a truncated backup is refused and changes nothing', async ({ app, page }) 
   await app.pickBackupFile(JSON.stringify(backupV1).slice(0, 500));
   await expect(page.getByRole('dialog')).toContainText('cut off');
   expect(await readStorage()).toEqual(before);
+});
+
+test('a backup over the browser’s quota is refused with that cause', async ({ app, page }) => {
+  const notes = Array.from({ length: 1500 }, (_, index) => {
+    const date = new Date(Date.UTC(2020, 0, index)).toISOString().slice(0, 10);
+    return { id: date, date, text: 'x'.repeat(2000) };
+  });
+  await app.restoreBackup(backupV1);
+  await page.goto('/settings');
+  await app.pickBackupFile(JSON.stringify({ ...backupV1, notes }));
+  await app.pressControl('Restore');
+  await expect(page.getByRole('dialog')).toContainText('A browser holds under 3 MB');
+});
+
+test('data stored in version 1 opens', async ({ app, page }) => {
+  await page.goto('/about');
+  await page.evaluate((entries) => {
+    for (const store of ['hitchlight', 'hitchlight-mirror']) {
+      for (const [key, value] of entries) localStorage.setItem(`${store}\\${key}`, value);
+    }
+  }, Object.entries(storedV1));
+  await app.setToday('2026-12-19');
+  await page.goto('/');
+  await expect(page.getByTestId('home-day')).toHaveText('Day 30 of 30');
 });
 
 test('deleting all data empties the browser’s storage', async ({ app, page }) => {

@@ -1,9 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
+import { saveCredential } from '@/store/actions/credentials';
+import { createAppStore } from '@/store/appStore';
+
 import {
   buildBackup,
   buildCredential,
-  buildPayProfile,
+  buildPayFields,
   buildRecords,
   US_LOCALE,
 } from '../support/builders';
@@ -23,8 +26,9 @@ async function deleteAllData(typedWord) {
 }
 
 function renderUnreadableStorage() {
-  const services = createTestServices(buildRecords());
-  for (const repository of Object.values(services.repositories)) repository.put('rotations', '[{');
+  const services = createTestServices(buildRecords({ credentials: [buildCredential()] }));
+  for (const repository of Object.values(services.repositories))
+    repository.put('credentials.v2', '[{');
   return renderApp('/', services);
 }
 
@@ -50,13 +54,47 @@ test('nothing is deleted without the confirmation word', async () => {
   expect(readStoredRecords(services)).toEqual(buildRecords());
 });
 
-test('a restore shows what the backup holds and what it replaces', async () => {
-  const { files } = await renderApp('/settings');
-  files.pickedText = JSON.stringify(buildBackup({ credentials: [buildCredential()] }));
-  await pressControl('Restore from backup');
-  expect(
-    screen.getByText(/holds 1 rotation, 1 credential\. It replaces everything here: 1 rotation\./),
-  ).toBeOnTheScreen();
+describe('restoring a backup from before a renewal', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderWithRecords('/settings', {
+      credentials: [buildCredential({ expiryDate: '2032-09-01' })],
+      settings: { lastChangeAt: '2027-01-09T12:00:00.000Z' },
+    });
+    services.files.pickedText = JSON.stringify(buildBackup({ credentials: [buildCredential()] }));
+    await pressControl('Restore from backup');
+  });
+
+  test('names the renewal that would go', () => {
+    expect(screen.getByText(/Replaces TWIC card, expires Sep 1, 2032/)).toBeOnTheScreen();
+  });
+
+  test('says that the device is newer', () => {
+    expect(screen.getByText(/on this device is newer/)).toBeOnTheScreen();
+  });
+
+  test('can be undone after a restart', async () => {
+    await pressControl('Restore');
+    screen.unmount();
+    await renderApp('/settings', services);
+    await pressControl('Undo last restore');
+    await pressControl('Restore');
+    expect(readStoredRecords(services).credentials[0].expiryDate).toBe('2032-09-01');
+  });
+});
+
+test('a cancelled export does not count as one', async () => {
+  const services = await renderApp('/settings');
+  services.files.completesSave = false;
+  await pressControl('Export all data');
+  expect(readStoredRecords(services).settings.lastExportAt).toBeNull();
+});
+
+test('an export holds a record that another window added', async () => {
+  const services = await renderApp('/settings');
+  createAppStore(services).dispatch(saveCredential(buildCredential()));
+  await pressControl('Export all data');
+  expect(JSON.parse(services.files.cachedFiles[0].content).credentials).toHaveLength(1);
 });
 
 test('after a restore on a new phone, Home offers to allow the reminders', async () => {
@@ -77,9 +115,15 @@ test('the user is told about a recovery', async () => {
   expect(screen.getByText('Your records were recovered')).toBeOnTheScreen();
 });
 
-test('unreadable storage is not shown as a fresh install', async () => {
+test('unreadable storage says what is damaged and what is intact', async () => {
   await renderUnreadableStorage();
-  expect(screen.getByText('Your records can’t be read')).toBeOnTheScreen();
+  expect(screen.getByText(/damaged: credentials\. Still intact: 1 rotation/)).toBeOnTheScreen();
+});
+
+test('the user can carry on with the intact records', async () => {
+  await renderUnreadableStorage();
+  await pressControl('Carry on with what is intact');
+  expect(screen.getByTestId('home-day')).toHaveTextContent('Day 10 of 28');
 });
 
 test('a backup can be restored over unreadable storage', async () => {
@@ -95,7 +139,7 @@ describe('after a rendering error', () => {
   let locale;
   beforeEach(async () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    services = createTestServices(buildRecords({ payProfile: buildPayProfile() }));
+    services = createTestServices(buildRecords({ ...buildPayFields() }));
     locale = { ...US_LOCALE, languageTag: 'not a language tag' };
     services.localeSource.getLocale = () => locale;
     await renderApp('/pay', services);

@@ -1,12 +1,13 @@
 import { screen, within } from 'expo-router/testing-library';
 
-import { buildOverride, buildPayProfile } from '../support/builders';
+import { buildEvent, buildPayFields, buildPayTerms, buildRecords } from '../support/builders';
 import {
   fillFields,
   pressControl,
   readStoredRecords,
   renderApp,
   renderWithRecords,
+  resumeApp,
 } from '../support/renderApp';
 
 function getCheckAmount(payday, name) {
@@ -32,7 +33,7 @@ test('a deduction that exceeds the gross carries over', async () => {
 });
 
 test('a ride-over raises the gross by the amount that its preview shows', async () => {
-  await renderWithRecords('/day/2027-01-29', { payProfile: buildPayProfile() });
+  await renderWithRecords('/day/2027-01-29', { ...buildPayFields() });
   await pressControl('Log ride-over');
   expect(screen.getByText('Adds $150.00')).toBeOnTheScreen();
   await pressControl('Save');
@@ -41,31 +42,47 @@ test('a ride-over raises the gross by the amount that its preview shows', async 
 });
 
 test('a changed rate is not saved until it is called a raise or a correction', async () => {
-  const services = await renderWithRecords('/pay-profile', { payProfile: buildPayProfile() });
+  const services = await renderWithRecords('/pay-profile', { ...buildPayFields() });
   await fillFields({ 'Day rate': '120' });
   await pressControl('Save');
   expect(screen.getByText('Choose one.')).toBeOnTheScreen();
-  expect(readStoredRecords(services)).toMatchObject({
-    payProfile: { dayRate: '100.00' },
-    rateChanges: [],
+  expect(readStoredRecords(services).payTerms).toMatchObject([{ dayRate: '100.00' }]);
+});
+
+test('a correction saved after midnight leaves a raise that started at midnight', async () => {
+  const services = await renderWithRecords('/pay-profile', {
+    ...buildPayFields(),
+    payTerms: [
+      buildPayTerms({ dayRate: '405.00' }),
+      buildPayTerms({ from: '2027-01-11', dayRate: '450.00' }),
+    ],
   });
+  await fillFields({ 'Ride-over rate': '500' });
+  services.clock.now = Date.parse('2027-01-11T00:01:00-06:00');
+  await resumeApp();
+  await pressControl('A correction', 'radio');
+  await pressControl('Save');
+  expect(readStoredRecords(services).payTerms).toMatchObject([
+    { dayRate: '405.00', rideOverRate: '500.00' },
+    { dayRate: '450.00', rideOverRate: '500.00' },
+  ]);
 });
 
 test('saving an unchanged form keeps a month-end period anchor', async () => {
-  const payProfile = buildPayProfile({
+  const payFields = buildPayFields({
     frequency: 'monthly',
     periodAnchor: '2027-01-31',
     firstPayday: '2027-03-05',
   });
-  const services = await renderWithRecords('/pay-profile', { payProfile });
+  const services = await renderWithRecords('/pay-profile', payFields);
   await pressControl('Save');
   expect(screen).toHavePathname('/pay');
-  expect(readStoredRecords(services).payProfile).toMatchObject(payProfile);
+  expect(readStoredRecords(services).payCalendars).toEqual(buildRecords(payFields).payCalendars);
 });
 
 test('extending the rotation back completes an incomplete check', async () => {
   await renderWithRecords('/pay', {
-    payProfile: buildPayProfile({ periodAnchor: '2026-12-11', firstPayday: '2027-01-01' }),
+    ...buildPayFields({ periodAnchor: '2026-12-11', firstPayday: '2027-01-01' }),
   });
   expect(screen.getByTestId('check-2027-01-01')).toHaveTextContent(/Incomplete/);
   await pressControl('Extend rotation back');
@@ -75,7 +92,7 @@ test('extending the rotation back completes an incomplete check', async () => {
 
 test('a hitch with one sick day is 27 days served', async () => {
   await renderWithRecords('/discharge?from=2027-01-01&to=2027-01-28', {
-    overrides: [buildOverride('2027-01-05', 'sick')],
+    events: [buildEvent('2027-01-05', 'sick')],
   });
   expect(screen.getByTestId('discharge-total')).toHaveTextContent('27');
   expect(screen.getByText('9 served so far · 18 still scheduled')).toBeOnTheScreen();

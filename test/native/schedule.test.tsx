@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { buildOverride, buildRecords, buildRotation } from '../support/builders';
+import { buildEvent, buildRecords, buildRotation } from '../support/builders';
 import {
   advanceTime,
   fillFields,
@@ -94,37 +94,50 @@ describe('after going home early', () => {
 
   test('undo removes the override', async () => {
     await pressControl('Undo');
-    expect(readStoredRecords(services).overrides).toEqual([]);
+    expect(readStoredRecords(services).events).toEqual([]);
   });
 });
 
 test('removing an override keeps a note that was typed but not yet saved', async () => {
   const services = await renderWithRecords('/day/2027-01-05', {
-    overrides: [buildOverride('2027-01-05', 'sick')],
+    events: [buildEvent('2027-01-05', 'sick')],
   });
   await fillFields({ Note: 'Felt better' });
   await pressControl('Remove override');
   expect(readStoredRecords(services)).toMatchObject({
-    overrides: [],
+    events: [],
     notes: [{ text: 'Felt better' }],
   });
 });
 
-test('a rotation change names the rotation that it replaces', async () => {
-  await renderWithRecords('/rotation/new', {
-    rotations: [buildRotation(), buildRotation({ startDate: '2027-06-01', daysOn: 14 })],
+describe('a rotation change from a past date', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderApp('/rotation/new');
+    await fillFields({ 'Days on': '2', 'First day on': '1/3/2027' });
+    await pressControl('Save');
   });
-  await fillFields({ 'First day on': '3/1/2027' });
-  await pressControl('Save');
-  expect(screen.getByText(/replaces 14 on, 14 off from Jun 1, 2027/)).toBeOnTheScreen();
+
+  test('says what it moves before it is saved', () => {
+    expect(
+      screen.getByText(/5 past days \(Jan 5 – Jan 9, 2027\); 6 fewer sea days/),
+    ).toBeOnTheScreen();
+    expect(readStoredRecords(services).rotations).toHaveLength(1);
+  });
+
+  test('can be undone', async () => {
+    await pressControl('Change');
+    await pressControl('Undo');
+    expect(readStoredRecords(services).rotations).toEqual([buildRotation()]);
+  });
 });
 
 test.each(['/', '/calendar', '/discharge'])(
   '%s leads to the overrides that need review',
   async (url) => {
-    await renderWithRecords(url, { overrides: [buildOverride('2027-01-05', 'rideOver')] });
+    await renderWithRecords(url, { events: [buildEvent('2027-01-05', 'rideOver')] });
     await pressControl('Review');
-    expect(screen.getByTestId('flagged-2027-01-05')).toBeOnTheScreen();
+    expect(screen.getByTestId('conflict-2027-01-05')).toBeOnTheScreen();
   },
 );
 

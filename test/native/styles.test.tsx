@@ -4,7 +4,7 @@ import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { FONT_FAMILIES, PALETTES } from '@/theme/tokens';
 
-import backupV1 from '../fixtures/backup-v1.json';
+import backupV2 from '../fixtures/backup-v2.json';
 import { pressControl, renderWithRecords } from '../support/renderApp';
 import { SCREEN_PATHS } from '../support/screenPaths';
 
@@ -26,7 +26,7 @@ beforeEach(() => {
 
 test.each(SCREEN_PATHS)('%s renders with compiled styles', async (path) => {
   const { crashReporter } = await renderWithRecords(path, {
-    ...backupV1,
+    ...backupV2,
     settings: { theme: 'dark' },
   });
   expect(crashReporter.errors).toEqual([]);

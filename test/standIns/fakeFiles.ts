@@ -5,6 +5,8 @@ interface FakeFiles extends FileExchange {
   sharedTexts: string[];
   /** The content of the file that the picker returns. Null simulates a cancel. */
   pickedText: string | null;
+  /** False simulates a cancelled save. */
+  completesSave: boolean;
 }
 
 export function createFakeFiles(): FakeFiles {
@@ -12,6 +14,11 @@ export function createFakeFiles(): FakeFiles {
     cachedFiles: [],
     sharedTexts: [],
     pickedText: null,
+    completesSave: true,
+    async saveFile(file) {
+      fake.cachedFiles.push(file);
+      return fake.completesSave;
+    },
     shareFile: async (file) => void fake.cachedFiles.push(file),
     sharePdf: async (document) => void fake.cachedFiles.push(document),
     async shareText(text) {

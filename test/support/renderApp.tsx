@@ -1,7 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { AppProvider } from '@/providers/AppProvider';
+import { AppProvider } from '@/store/AppProvider';
 import { createRecordStorage } from '@/store/storage/recordStorage';
 
 import { buildRecords } from './builders';

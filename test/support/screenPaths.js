@@ -1,4 +1,4 @@
-/** One URL for every screen, valid with the records of `fixtures/backup-v1.json`. */
+/** One URL for every screen, valid with the records of `fixtures/backup-v2.json`. */
 exports.SCREEN_PATHS = [
   '/',
   '/onboarding',

@@ -16,7 +16,7 @@ export function createTestServices(records) {
     getTimeZone: () => clock.timeZone,
   };
   const repositories = { primary: createMemoryRepository(), mirror: createMemoryRepository() };
-  if (records) createRecordStorage(repositories).saveChanges(records);
+  if (records) createRecordStorage(repositories).saveRecords(records);
   return {
     clock,
     repositories,
@@ -26,6 +26,15 @@ export function createTestServices(records) {
     localeSource: { getLocale: () => US_LOCALE },
     haptics: { signalSuccess: jest.fn() },
   };
+}
+
+/** Both repositories start with the raw `entries`. */
+export function createServicesWithStorage(entries) {
+  const repositories = {
+    primary: createMemoryRepository(entries),
+    mirror: createMemoryRepository(entries),
+  };
+  return { ...createTestServices(), repositories };
 }
 
 export function createTestStore(recordFields = {}) {

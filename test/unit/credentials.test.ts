@@ -1,6 +1,6 @@
 import { getCredentialStatus, getRenewalWindow, listUrgentCredentials } from '@/domain/credentials';
 import { toDayNumber } from '@/domain/dates';
-import { buildSchedule } from '@/domain/schedule/schedule';
+import { buildSchedule } from '@/domain/schedule/buildSchedule';
 import { saveCredential } from '@/store/actions/credentials';
 
 import { buildCredential, buildRange, buildRecords } from '../support/builders';
@@ -28,12 +28,12 @@ test('the urgent credentials are the expired ones and the next one due', () => {
 });
 
 test.each([
-  ['2027-01-20', { homeDayCount: 0, lastHomeStretch: null, expiresAboard: true }],
+  ['2027-01-20', { homeDayCount: 0, lastHomeRange: null, expiresAboard: true }],
   [
     '2027-02-01',
     {
       homeDayCount: 3,
-      lastHomeStretch: buildRange('2027-01-29', '2027-01-31'),
+      lastHomeRange: buildRange('2027-01-29', '2027-01-31'),
       expiresAboard: false,
     },
   ],
@@ -41,7 +41,7 @@ test.each([
     '2027-04-01',
     {
       homeDayCount: 28,
-      lastHomeStretch: buildRange('2027-03-12', '2027-03-25'),
+      lastHomeRange: buildRange('2027-03-12', '2027-03-25'),
       expiresAboard: true,
     },
   ],

@@ -2,14 +2,14 @@ import * as fc from 'fast-check';
 
 import { getYearRange, toIsoDate } from '@/domain/dates';
 import { findPayCalendarError } from '@/domain/pay/calendarRules';
-import { buildPayCalendar, extendCalendarToJanuary, toStubDates } from '@/domain/pay/calendarSetup';
+import { buildPayCycle, extendCycleToJanuary, toStubDates } from '@/domain/pay/calendarSetup';
 import { getPayPeriod, listPayPeriods } from '@/domain/pay/periods';
 
 import { stubDatesArbitrary } from '../support/arbitraries';
-import { buildPayProfile, buildRange } from '../support/builders';
+import { buildPayCalendar, buildRange } from '../support/builders';
 
 function listPaydays(fields) {
-  return listPayPeriods(buildPayProfile(fields), getYearRange(2027)).map(({ payday }) =>
+  return listPayPeriods(buildPayCalendar(fields), getYearRange(2027)).map(({ payday }) =>
     toIsoDate(payday),
   );
 }
@@ -44,17 +44,17 @@ test.each([
   ['2026-12-31', 'before its pay period starts'],
   ['2027-03-01', 'more than 45 days'],
 ])('rejects the payday %s for 2027-01-01 to 2027-01-14', (firstPayday, message) => {
-  expect(findPayCalendarError(buildPayProfile({ firstPayday })).message).toContain(message);
+  expect(findPayCalendarError(buildPayCalendar({ firstPayday })).message).toContain(message);
 });
 
 test('accepts a payday 45 days after the period', () => {
-  expect(findPayCalendarError(buildPayProfile({ firstPayday: '2027-02-28' }))).toBeNull();
+  expect(findPayCalendarError(buildPayCalendar({ firstPayday: '2027-02-28' }))).toBeNull();
 });
 
 test('the periods of consecutive years neither overlap nor leave gaps', () => {
   fc.assert(
     fc.property(stubDatesArbitrary, fc.integer({ min: 2027, max: 2045 }), (stubDates, year) => {
-      const calendar = buildPayCalendar(stubDates);
+      const calendar = buildPayCycle(stubDates);
       const periods = [year, year + 1].flatMap((payYear) =>
         listPayPeriods(calendar, getYearRange(payYear)),
       );
@@ -69,7 +69,7 @@ test('the periods of consecutive years neither overlap nor leave gaps', () => {
 test('a calendar gives back the stub dates that it was built from', () => {
   fc.assert(
     fc.property(stubDatesArbitrary, (stubDates) => {
-      expect(toStubDates(buildPayCalendar(stubDates))).toEqual(stubDates);
+      expect(toStubDates(buildPayCycle(stubDates))).toEqual(stubDates);
     }),
     { numRuns: 1000 },
   );
@@ -78,9 +78,9 @@ test('a calendar gives back the stub dates that it was built from', () => {
 test('counting back to January leaves the later periods unchanged', () => {
   fc.assert(
     fc.property(stubDatesArbitrary, (stubDates) => {
-      const calendar = buildPayCalendar(stubDates);
+      const calendar = buildPayCycle(stubDates);
       const laterRange = buildRange(stubDates.firstPayday, '2028-12-31');
-      expect(listPayPeriods(extendCalendarToJanuary(calendar, 2027), laterRange)).toEqual(
+      expect(listPayPeriods(extendCycleToJanuary(calendar, 2027), laterRange)).toEqual(
         listPayPeriods(calendar, laterRange),
       );
     }),
@@ -91,7 +91,7 @@ test('counting back to January leaves the later periods unchanged', () => {
 test('counting back to January starts at the first payday of the year', () => {
   fc.assert(
     fc.property(stubDatesArbitrary, (stubDates) => {
-      const calendar = extendCalendarToJanuary(buildPayCalendar(stubDates), 2027);
+      const calendar = extendCycleToJanuary(buildPayCycle(stubDates), 2027);
       expect(
         [-1, 0].map((index) => toIsoDate(getPayPeriod(calendar, index).payday).slice(0, 7)),
       ).toEqual(['2026-12', '2027-01']);

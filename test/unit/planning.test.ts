@@ -3,10 +3,10 @@ import { listHolidays } from '@/domain/planning/holidays';
 import {
   compareOccasions,
   findExactOccurrence,
-  getWhereabouts,
+  getDayLocation,
   listOccasions,
 } from '@/domain/planning/occasions';
-import { buildSchedule } from '@/domain/schedule/schedule';
+import { buildSchedule } from '@/domain/schedule/buildSchedule';
 
 import { buildRange, buildRecords, buildRotation } from '../support/builders';
 
@@ -68,7 +68,7 @@ test.each([
   ['2027-01-30', 'home'],
   ['2027-02-12', 'crewChange'],
 ])('%s is marked %s', (date, expected) => {
-  expect(getWhereabouts(buildSchedule(buildRecords()), toDayNumber(date))).toBe(expected);
+  expect(getDayLocation(buildSchedule(buildRecords()), toDayNumber(date))).toBe(expected);
 });
 
 test('a schedule change reports the dates gained and lost at home', () => {

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
-import { parseBackup, serializeBackup } from '@/domain/backup';
+import { serializeBackup } from '@/domain/backup';
 import { toDayNumber, toIsoDate } from '@/domain/dates';
 import { removeItem } from '@/store/actions/action';
 import { saveCredential } from '@/store/actions/credentials';
 import { createAppStore } from '@/store/appStore';
+import { parseRestoreFile } from '@/store/storage/restoreFile';
 
 import { dayArbitrary } from '../support/arbitraries';
 import { buildCredential, TIMESTAMP } from '../support/builders';
@@ -52,8 +53,8 @@ test('restoring twice after deleting all data gives one reminder', async () => {
   const { store, services } = await launchWithCredential();
   const backupText = serializeBackup({ exportedAt: TIMESTAMP, records: store.getState().records });
   await store.deleteAllData();
-  store.restoreRecords(parseBackup(backupText).records);
-  store.restoreRecords(parseBackup(backupText).records);
+  store.restoreRecords(parseRestoreFile(backupText).records);
+  store.restoreRecords(parseRestoreFile(backupText).records);
   expect(store.getState().records.credentials).toHaveLength(1);
   expect(await listFireDates(services)).toEqual(['2027-06-03T14:00:00.000Z']);
 });
@@ -162,7 +163,7 @@ test('after any sequence of events, a rebuild leaves exactly the soonest 60 due 
           try {
             if (action) store.dispatch(action);
           } catch (error) {
-            expect(error.message).toBe('Injected write failure.');
+            expect(error.cause.message).toBe('Injected write failure.');
           }
           await listFireDates(services);
         }

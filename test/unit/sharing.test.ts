@@ -1,15 +1,15 @@
 import { sync as independentParser } from 'node-ical';
 
 import { toDayNumber } from '@/domain/dates';
-import { buildSchedule } from '@/domain/schedule/schedule';
+import { buildSchedule } from '@/domain/schedule/buildSchedule';
 import { buildServiceLog } from '@/domain/seaService/serviceLog';
 import { buildCalendarFile } from '@/domain/sharing/calendarFile';
 import { buildScheduleText } from '@/domain/sharing/scheduleText';
 import { buildYearDocument } from '@/domain/sharing/yearDocument';
 
 import {
-  buildAssignment,
-  buildOverride,
+  buildVesselFields,
+  buildEvent,
   buildRecords,
   buildRotation,
   TIMESTAMP,
@@ -20,7 +20,7 @@ function buildShares(recordFields, date = '2027-01-10') {
   const records = buildRecords(recordFields);
   const schedule = buildSchedule(records);
   const today = toDayNumber(date);
-  const log = buildServiceLog(schedule, records.assignments, []);
+  const log = buildServiceLog(schedule, records);
   return {
     calendarFile: buildCalendarFile({ log, formatters, today, now: Date.parse(TIMESTAMP) }),
     text: buildScheduleText(schedule, today, formatters),
@@ -63,7 +63,7 @@ test('a later export keeps the ids of the same hitches', () => {
 });
 
 test('a late relief moves the end of the same event', () => {
-  expect(parseEvents({ overrides: [buildOverride('2027-01-29', 'rideOver')] })[0]).toMatchObject({
+  expect(parseEvents({ events: [buildEvent('2027-01-29', 'rideOver')] })[0]).toMatchObject({
     uid: listUids()[0],
     end: '2027-01-30',
   });
@@ -76,22 +76,23 @@ test('two installs share no ids', () => {
 
 test('commas, semicolons, accents and line breaks survive an independent parser', () => {
   const vesselName = 'Rivière, Émeraude; éééééééééééééééééééééééééééééééééé';
-  expect(
-    parseEvents({ assignments: [buildAssignment('2027-01-01', vesselName)] })[0],
-  ).toMatchObject({
+  expect(parseEvents(buildVesselFields(['2027-01-01', vesselName]))[0]).toMatchObject({
     summary: `Aboard ${vesselName}`,
     description: 'Aboard: Fri, Jan 1, 2027\nRelief: Fri, Jan 29, 2027',
   });
 });
 
 test('a line break in a vessel name cannot add a property', () => {
-  const [event] = parseEvents({ assignments: [buildAssignment('2027-01-01', 'A\r\nLOCATION:B')] });
+  const [event] = parseEvents(buildVesselFields(['2027-01-01', 'A\r\nLOCATION:B']));
   expect(event.summary).toBe('Aboard A LOCATION:B');
 });
 
 test('no format reveals a sick day or a note', () => {
   expect(
-    buildShares({ overrides: [buildOverride('2027-01-15', 'sick', { note: 'Flu' })] }),
+    buildShares({
+      events: [buildEvent('2027-01-15', 'sick')],
+      notes: [{ id: 'note', date: '2027-01-15', text: 'Flu' }],
+    }),
   ).toEqual(buildShares());
 });
 

@@ -1,19 +1,19 @@
-import { parseBackup } from '@/domain/backup';
+import { readBackup } from '@/domain/backup';
 import { toDayNumber, toIsoDate } from '@/domain/dates';
-import { createPayLedger } from '@/domain/pay/ledger';
-import { sumCents, toAmount } from '@/domain/pay/money';
+import { deriveFigures } from '@/domain/figures';
+import { sumCents, toAmount, toCents } from '@/domain/pay/money';
+import { TAX_KINDS } from '@/domain/pay/taxes';
 import { getHitchStatus } from '@/domain/schedule/hitchStatus';
-import { buildSchedule, getDayStatus } from '@/domain/schedule/schedule';
+import { getDayStatus } from '@/domain/schedule/schedule';
 import { buildServiceReport } from '@/domain/seaService/report';
-import { buildServiceLog } from '@/domain/seaService/serviceLog';
 
 import { buildRange } from '../support/builders';
 import { WORKED_CASES } from '../support/workedCases';
 
-function toHomeFigures({ location, crewChangeDay, currentDay, totalDays, remainingDays }) {
+function toHomeFigures({ location, crewChangeDay, currentDay, totalDays, remainingDays, reason }) {
   const dateKey = location === 'aboard' ? 'relief' : 'nextOn';
   return {
-    where: location,
+    where: reason === 'betweenJobs' ? reason : location,
     day: currentDay,
     of: totalDays,
     remaining: remainingDays,
@@ -28,19 +28,28 @@ function toCheckFigures(check) {
     end: toIsoDate(check.to),
     payday: toIsoDate(check.payday),
     ...Object.fromEntries(amountKeys.map((key) => [key, toAmount(check[key])])),
+    ...(check.taxes &&
+      Object.fromEntries(TAX_KINDS.map((key) => [key, toAmount(check.taxes[key])]))),
+    untaxed: check.untaxed > 0 ? toAmount(check.untaxed) : undefined,
+    stub: check.stub
+      ? {
+          gross: check.stub.gross,
+          net: check.stub.net,
+          grossDifference: toAmount(toCents(check.stub.gross) - check.gross),
+        }
+      : undefined,
   };
 }
 
 describe.each(WORKED_CASES)('$name', ({ backup, today, expect: expected }) => {
-  const { records } = parseBackup(JSON.stringify(backup));
-  const schedule = buildSchedule(records);
+  const { schedule, ledger, serviceLog } = deriveFigures(readBackup(backup).records);
 
-  test('flags the overrides that conflict', () => {
-    expect(schedule.flagged.map(({ override }) => override.date)).toEqual(expected.flagged);
+  test('lists the days in conflict', () => {
+    expect(schedule.conflicts.flatMap(({ days }) => days.map(toIsoDate))).toEqual(expected.flagged);
   });
 
   for (const [date, figures] of Object.entries(expected.home ?? {})) {
-    test(`counts the stretch on ${date}`, () => {
+    test(`counts the interval on ${date}`, () => {
       expect(toHomeFigures(getHitchStatus(schedule, toDayNumber(date)))).toEqual(figures);
     });
   }
@@ -53,11 +62,11 @@ describe.each(WORKED_CASES)('$name', ({ backup, today, expect: expected }) => {
 
   for (const [year, figures] of Object.entries(expected.pay ?? {})) {
     test(`computes the checks of ${year}`, () => {
-      const checks = createPayLedger(records, schedule).listChecksOfYear(Number(year));
+      const checks = ledger.listChecksOfYear(Number(year));
       expect({
         count: checks.length,
-        gross: toAmount(sumCents(checks, (check) => check.gross)),
-        net: toAmount(sumCents(checks, (check) => check.net)),
+        gross: toAmount(sumCents(checks, (check) => check.effectiveGross)),
+        net: toAmount(sumCents(checks, (check) => check.effectiveNet)),
         firstChecks: checks.slice(0, figures.firstChecks.length).map(toCheckFigures),
       }).toEqual(figures);
     });
@@ -65,8 +74,7 @@ describe.each(WORKED_CASES)('$name', ({ backup, today, expect: expected }) => {
 
   for (const { from, to, ...figures } of expected.discharge ?? []) {
     test(`totals sea service from ${from} to ${to}`, () => {
-      const log = buildServiceLog(schedule, records.assignments, records.adjustments);
-      const { total, stillScheduled, credit, months } = buildServiceReport(log, {
+      const { total, stillScheduled, credit, months } = buildServiceReport(serviceLog, {
         range: buildRange(from, to),
         vesselName: '',
         today: toDayNumber(today),

@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 
 import { PeriodStepper } from '@/components/ui/PeriodStepper';
 import { getAllowedRange, getUnitRange, type CalendarUnit, type DayNumber } from '@/domain/dates';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
 interface CalendarStepperProps extends Pick<ComponentProps<typeof PeriodStepper>, 'labelAction'> {

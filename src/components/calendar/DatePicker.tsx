@@ -5,8 +5,8 @@ import { PeriodStepper } from '@/components/ui/PeriodStepper';
 import { SHEET_MAX_WIDTH } from '@/components/ui/Sheet';
 import { createDay, getDateParts, MAX_YEARS_AHEAD, MIN_YEAR, type DayNumber } from '@/domain/dates';
 import { SCREEN_PADDING, useScreenLayout } from '@/hooks/useScreenLayout';
-import { useAppState } from '@/providers/AppProvider';
 import { MONTH_NAMES } from '@/registry/calendarNames';
+import { useAppState } from '@/store/AppProvider';
 import { selectToday } from '@/store/selectors';
 
 import { CalendarStepper } from './CalendarStepper';

@@ -9,8 +9,8 @@ import { buildMonthGrid, listWeekdays, MAX_ROW_COUNT } from '@/domain/monthGrid'
 import { DAY_STATUS_LABELS } from '@/domain/schedule/labels';
 import { listDayStatuses } from '@/domain/schedule/schedule';
 import { useFontScale } from '@/hooks/useFontScale';
-import { useAppState } from '@/providers/AppProvider';
 import { WEEKDAY_NAMES } from '@/registry/calendarNames';
+import { useAppState } from '@/store/AppProvider';
 import {
   selectFirstWeekday,
   selectFormatters,

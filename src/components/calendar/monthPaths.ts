@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK, type DayNumber } from '@/domain/dates';
 import type { DayMark, DayMarkKind } from '@/domain/dayMarks';
 import type { MonthGrid } from '@/domain/monthGrid';
-import { isAboard, type DayStatus } from '@/domain/schedule/schedule';
+import { isAboard, type DayStatus } from '@/domain/schedule/dayKinds';
 
 import { buildCapsulePath, SHAPES, type ShapeKind } from './shapes';
 

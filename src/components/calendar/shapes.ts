@@ -1,8 +1,7 @@
 import type { DayMarkKind } from '@/domain/dayMarks';
-import type { OverrideKind } from '@/domain/records/schedule';
 import type { ColorName } from '@/theme/tokens';
 
-export type ShapeKind = 'aboard' | OverrideKind | DayMarkKind | 'highlight';
+export type ShapeKind = 'aboard' | 'rideOver' | 'sick' | 'homeEarly' | DayMarkKind | 'highlight';
 
 interface Shape {
   fill?: ColorName;

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import type { DayNumber } from '@/domain/dates';
 import { parseDate } from '@/domain/input/parseDate';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
 const PLACEHOLDERS = { MDY: 'MM/DD/YYYY', DMY: 'DD/MM/YYYY', YMD: 'YYYY-MM-DD' };

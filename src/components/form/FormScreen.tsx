@@ -4,18 +4,16 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { useConfirmation } from '@/components/ui/ConfirmationProvider';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import type { CollectionKey } from '@/domain/records';
-import { useDispatch } from '@/hooks/useDispatch';
-import { removeItem } from '@/store/actions/action';
+import { useEdit } from '@/hooks/useEdit';
+import type { RecordsAction } from '@/store/actions/action';
 
+import { ImpactPreview } from './ImpactPreview';
 import type { RecordForm } from './useRecordForm';
 
 interface Deletion {
-  key: CollectionKey;
-  id: string;
+  action: RecordsAction;
   /** Completes "Delete …", as in "credential". */
   noun: string;
   /** States the effect of the deletion. */
@@ -28,6 +26,8 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   subtitle?: string;
   deletion?: Deletion;
   hasBackButton?: boolean;
+  /** True if `children` show `form.impact` themselves. */
+  hasOwnPreview?: boolean;
   children: ReactNode;
 }
 
@@ -37,19 +37,19 @@ export function FormScreen<Input extends FieldValues, Output>({
   subtitle,
   deletion,
   hasBackButton = true,
+  hasOwnPreview,
   children,
 }: FormScreenProps<Input, Output>) {
-  const requestConfirmation = useConfirmation();
-  const tryDispatch = useDispatch();
+  const { tryEdit } = useEdit();
 
-  async function deleteRecord({ key, id, noun, message }: Deletion) {
-    const request = {
+  async function deleteRecord({ action, noun, message }: Deletion) {
+    const confirmation = {
       title: `Delete this ${noun}?`,
       message,
       confirmLabel: 'Delete',
       isDestructive: true,
     };
-    if (!(await requestConfirmation(request)) || !tryDispatch(removeItem(key, id))) return;
+    if (!(await tryEdit(action, { confirmation, message: 'Deleted.' }))) return;
     form.allowLeaving();
     form.leaveForm();
   }
@@ -74,6 +74,7 @@ export function FormScreen<Input extends FieldValues, Output>({
     >
       <View className="gap-4">
         {children}
+        {!hasOwnPreview && form.impact && <ImpactPreview impact={form.impact} />}
         {deletion && (
           <Button
             label={`Delete ${deletion.noun}`}

@@ -2,7 +2,7 @@ import { useState, type ComponentType } from 'react';
 
 import type { CollectionKey, Records } from '@/domain/records';
 import { NEW_RECORD_ID, useRouteParam } from '@/hooks/navigation';
-import { useAppStore } from '@/providers/AppProvider';
+import { useAppStore } from '@/store/AppProvider';
 
 import { NotFoundScreen } from '../NotFoundScreen';
 

@@ -12,7 +12,7 @@ import { SwitchRow, type SwitchRowProps } from '@/components/ui/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { joinDetails } from '@/domain/formatting';
 import { toCents } from '@/domain/pay/money';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
 import { DateField } from './DateField';

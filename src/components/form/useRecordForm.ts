@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import {
   useForm,
   useWatch,
@@ -13,13 +13,16 @@ import {
 import type { z } from 'zod/v3';
 
 import { useConfirmation, type ConfirmationRequest } from '@/components/ui/ConfirmationProvider';
+import { showErrorToast, type ToastAction } from '@/components/ui/Toast';
 import { ValidationError } from '@/domain/errors';
 import { createFieldSchemas, type FieldSchemas } from '@/domain/input/fieldSchemas';
-import type { Records } from '@/domain/records';
 import { goBack } from '@/hooks/navigation';
-import { getErrorMessage, showErrorToast } from '@/hooks/useDispatch';
-import { useAppState, useAppStore } from '@/providers/AppProvider';
+import { useEdit } from '@/hooks/useEdit';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useImpact } from '@/hooks/useImpact';
 import type { RecordsAction } from '@/store/actions/action';
+import { keepConcurrentEdits } from '@/store/actions/concurrentEdits';
+import { useAppState, useAppStore } from '@/store/AppProvider';
 import { selectToday } from '@/store/selectors';
 
 import { useHistoryGuard } from './useHistoryGuard';
@@ -33,8 +36,12 @@ interface RecordFormOptions<Input extends FieldValues, Output> {
   buildAction(values: Output): RecordsAction;
   /** Returns a question that must be confirmed before the save, or null. */
   getConfirmation?(values: Output): ConfirmationRequest | null;
-  /** Defaults to going back. `before` is the records before the save. */
-  onSaved?(values: Output, before: Records): void | Promise<void>;
+  /** True if the form logs what happened, which needs only its preview even if it is in the past. */
+  isLog?: boolean;
+  /** The toast that offers Undo. */
+  savedMessage?: string;
+  /** Defaults to going back. A toast that replaces the default one must offer `undoButton`. */
+  onSaved?(values: Output, undoButton: ToastAction): void | Promise<void>;
 }
 
 export function useFieldSchemas(): FieldSchemas {
@@ -43,7 +50,10 @@ export function useFieldSchemas(): FieldSchemas {
   return useMemo(() => createFieldSchemas(locale, today), [locale, today]);
 }
 
-/** A form that saves once per submission, keeps its values on failure and asks before discarding. */
+/**
+ * A form that previews its action, saves it through `useEdit` once per submission, keeps its values
+ * on failure and asks before discarding them.
+ */
 export function useRecordForm<Input extends FieldValues, Output>(
   options: RecordFormOptions<Input, Output>,
 ) {
@@ -51,6 +61,9 @@ export function useRecordForm<Input extends FieldValues, Output>(
   const store = useAppStore();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const { commitEdit } = useEdit();
+  const explainError = useErrorMessage();
+  const [openedRecords] = useState(() => store.getState().records);
   const fields = useFieldSchemas();
   const schema = useMemo(() => createSchema(fields), [createSchema, fields]);
   const form = useForm<Input, unknown, Output>({
@@ -61,6 +74,15 @@ export function useRecordForm<Input extends FieldValues, Output>(
   const values = useWatch({ control: form.control }) as Input;
   const { isDirty, isSubmitted, errors } = form.formState;
   const phase = useRef<'editing' | 'saving' | 'done'>('editing');
+
+  function buildAction(output: Output): RecordsAction {
+    return keepConcurrentEdits(openedRecords, options.buildAction(output));
+  }
+
+  const parsedValues = schema.safeParse(values).data;
+  const impact = useImpact(JSON.stringify(parsedValues), () =>
+    parsedValues === undefined ? null : buildAction(parsedValues),
+  );
 
   usePreventRemove(isDirty, async ({ data }) => {
     const canLeave =
@@ -85,34 +107,35 @@ export function useRecordForm<Input extends FieldValues, Output>(
 
   function showSaveError(error: unknown) {
     const field = error instanceof ValidationError ? error.field : undefined;
-    const message = getErrorMessage(error);
+    const message = explainError(error);
     if (field && field in defaultValues)
       form.setError(field as Path<Input>, { message }, { shouldFocus: true });
     else showErrorToast(message);
   }
 
+  async function commitValues(output: Output) {
+    return commitEdit(buildAction(output), {
+      confirmation: options.getConfirmation?.(output),
+      isLog: options.isLog,
+      message: options.savedMessage,
+    });
+  }
+
   async function saveValues(output: Output) {
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
-    const before = store.getState().records;
-    try {
-      const confirmation = options.getConfirmation?.(output);
-      if (confirmation && !(await requestConfirmation(confirmation))) return;
-      store.dispatch(options.buildAction(output));
-    } catch (error) {
-      showSaveError(error);
-      return;
-    } finally {
-      phase.current = 'editing';
-    }
-    phase.current = 'done';
-    await (options.onSaved ?? leaveForm)(output, before);
+    const undoButton = await commitValues(output).catch(showSaveError);
+    phase.current = undoButton ? 'done' : 'editing';
+    if (undoButton) await (options.onSaved ?? leaveForm)(output, undoButton);
   }
 
   return {
     control: form.control,
-    schema,
     values,
+    /** Undefined while any field is invalid. */
+    parsedValues,
+    /** What saving would move. Null while the values are invalid or the action is refused. */
+    impact,
     errors,
     leaveForm,
     submitForm: () => form.handleSubmit(saveValues)(),

@@ -1,13 +1,17 @@
 import InfoIcon from 'lucide-react-native/icons/info';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from './Button';
 import { Dialog } from './Sheet';
+import { Text } from './Text';
 
 export interface ConfirmationRequest {
   title: string;
   message: string;
+  /** Shown as a list under the message. */
+  details?: string[];
   confirmLabel: string;
   /** Null for a notice that has only the confirm button. */
   cancelLabel?: string | null;
@@ -49,6 +53,15 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
           message={request.message}
           onClose={() => resolveRequest(false)}
         >
+          {!!request.details?.length && (
+            <View role="list" className="gap-2 rounded-control bg-raised p-3">
+              {request.details.map((detail, index) => (
+                <Text key={index} role="listitem" size="small">
+                  {detail}
+                </Text>
+              ))}
+            </View>
+          )}
           {request.cancelLabel !== null && (
             <Button label={request.cancelLabel ?? 'Cancel'} onPress={() => resolveRequest(false)} />
           )}

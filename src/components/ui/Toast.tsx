@@ -16,22 +16,39 @@ const LONG_DURATION_MS = 8000;
 /** The library's slide ignores the system's reduced-motion setting. */
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
 interface ToastContent {
   message: string;
   isError?: boolean;
-  action?: { label: string; onPress(): void };
+  actions?: ToastAction[];
 }
 
+let latestContent: ToastContent | undefined;
+
 export function showToast(content: ToastContent): void {
+  latestContent = content;
   AccessibilityInfo.announceForAccessibility(content.message);
-  const visibilityTime = content.isError || content.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const visibilityTime = content.isError || content.actions ? LONG_DURATION_MS : SHORT_DURATION_MS;
   Toast.show({ props: content, visibilityTime });
 }
 
-function ToastCard({ message, isError, action }: ToastContent) {
-  function handleActionPress() {
+export function showErrorToast(message: string): void {
+  showToast({ message, isError: true });
+}
+
+/** Hides the toast of a failure that no longer applies. Any other toast stays. */
+export function hideErrorToast(): void {
+  if (latestContent?.isError) Toast.hide();
+}
+
+function ToastCard({ message, isError, actions }: ToastContent) {
+  function runAction({ onPress }: ToastAction) {
     Toast.hide();
-    action?.onPress();
+    onPress();
   }
   return (
     <View
@@ -45,7 +62,14 @@ function ToastCard({ message, isError, action }: ToastContent) {
       <Text size="small" className="flex-1 py-3">
         {message}
       </Text>
-      {action && <Button label={action.label} variant="plain" onPress={handleActionPress} />}
+      {actions?.map((action) => (
+        <Button
+          key={action.label}
+          label={action.label}
+          variant="plain"
+          onPress={() => runAction(action)}
+        />
+      ))}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { countDays } from '../dates';
-import { getPayPeriod, type PayCalendar, type PayPeriod } from './periods';
+import { getPayPeriod, type PayCycle, type PayPeriod } from './periods';
 
 export const MAX_PAY_LAG_DAYS = 45;
 /** Month lengths differ by up to 3 days, so a smaller gap could merge two dates in February. */
@@ -18,22 +18,22 @@ function findLagError({ from, to, payday }: PayPeriod): string | null {
   return null;
 }
 
-function findSemimonthlyError(calendar: PayCalendar): CalendarError | null {
-  if (!calendar.secondPayday || !calendar.secondPeriodAnchor) {
+function findSemimonthlyError(cycle: PayCycle): CalendarError | null {
+  if (!cycle.secondPayday || !cycle.secondPeriodAnchor) {
     return {
       field: 'secondPayday',
       message: 'Twice-monthly pay needs a second payday and period.',
     };
   }
-  const first = getPayPeriod(calendar, 0);
-  const second = getPayPeriod(calendar, 1);
+  const first = getPayPeriod(cycle, 0);
+  const second = getPayPeriod(cycle, 1);
   if (Math.min(countDays(first), countDays(second)) < MIN_SERIES_GAP_DAYS) {
     return {
       field: 'secondPeriodAnchor',
       message: 'The second period must end about half a month after the first.',
     };
   }
-  const thirdPayday = getPayPeriod(calendar, 2).payday;
+  const thirdPayday = getPayPeriod(cycle, 2).payday;
   if (Math.min(second.payday - first.payday, thirdPayday - second.payday) < MIN_SERIES_GAP_DAYS) {
     return {
       field: 'secondPayday',
@@ -44,11 +44,10 @@ function findSemimonthlyError(calendar: PayCalendar): CalendarError | null {
   return message ? { field: 'secondPayday', message } : null;
 }
 
-/** Returns the first rule that `calendar` violates, or null. */
-export function findPayCalendarError(calendar: PayCalendar): CalendarError | null {
-  const semimonthlyError =
-    calendar.frequency === 'semimonthly' ? findSemimonthlyError(calendar) : null;
+/** Returns the first rule that `cycle` violates, or null. */
+export function findPayCalendarError(cycle: PayCycle): CalendarError | null {
+  const semimonthlyError = cycle.frequency === 'semimonthly' ? findSemimonthlyError(cycle) : null;
   if (semimonthlyError) return semimonthlyError;
-  const message = findLagError(getPayPeriod(calendar, 0));
+  const message = findLagError(getPayPeriod(cycle, 0));
   return message ? { field: 'firstPayday', message } : null;
 }

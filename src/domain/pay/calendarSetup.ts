@@ -12,12 +12,12 @@ import {
   getMonthlySeries,
   getPayPeriod,
   getRepeatDay,
-  type PayCalendar,
+  type PayCycle,
 } from './periods';
 
 /** A pay calendar as a pay stub states it: each payday, and the last day that its check covers. */
 export interface StubDates extends Pick<
-  PayCalendar,
+  PayCycle,
   'frequency' | 'firstPayday' | 'secondPayday' | 'keepDayOfMonth'
 > {
   periodEnd: IsoDate;
@@ -50,7 +50,7 @@ function getAnchorAfter(periodEnd: IsoDate, monthOffset: number): Anchor {
 }
 
 /** `secondPayday` and `secondPeriodEnd` must be null unless the frequency is semimonthly. */
-export function buildPayCalendar({ periodEnd, secondPeriodEnd, ...dates }: StubDates): PayCalendar {
+export function buildPayCycle({ periodEnd, secondPeriodEnd, ...dates }: StubDates): PayCycle {
   const periodDays = FIXED_PERIOD_DAYS[dates.frequency];
   const first = periodDays
     ? { day: toDayNumber(periodEnd) - periodDays + 1, repeatDay: null }
@@ -59,37 +59,37 @@ export function buildPayCalendar({ periodEnd, secondPeriodEnd, ...dates }: StubD
   return { ...dates, ...toAnchorFields(first, second, dates.keepDayOfMonth) };
 }
 
-export function toStubDates(calendar: PayCalendar): StubDates {
-  const { frequency, firstPayday, keepDayOfMonth } = calendar;
+export function toStubDates(cycle: PayCycle): StubDates {
+  const { frequency, firstPayday, keepDayOfMonth } = cycle;
   const isSemimonthly = frequency === 'semimonthly';
   return {
     frequency,
     firstPayday,
     keepDayOfMonth,
-    periodEnd: toIsoDate(getPayPeriod(calendar, 0).to),
-    secondPayday: isSemimonthly ? calendar.secondPayday : null,
-    secondPeriodEnd: isSemimonthly ? toIsoDate(getPayPeriod(calendar, 1).to) : null,
+    periodEnd: toIsoDate(getPayPeriod(cycle, 0).to),
+    secondPayday: isSemimonthly ? cycle.secondPayday : null,
+    secondPeriodEnd: isSemimonthly ? toIsoDate(getPayPeriod(cycle, 1).to) : null,
   };
 }
 
 /** Returns the number of paydays from January 1 of `year` to the day before `firstPayday`. */
-export function countEarlierPaydays(calendar: PayCalendar, year: number): number {
+export function countEarlierPaydays(cycle: PayCycle, year: number): number {
   const firstDay = getYearRange(year).from;
   let paydayCount = 0;
-  while (getPayPeriod(calendar, -paydayCount - 1).payday >= firstDay) paydayCount++;
+  while (getPayPeriod(cycle, -paydayCount - 1).payday >= firstDay) paydayCount++;
   return paydayCount;
 }
 
 /** Returns the same series of periods, started on the first payday of `year`. */
-export function extendCalendarToJanuary(calendar: PayCalendar, year: number): PayCalendar {
-  const firstIndex = -countEarlierPaydays(calendar, year);
-  if (firstIndex === 0) return calendar;
-  const { frequency, keepDayOfMonth } = calendar;
+export function extendCycleToJanuary(cycle: PayCycle, year: number): PayCycle {
+  const firstIndex = -countEarlierPaydays(cycle, year);
+  if (firstIndex === 0) return cycle;
+  const { frequency, keepDayOfMonth } = cycle;
   const isSemimonthly = frequency === 'semimonthly';
-  const getPayday = (index: number) => toIsoDate(getPayPeriod(calendar, index).payday);
+  const getPayday = (index: number) => toIsoDate(getPayPeriod(cycle, index).payday);
   const getAnchor = (index: number): Anchor => ({
-    day: getPayPeriod(calendar, index).from,
-    repeatDay: FIXED_PERIOD_DAYS[frequency] ? null : getMonthlySeries(calendar, index).anchorDay,
+    day: getPayPeriod(cycle, index).from,
+    repeatDay: FIXED_PERIOD_DAYS[frequency] ? null : getMonthlySeries(cycle, index).anchorDay,
   });
   return {
     frequency,

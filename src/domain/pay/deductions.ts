@@ -1,10 +1,15 @@
-import { isInRange, toDayNumber, type DayNumber, type DayRange } from '../dates';
-import { scaleCents, toCents, type Cents } from './money';
-import type { Deduction } from '../records/pay';
+import { memoizeByKey } from '@/lib/memoize';
+
+import type { DayNumber } from '../dates';
+import type { Deduction, DeductionAmount, TaxTreatment } from '../records/pay';
+import { buildHistory, findInterval, type Interval } from '../timeline';
+import { takePercent, toCents, type Cents } from './money';
 
 /** One deduction on one check: `carriedIn` + `charged` = `taken` + `carriedOut`. */
 export interface DeductionLine {
   deduction: Deduction;
+  /** Whether an active amount is in force on the payday. */
+  isActive: boolean;
   carriedIn: Cents;
   charged: Cents;
   taken: Cents;
@@ -15,11 +20,11 @@ export interface DeductionLine {
 
 export type DeductionBalance = Pick<DeductionLine, 'carriedOut' | 'chargedThisYear'>;
 
-interface DeductionRule {
+export interface DeductionRule {
   deduction: Deduction;
-  paydays: DayRange;
   yearlyCap: Cents;
-  getCharge(gross: Cents): Cents;
+  /** The active amounts, by payday. */
+  charges: Interval<{ getCharge(gross: Cents): Cents }>[];
 }
 
 const ZERO_BALANCE: DeductionBalance = { carriedOut: 0, chargedThisYear: 0 };
@@ -28,70 +33,81 @@ export function sortDeductions(deductions: readonly Deduction[]): Deduction[] {
   return [...deductions].sort((left, right) => left.priority - right.priority);
 }
 
-function createChargeFunction({ mode, value }: Deduction): DeductionRule['getCharge'] {
-  if (mode === 'fixed') {
-    const charge = toCents(value);
-    return () => charge;
-  }
+/** Returns the amount in force on `day` or, if none is yet, the first one. */
+export function findCurrentAmount(
+  { amounts }: Deduction,
+  day: DayNumber,
+): DeductionAmount | undefined {
+  const history = buildHistory(amounts);
+  return (findInterval(history, day) ?? history[0])?.item;
+}
+
+function createChargeFunction({ mode, value }: DeductionAmount): (gross: Cents) => Cents {
   // A career has few distinct gross amounts, so caching avoids most decimal arithmetic.
-  const chargesByGross = new Map<Cents, Cents>();
-  return (gross) => {
-    let charge = chargesByGross.get(gross);
-    if (charge === undefined) {
-      charge = scaleCents(gross, value, 100);
-      chargesByGross.set(gross, charge);
-    }
-    return charge;
-  };
+  if (mode === 'percent') return memoizeByKey((gross) => takePercent(gross, value));
+  const charge = toCents(value);
+  return () => charge;
 }
 
-/** Returns a rule for each active deduction, in priority order. */
+/** Returns a rule for each deduction, in priority order. */
 export function buildDeductionRules(deductions: readonly Deduction[]): DeductionRule[] {
-  return sortDeductions(deductions)
-    .filter((deduction) => deduction.active)
-    .map((deduction) => ({
-      deduction,
-      paydays: {
-        from: deduction.from ? toDayNumber(deduction.from) : -Infinity,
-        to: deduction.until ? toDayNumber(deduction.until) : Infinity,
-      },
-      yearlyCap: deduction.yearlyCap === null ? Infinity : toCents(deduction.yearlyCap),
-      getCharge: createChargeFunction(deduction),
-    }));
+  return sortDeductions(deductions).map((deduction) => ({
+    deduction,
+    yearlyCap: deduction.yearlyCap === null ? Infinity : toCents(deduction.yearlyCap),
+    charges: buildHistory(deduction.amounts)
+      .filter(({ item }) => item.active)
+      .map(({ item, from, to }) => ({ from, to, getCharge: createChargeFunction(item) })),
+  }));
 }
 
-/**
- * Takes the carried amounts and then this check's own charges from `gross`, each in priority order.
- * `balances` and the result are parallel to `rules`.
- */
-export function applyDeductions(
+/** Returns the lines of a check before anything is taken. `balances` is parallel to `rules`. */
+export function chargeDeductions(
   rules: readonly DeductionRule[],
   balances: readonly DeductionBalance[],
   gross: Cents,
   payday: DayNumber,
 ): DeductionLine[] {
-  let available = gross;
-  const lines = rules.map(({ deduction, paydays, yearlyCap, getCharge }, index): DeductionLine => {
+  return rules.map(({ deduction, yearlyCap, charges }, index) => {
     const { carriedOut: carriedIn, chargedThisYear } = balances[index] ?? ZERO_BALANCE;
-    const charged = isInRange(payday, paydays)
-      ? Math.min(getCharge(gross), yearlyCap - chargedThisYear)
-      : 0;
-    const taken = Math.min(available, carriedIn);
-    available -= taken;
+    const charge = findInterval(charges, payday);
+    const charged = charge ? Math.min(charge.getCharge(gross), yearlyCap - chargedThisYear) : 0;
     return {
       deduction,
+      isActive: charge !== undefined,
       carriedIn,
       charged,
-      taken,
-      carriedOut: 0,
+      taken: 0,
+      carriedOut: carriedIn + charged,
       chargedThisYear: chargedThisYear + charged,
     };
   });
-  for (const line of lines) {
-    const taken = Math.min(available, line.charged);
-    available -= taken;
-    line.taken += taken;
+}
+
+/**
+ * Takes from `available` what the lines of `taxTreatment` carried in, and then their own charges.
+ * An incomplete check cancels the charges that it cannot cover. Updates `lines`; returns the sum taken.
+ */
+export function takeDeductions(
+  lines: DeductionLine[],
+  taxTreatment: TaxTreatment,
+  available: Cents,
+  isIncomplete: boolean,
+): Cents {
+  const group = lines.filter((line) => line.deduction.taxTreatment === taxTreatment);
+  let remaining = available;
+  for (const line of group) {
+    line.taken = Math.min(remaining, line.carriedIn);
+    remaining -= line.taken;
+  }
+  for (const line of group) {
+    const covered = Math.min(remaining, line.charged);
+    remaining -= covered;
+    line.taken += covered;
+    if (isIncomplete) {
+      line.chargedThisYear -= line.charged - covered;
+      line.charged = covered;
+    }
     line.carriedOut = line.carriedIn + line.charged - line.taken;
   }
-  return lines;
+  return available - remaining;
 }

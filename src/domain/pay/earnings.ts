@@ -1,135 +1,138 @@
-import { countDays, isInRange, toDayNumber, type DayNumber, type DayRange } from '../dates';
-import type { ExtraPay, PayProfile, RateChange } from '../records/pay';
+import type { DayNumber } from '../dates';
+import type { Allowance, ExtraPay } from '../records/pay';
+import type { DayEvent } from '../records/schedule';
+import { DAY_KINDS, isAboard, type DayStatus } from '../schedule/dayKinds';
 import {
-  isCrewChange,
-  getScheduledStatus,
-  isAboard,
-  listDayStatuses,
-  type DayStatus,
+  isCrewChangeDay,
+  resolveDays,
+  type ResolvedDay,
   type Schedule,
 } from '../schedule/schedule';
-import { findInterval } from '../timeline';
-import { scaleCents, sumCents, toCents, type Cents } from './money';
-import { CHECKS_PER_YEAR } from './periods';
-import { buildRateTimeline, type RatesInCents } from './rates';
-
-export interface EarningRecords {
-  payProfile: PayProfile;
-  rateChanges: RateChange[];
-  extraPay: ExtraPay[];
-}
+import { findInterval, type Interval } from '../timeline';
+import type { CheckPeriod } from './checkPeriods';
+import { divideCents, sumCents, toCents, type Cents } from './money';
+import type { TermsInCents } from './terms';
 
 export interface DayEarning {
   day: DayNumber;
   status: DayStatus;
-  /** Negative for a docked day under a salary. */
+  event: DayEvent | null;
+  isSalaried: boolean;
+  /** Under a salary, the difference from it: negative for a docked day. */
   amount: Cents;
   /** The rule, if any, that makes `amount` differ from the rate of `status`. */
   rule: 'halfDay' | 'crewChangeDay' | 'docked' | null;
 }
 
-/** The lines of a period. Their amounts add up to `gross`. */
+export interface AllowanceLine extends Omit<Allowance, 'amount'> {
+  rate: Cents;
+  count: number;
+  amount: Cents;
+}
+
+export interface ExtraPayLine extends Pick<ExtraPay, 'id' | 'label' | 'taxed'> {
+  day: DayNumber;
+  amount: Cents;
+}
+
+/** The lines of a check. The taxed ones add up to `gross`, and the others to `untaxed`. */
 export interface Earnings {
   days: DayEarning[];
-  /** Null under a day rate. */
+  /** Null if no counted day is under a salary. */
   salary: Cents | null;
   /** The amount that raises a salary docked below zero back to zero. */
   floorCorrection: Cents;
-  extras: { id: string; label: string; day: DayNumber; amount: Cents }[];
+  allowances: AllowanceLine[];
+  extras: ExtraPayLine[];
   gross: Cents;
-  /** True under a day rate if the period has days without a schedule. */
+  untaxed: Cents;
+  /** True if a counted day under a day rate has no schedule. */
   isIncomplete: boolean;
 }
 
 type DayPay = Pick<DayEarning, 'amount' | 'rule'>;
 
-function getStatusRate(status: DayStatus, rates: RatesInCents, profile: PayProfile): Cents {
-  if (status === 'on') return rates.dayRate;
-  if (status === 'rideOver') return rates.rideOverRate;
-  return status === 'sick' && profile.sickPaid ? rates.sickRate : 0;
+function getEventRate({ event }: ResolvedDay): Cents | null {
+  return event?.rate ? toCents(event.rate) : null;
 }
 
-function getDayRatePay(
-  status: DayStatus,
-  previousStatus: DayStatus,
-  rates: RatesInCents,
-  profile: PayProfile,
-): DayPay {
-  const amount = getStatusRate(status, rates, profile);
-  const { crewChangePay } = profile;
-  if (crewChangePay === 'boardingDay' || !isCrewChange(previousStatus, status)) {
-    return { amount, rule: null };
+function getSalaryPay(resolved: ResolvedDay, rates: TermsInCents): DayPay {
+  const amount = DAY_KINDS[resolved.status].getSalaryPay(rates, getEventRate(resolved));
+  const docked = resolved.absence && resolved.scheduledStatus === 'on' ? rates.absenceRate : 0;
+  return { amount: amount - docked, rule: docked > 0 || amount < 0 ? 'docked' : null };
+}
+
+function getDayPay(resolved: ResolvedDay, isCrewChange: boolean, rates: TermsInCents): DayPay {
+  const { terms, dayRate } = rates;
+  if (terms.basis === 'salary') return getSalaryPay(resolved, rates);
+
+  const amount = DAY_KINDS[resolved.status].getDayRatePay(rates, getEventRate(resolved));
+  if (!isCrewChange || terms.crewChangePay === 'boardingDay') return { amount, rule: null };
+  const isHalf = terms.crewChangePay === 'half';
+  if (isAboard(resolved.status)) {
+    return isHalf ? { amount: divideCents(amount, 2), rule: 'halfDay' } : { amount, rule: null };
   }
-  if (crewChangePay === 'half') {
-    return { amount: scaleCents(isAboard(status) ? amount : rates.dayRate, 1, 2), rule: 'halfDay' };
+  const minimum = isHalf ? divideCents(dayRate, 2) : dayRate;
+  if (amount >= minimum) return { amount, rule: null };
+  return { amount: minimum, rule: isHalf ? 'halfDay' : 'crewChangeDay' };
+}
+
+function addAllowance(lines: AllowanceLine[], { name, per, taxed }: Allowance, rate: Cents): void {
+  const line = lines.find(
+    (other) =>
+      other.name === name && other.per === per && other.taxed === taxed && other.rate === rate,
+  );
+  if (line) {
+    line.count++;
+    line.amount += rate;
+  } else {
+    lines.push({ name, per, taxed, rate, count: 1, amount: rate });
   }
-  return isAboard(status)
-    ? { amount, rule: null }
-    : { amount: rates.dayRate, rule: 'crewChangeDay' };
 }
 
-/** Returns the day's difference from the salary. Here `dayRate` is the amount docked per missed day. */
-function getSalaryPay(
-  status: DayStatus,
-  isScheduledOn: boolean,
-  rates: RatesInCents,
-  profile: PayProfile,
-): DayPay {
-  if (status === 'on') return { amount: 0, rule: null };
-  const docked = isScheduledOn ? rates.dayRate : 0;
-  const statusRate = getStatusRate(status, rates, profile);
-  const earned = status === 'sick' ? Math.min(statusRate, docked) : statusRate;
-  return { amount: earned - docked, rule: docked > 0 ? 'docked' : null };
-}
-
-/** Returns a function that computes the earnings of a pay period. */
-export function createEarningsCalculator(
-  { payProfile, rateChanges, extraPay }: EarningRecords,
+/** `extras` must be the extra pay that is dated in `period`. */
+export function calculateEarnings(
+  period: Pick<CheckPeriod, 'from' | 'to' | 'periodLength' | 'checksPerYear'>,
   schedule: Schedule,
-) {
-  const rateTimeline = buildRateTimeline(payProfile, rateChanges);
-  const isSalary = payProfile.basis === 'salary';
-  const allExtras = extraPay.map(({ id, label, date, amount }) => ({
-    id,
-    label,
-    day: toDayNumber(date),
-    amount: toCents(amount),
-  }));
+  termsTimeline: Interval<TermsInCents>[],
+  extras: ExtraPayLine[],
+): Earnings {
+  const resolvedDays = resolveDays(schedule, { from: period.from - 1, to: period.to });
+  const days: DayEarning[] = [];
+  const allowances: AllowanceLine[] = [];
+  let rates = findInterval(termsTimeline, period.from)!;
+  let annualSalarySum: Cents | null = null;
+  let daySum = 0;
+  let isIncomplete = false;
 
-  return function calculateEarnings(period: DayRange): Earnings {
-    const [statusBefore = 'none', ...statuses] = listDayStatuses(schedule, {
-      from: period.from - 1,
-      to: period.to,
-    });
-    let annualSalarySum = 0;
-    const days = statuses.map((status, index): DayEarning => {
-      const day = period.from + index;
-      const rates = findInterval(rateTimeline, day)!;
-      annualSalarySum += rates.annualSalary;
-      const { amount, rule } = isSalary
-        ? getSalaryPay(status, getScheduledStatus(schedule, day) === 'on', rates, payProfile)
-        : getDayRatePay(
-            status,
-            index === 0 ? statusBefore : statuses[index - 1]!,
-            rates,
-            payProfile,
-          );
-      return { day, status, amount, rule };
-    });
+  for (let day = period.from; day <= period.to; day++) {
+    if (day > rates.to) rates = findInterval(termsTimeline, day)!;
+    const previous = resolvedDays[day - period.from]!;
+    const resolved = resolvedDays[day - period.from + 1]!;
+    const { status, event } = resolved;
+    const isCrewChange = status !== previous.status && isCrewChangeDay(schedule, day);
+    const isSalaried = rates.terms.basis === 'salary';
+    const { amount, rule } = getDayPay(resolved, isCrewChange, rates);
 
-    const salary = isSalary
-      ? scaleCents(annualSalarySum, 1, countDays(period) * CHECKS_PER_YEAR[payProfile.frequency])
-      : null;
-    const subtotal = (salary ?? 0) + sumCents(days, (line) => line.amount);
-    const floorCorrection = Math.max(0, -subtotal);
-    const extras = allExtras.filter((extra) => isInRange(extra.day, period));
-    return {
-      days,
-      salary,
-      floorCorrection,
-      extras,
-      gross: subtotal + floorCorrection + sumCents(extras, (line) => line.amount),
-      isIncomplete: !isSalary && statuses[0] === 'none',
-    };
-  };
+    days.push({ day, status, event, isSalaried, amount, rule });
+    daySum += amount;
+    if (isSalaried) annualSalarySum = (annualSalarySum ?? 0) + rates.annualSalary;
+    else if (status === 'none') isIncomplete = true;
+    for (const { allowance, rate } of rates.allowances) {
+      const isDue = allowance.per === 'crewChange' ? isCrewChange : isAboard(status);
+      if (isDue) addAllowance(allowances, allowance, rate);
+    }
+  }
+
+  const salary =
+    annualSalarySum === null
+      ? null
+      : divideCents(annualSalarySum, period.periodLength * period.checksPerYear);
+  const subtotal = (salary ?? 0) + daySum;
+  const floorCorrection = Math.max(0, -subtotal);
+  const otherLines = [...allowances, ...extras];
+  const gross =
+    subtotal + floorCorrection + sumCents(otherLines, (line) => (line.taxed ? line.amount : 0));
+  const untaxed = sumCents(otherLines, (line) => (line.taxed ? 0 : line.amount));
+  return { days, salary, floorCorrection, allowances, extras, gross, untaxed, isIncomplete };
 }

@@ -1,92 +1,49 @@
+import { memoizeByKey, memoizeLast } from '@/lib/memoize';
+
+import { getDateParts, isInRange, type DayNumber, type DayRange } from '../dates';
+import type { Records } from '../records';
 import {
-  getDateParts,
-  getYearRange,
-  isInRange,
-  toDayNumber,
-  type DayNumber,
-  type DayRange,
-} from '../dates';
-import {
-  applyDeductions,
-  buildDeductionRules,
-  type DeductionBalance,
-  type DeductionLine,
-} from './deductions';
-import { createEarningsCalculator, type EarningRecords, type Earnings } from './earnings';
-import { sumCents, type Cents } from './money';
-import { findPaydayIndex, getPayPeriod, listPayPeriods, type PayPeriod } from './periods';
-import type { Deduction } from '../records/pay';
+  buildCalendarTimeline,
+  compareByPayday,
+  findCheckPeriod,
+  getPaydayRange,
+  listCheckPeriods,
+  type CheckPeriod,
+} from './checkPeriods';
+import { createJobLedger, type JobPayRecords } from './jobLedger';
+import type { Paycheck } from './paycheck';
+import { filterByJob } from '../schedule/jobs';
 import type { Schedule } from '../schedule/schedule';
 
-interface CheckLines {
-  period: PayPeriod;
-  earnings: Earnings;
-  deductionLines: DeductionLine[];
-}
-
-export interface Paycheck extends PayPeriod, Earnings {
-  deductionLines: DeductionLine[];
-  deductionsApplied: Cents;
-  carriedIn: Cents;
-  carriedOut: Cents;
-  net: Cents;
-}
-
+export type PayRecords = JobPayRecords & Pick<Records, 'payCalendars'>;
 export type PayLedger = ReturnType<typeof createPayLedger>;
 
-function toPaycheck({ period, earnings, deductionLines }: CheckLines): Paycheck {
-  const deductionsApplied = sumCents(deductionLines, (line) => line.taken);
-  return {
-    ...period,
-    ...earnings,
-    deductionLines,
-    deductionsApplied,
-    carriedIn: sumCents(deductionLines, (line) => line.carriedIn),
-    carriedOut: sumCents(deductionLines, (line) => line.carriedOut),
-    net: earnings.gross - deductionsApplied,
-  };
-}
+/** Within one calendar, consecutive paydays are never further apart than this. */
+const MAX_PAYDAY_GAP = 40;
 
-/** Computes paychecks on demand. Of the years before a requested one, it keeps only the balances. */
-export function createPayLedger(
-  records: EarningRecords & { deductions: Deduction[] },
-  schedule: Schedule,
-) {
-  const { payProfile } = records;
-  const calculateEarnings = createEarningsCalculator(records, schedule);
-  const rules = buildDeductionRules(records.deductions);
-  const firstYear = getDateParts(toDayNumber(payProfile.firstPayday)).year;
-  const openingBalancesByYear = new Map<number, DeductionBalance[]>();
-  const checksByYear = new Map<number, Paycheck[]>();
+/** Computes the checks of every job on demand. A job has checks once it has a calendar and terms. */
+export function createPayLedger(records: PayRecords, schedule: Schedule) {
+  const jobs = schedule.jobs.map(({ job }) => {
+    const jobRecords: JobPayRecords = {
+      payTerms: filterByJob(records.payTerms, job.id),
+      deductions: filterByJob(records.deductions, job.id),
+      withholdings: filterByJob(records.withholdings, job.id),
+      extraPay: filterByJob(records.extraPay, job.id),
+      stubs: filterByJob(records.stubs, job.id),
+    };
+    const calendars =
+      jobRecords.payTerms.length > 0
+        ? buildCalendarTimeline(job, filterByJob(records.payCalendars, job.id))
+        : [];
+    return { id: job.id, calendars, ledger: createJobLedger(calendars, jobRecords, schedule) };
+  });
+  const allCalendars = jobs.flatMap((job) => job.calendars);
 
-  function calculateYear(year: number): CheckLines[] {
-    let balances = getOpeningBalances(year);
-    return listPayPeriods(payProfile, getYearRange(year)).map((period) => {
-      const earnings = calculateEarnings(period);
-      const deductionLines = applyDeductions(rules, balances, earnings.gross, period.payday);
-      balances = deductionLines;
-      return { period, earnings, deductionLines };
-    });
-  }
+  const listChecksOfYear = memoizeByKey((year: number): Paycheck[] =>
+    jobs.flatMap(({ ledger }) => ledger.listChecksOfYear(year)).sort(compareByPayday),
+  );
 
-  function getOpeningBalances(year: number): DeductionBalance[] {
-    if (year <= firstYear || rules.length === 0) return [];
-    let balances = openingBalancesByYear.get(year);
-    if (!balances) {
-      const closingLines = calculateYear(year - 1).at(-1)?.deductionLines ?? [];
-      balances = closingLines.map(({ carriedOut }) => ({ carriedOut, chargedThisYear: 0 }));
-      openingBalancesByYear.set(year, balances);
-    }
-    return balances;
-  }
-
-  function listChecksOfYear(year: number): Paycheck[] {
-    const checks = checksByYear.get(year) ?? calculateYear(year).map(toPaycheck);
-    checksByYear.set(year, checks);
-    return checks;
-  }
-
-  /** Returns the checks whose payday is in `range`. */
+  /** Returns the checks whose payday is in the finite `range`. */
   function listChecks(range: DayRange): Paycheck[] {
     const checks: Paycheck[] = [];
     for (let year = getDateParts(range.from).year; year <= getDateParts(range.to).year; year++) {
@@ -95,14 +52,25 @@ export function createPayLedger(
     return checks;
   }
 
-  function findCheck(payday: DayNumber): Paycheck | undefined {
-    return listChecks({ from: payday, to: payday })[0];
+  /** Returns the first payday on or after `day`, or null. It computes no check. */
+  function findNextPayday(day: DayNumber): DayNumber | null {
+    const paydays = allCalendars.flatMap((calendar) => {
+      const from = Math.max(day, getPaydayRange([calendar]).from);
+      return listCheckPeriods([calendar], { from, to: from + MAX_PAYDAY_GAP })[0]?.payday ?? [];
+    });
+    return paydays.length > 0 ? Math.min(...paydays) : null;
   }
 
-  /** Returns the first payday on or after `day`, without computing any check. */
-  function getNextPayday(day: DayNumber): DayNumber {
-    return getPayPeriod(payProfile, findPaydayIndex(payProfile, day)).payday;
-  }
-
-  return { firstYear, listChecksOfYear, listChecks, findCheck, getNextPayday };
+  return {
+    /** From the first payday to the last, which is Infinity for a job that goes on. Null without pay. */
+    paydayRange: allCalendars.length > 0 ? getPaydayRange(allCalendars) : null,
+    listChecksOfYear,
+    listChecks,
+    findNextPayday,
+    /** Returns the periods whose payday is in `range`. It computes no check. */
+    listPeriods: (range: DayRange): CheckPeriod[] => listCheckPeriods(allCalendars, range),
+    /** Returns the period whose counted days hold `day`, or null. */
+    findPeriod: (day: DayNumber) => findCheckPeriod(allCalendars, day),
+    listConflicts: memoizeLast(() => jobs.flatMap(({ ledger }) => ledger.listConflicts())),
+  };
 }

@@ -1,12 +1,19 @@
 import { serializeCsv } from '@/lib/csv';
 
 import { toIsoDate } from '../dates';
-import type { Paycheck } from './ledger';
 import { toAmount } from './money';
+import type { Paycheck } from './paycheck';
+
+function getStatusLabel({ stub, isIncomplete }: Paycheck): string {
+  if (stub) return 'Stub';
+  return isIncomplete ? 'Incomplete' : 'Estimate';
+}
 
 /** Returns one row per check, with a column for the amount taken by each deduction. */
 export function buildPayCsv(checks: readonly Paycheck[], currency: string): string {
-  const deductionNames = checks[0]?.deductionLines.map((line) => line.deduction.name) ?? [];
+  const deductions = [
+    ...new Set(checks.flatMap((check) => check.deductionLines.map((line) => line.deduction))),
+  ];
   return serializeCsv([
     [
       'Payday',
@@ -14,7 +21,7 @@ export function buildPayCsv(checks: readonly Paycheck[], currency: string): stri
       'Period end',
       'Currency',
       'Gross',
-      ...deductionNames,
+      ...deductions.map(({ name }) => name),
       'Total deductions',
       'Carried in',
       'Carried out',
@@ -25,11 +32,15 @@ export function buildPayCsv(checks: readonly Paycheck[], currency: string): stri
     ...checks.map((check) => [
       ...[check.payday, check.from, check.to].map(toIsoDate),
       currency,
-      toAmount(check.gross),
-      ...check.deductionLines.map((line) => toAmount(line.taken)),
-      ...[check.deductionsApplied, check.carriedIn, check.carriedOut, check.net].map(toAmount),
+      toAmount(check.effectiveGross),
+      ...deductions.map((deduction) =>
+        toAmount(check.deductionLines.find((line) => line.deduction === deduction)?.taken ?? 0),
+      ),
+      ...[check.deductionsApplied, check.carriedIn, check.carriedOut, check.effectiveNet].map(
+        toAmount,
+      ),
       check.extras.map((extra) => extra.label).join(', '),
-      check.isIncomplete ? 'Incomplete' : 'Estimate',
+      getStatusLabel(check),
     ]),
   ]);
 }

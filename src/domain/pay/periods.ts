@@ -10,8 +10,8 @@ import {
 
 export type PayFrequency = 'weekly' | 'biweekly' | 'semimonthly' | 'monthly';
 
-/** The fields of the pay profile that determine its periods and paydays. */
-export interface PayCalendar {
+/** The fields of a pay calendar that determine its periods, and its paydays before any move. */
+export interface PayCycle {
   frequency: PayFrequency;
   firstPayday: IsoDate;
   periodAnchor: IsoDate;
@@ -46,60 +46,77 @@ export function getMonthlyDay(day: DayNumber, monthOffset: number, repeatDay: nu
 }
 
 /** Returns the monthly series that period `index` belongs to. Semimonthly pay alternates two. */
-export function getMonthlySeries(calendar: PayCalendar, index: number) {
-  const { keepDayOfMonth, secondPayday, secondPeriodAnchor } = calendar;
-  const isSemimonthly = calendar.frequency === 'semimonthly';
+export function getMonthlySeries(cycle: PayCycle, index: number) {
+  const { keepDayOfMonth, secondPayday, secondPeriodAnchor } = cycle;
+  const isSemimonthly = cycle.frequency === 'semimonthly';
   const isSecond = isSemimonthly && index % 2 !== 0 && secondPayday && secondPeriodAnchor;
-  const anchor = isSecond ? secondPeriodAnchor : calendar.periodAnchor;
-  const anchorDay = isSecond ? calendar.secondAnchorDay : calendar.anchorDay;
+  const anchor = isSecond ? secondPeriodAnchor : cycle.periodAnchor;
+  const anchorDay = isSecond ? cycle.secondAnchorDay : cycle.anchorDay;
   return {
     monthOffset: isSemimonthly ? Math.floor(index / 2) : index,
     anchor,
     anchorDay: anchorDay ?? getRepeatDay(anchor, keepDayOfMonth),
-    payday: isSecond ? secondPayday : calendar.firstPayday,
+    payday: isSecond ? secondPayday : cycle.firstPayday,
   };
 }
 
-function getStartAndPayday(calendar: PayCalendar, index: number) {
-  const periodDays = FIXED_PERIOD_DAYS[calendar.frequency];
+function getStartAndPayday(cycle: PayCycle, index: number) {
+  const periodDays = FIXED_PERIOD_DAYS[cycle.frequency];
   if (periodDays) {
     return {
-      from: toDayNumber(calendar.periodAnchor) + index * periodDays,
-      payday: toDayNumber(calendar.firstPayday) + index * periodDays,
+      from: toDayNumber(cycle.periodAnchor) + index * periodDays,
+      payday: toDayNumber(cycle.firstPayday) + index * periodDays,
     };
   }
-  const { monthOffset, anchor, anchorDay, payday } = getMonthlySeries(calendar, index);
+  const { monthOffset, anchor, anchorDay, payday } = getMonthlySeries(cycle, index);
   return {
     from: getMonthlyDay(toDayNumber(anchor), monthOffset, anchorDay),
     payday: getMonthlyDay(
       toDayNumber(payday),
       monthOffset,
-      getRepeatDay(payday, calendar.keepDayOfMonth),
+      getRepeatDay(payday, cycle.keepDayOfMonth),
     ),
   };
 }
 
 /** Index 0 is the period that `firstPayday` pays. A negative index extrapolates backwards. */
-export function getPayPeriod(calendar: PayCalendar, index: number): PayPeriod {
-  const { from, payday } = getStartAndPayday(calendar, index);
-  return { from, to: getStartAndPayday(calendar, index + 1).from - 1, payday };
+export function getPayPeriod(cycle: PayCycle, index: number): PayPeriod {
+  const { from, payday } = getStartAndPayday(cycle, index);
+  return { from, to: getStartAndPayday(cycle, index + 1).from - 1, payday };
+}
+
+/** Returns at most the number of whole periods in `dayCount`, so a search only moves forward. */
+function estimateIndex({ frequency }: PayCycle, dayCount: number): number {
+  const periodDays = FIXED_PERIOD_DAYS[frequency];
+  const estimate = periodDays
+    ? dayCount / periodDays
+    : (dayCount / MAX_DAYS_PER_YEAR) * CHECKS_PER_YEAR[frequency] - 2;
+  return Math.max(0, Math.floor(estimate));
 }
 
 /** Returns the first index, from 0, whose payday is on or after `day`. */
-export function findPaydayIndex(calendar: PayCalendar, day: DayNumber): number {
-  const elapsedYears = (day - toDayNumber(calendar.firstPayday)) / MAX_DAYS_PER_YEAR;
-  // The estimate never exceeds the result, so the search only moves forward.
-  let index = Math.max(0, Math.floor(elapsedYears * CHECKS_PER_YEAR[calendar.frequency]) - 2);
-  while (getStartAndPayday(calendar, index).payday < day) index++;
+export function findPaydayIndex(cycle: PayCycle, day: DayNumber): number {
+  let index = estimateIndex(cycle, day - toDayNumber(cycle.firstPayday));
+  while (getStartAndPayday(cycle, index).payday < day) index++;
   return index;
 }
 
+/** Returns the period that holds `day`, which must not be before `periodAnchor`. */
+export function findPayPeriod(cycle: PayCycle, day: DayNumber): PayPeriod {
+  let index = estimateIndex(cycle, day - toDayNumber(cycle.periodAnchor));
+  while (getStartAndPayday(cycle, index + 1).from <= day) index++;
+  return getPayPeriod(cycle, index);
+}
+
 /** Returns the periods whose payday is in `paydayRange`. */
-export function listPayPeriods(calendar: PayCalendar, paydayRange: DayRange): PayPeriod[] {
+export function listPayPeriods(cycle: PayCycle, paydayRange: DayRange): PayPeriod[] {
   const periods: PayPeriod[] = [];
-  for (let index = findPaydayIndex(calendar, paydayRange.from); ; index++) {
-    const period = getPayPeriod(calendar, index);
-    if (period.payday > paydayRange.to) return periods;
-    periods.push(period);
+  let index = findPaydayIndex(cycle, paydayRange.from);
+  let current = getStartAndPayday(cycle, index);
+  while (current.payday <= paydayRange.to) {
+    const next = getStartAndPayday(cycle, ++index);
+    periods.push({ from: current.from, to: next.from - 1, payday: current.payday });
+    current = next;
   }
+  return periods;
 }

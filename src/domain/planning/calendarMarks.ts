@@ -1,22 +1,23 @@
 import { toDayNumber, toIsoDate, type DayRange, type IsoDate } from '../dates';
 import type { DayMark } from '../dayMarks';
-import { listPayPeriods } from '../pay/periods';
+import type { PayLedger } from '../pay/ledger';
 import type { Records } from '../records';
 import { listOccasions } from './occasions';
 
 /** Returns every payday, expiry, holiday, personal date and note in `range`. */
 export function listCalendarMarks(
   records: Records,
+  ledger: PayLedger,
   showHolidays: boolean,
   range: DayRange,
 ): DayMark[] {
-  const { payProfile, credentials, personalDates, notes, overrides } = records;
+  const { credentials, personalDates, notes } = records;
   const firstDate = toIsoDate(range.from);
   const lastDate = toIsoDate(range.to);
   const isVisible = (date: IsoDate) => date >= firstDate && date <= lastDate;
 
-  const paydays = (payProfile ? listPayPeriods(payProfile, range) : []).map(
-    ({ payday }): DayMark => ({ day: payday, kind: 'payday', label: 'Payday' }),
+  const paydays = [...new Set(ledger.listPeriods(range).map(({ payday }) => payday))].map(
+    (day): DayMark => ({ day, kind: 'payday', label: 'Payday' }),
   );
   const expiries = credentials
     .filter(({ expiryDate }) => isVisible(expiryDate))
@@ -26,7 +27,7 @@ export function listCalendarMarks(
       label: `${name} expires`,
       recordId: id,
     }));
-  const noteMarks = [...notes, ...overrides.filter((override) => override.note)]
+  const noteMarks = notes
     .filter(({ date }) => isVisible(date))
     .map(({ date }): DayMark => ({ day: toDayNumber(date), kind: 'note', label: 'Has a note' }));
   return [

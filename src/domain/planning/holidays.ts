@@ -18,7 +18,8 @@ function getEasterDay(year: number): DayNumber {
   return findWeekdayOnOrAfter(fullMoon + 1, 0);
 }
 
-function getHolidayDay(rule: HolidayRule, year: number): DayNumber | null {
+/** Returns null before the holiday's first year. */
+export function getHolidayDay(rule: HolidayRule, year: number): DayNumber | null {
   if (rule === 'easter') return getEasterDay(year);
   if (year < (rule.firstYear ?? year)) return null;
   if ('dayOfMonth' in rule) return createDay(year, rule.month, rule.dayOfMonth);
@@ -31,8 +32,10 @@ function getHolidayDay(rule: HolidayRule, year: number): DayNumber | null {
 
 /** Returns the US holidays of `year` on their actual dates, not their observed ones. */
 export function listHolidays(year: number): DayMark[] {
-  return Object.entries(US_HOLIDAYS).flatMap(([label, rule]): DayMark[] => {
-    const day = getHolidayDay(rule, year);
-    return day === null ? [] : [{ day, kind: 'holiday', label }];
-  });
+  return Object.entries(US_HOLIDAYS)
+    .flatMap(([label, rule]): DayMark[] => {
+      const day = getHolidayDay(rule, year);
+      return day === null ? [] : [{ day, kind: 'holiday', label }];
+    })
+    .sort((left, right) => left.day - right.day);
 }

@@ -10,15 +10,16 @@ import {
 import type { DayMark } from '../dayMarks';
 import { listHolidays } from './holidays';
 import type { PersonalDate } from '../records/personalDates';
-import { getDayStatus, isCrewChange, type Schedule } from '../schedule/schedule';
-import { getLocation, type CrewLocation } from '../schedule/stretches';
+import type { CrewLocation } from '../records/schedule';
+import { getLocation } from '../schedule/dayKinds';
+import { getDayStatus, isCrewChangeDay, type Schedule } from '../schedule/schedule';
 
 export interface OccasionSources {
   personalDates: readonly PersonalDate[];
   showHolidays: boolean;
 }
 
-export type Whereabouts = CrewLocation | 'crewChange' | 'none';
+export type DayLocation = CrewLocation | 'crewChange' | 'none';
 
 /** A yearly February 29 falls on February 28 in a common year. */
 function getOccurrenceDay({ month, dayOfMonth }: PersonalDate, year: number): DayNumber {
@@ -73,10 +74,9 @@ export function findNextPersonalDate(personalDates: readonly PersonalDate[], tod
     .sort((left, right) => left.day - right.day)[0];
 }
 
-export function getWhereabouts(schedule: Schedule, day: DayNumber): Whereabouts {
-  const status = getDayStatus(schedule, day);
-  if (isCrewChange(getDayStatus(schedule, day - 1), status)) return 'crewChange';
-  return getLocation(status) ?? 'none';
+export function getDayLocation(schedule: Schedule, day: DayNumber): DayLocation {
+  if (isCrewChangeDay(schedule, day)) return 'crewChange';
+  return getLocation(getDayStatus(schedule, day)) ?? 'none';
 }
 
 /** Returns the next 12 months' occasions that become, or stop being, days at home under `after`. */

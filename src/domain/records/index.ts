@@ -1,54 +1,83 @@
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 
 import { credentialSchema } from './credentials';
-import { deductionSchema, extraPaySchema, payProfileSchema, rateChangeSchema } from './pay';
+import {
+  deductionSchema,
+  extraPaySchema,
+  payCalendarSchema,
+  payTermsSchema,
+  stubSchema,
+  withholdingSchema,
+} from './pay';
 import { personalDateSchema } from './personalDates';
-import { dayNoteSchema, overrideSchema, rotationSchema } from './schedule';
-import { adjustmentSchema, assignmentSchema, goalSchema } from './seaService';
-import { settingsSchema } from './settings';
+import { dayNoteSchema, eventSchema, jobSchema, rotationSchema, shiftSchema } from './schedule';
+import {
+  adjustmentSchema,
+  assignmentSchema,
+  goalSchema,
+  letterSchema,
+  vesselSchema,
+} from './seaService';
+import { settingsSchema, type Settings } from './settings';
 
 /** The version of both the stored data and the backup file. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
-/** Each property is one storage key and one key of the backup file. */
-export const recordsSchema = z.object({
-  rotations: z.array(rotationSchema),
-  overrides: z.array(overrideSchema),
-  credentials: z.array(credentialSchema),
-  payProfile: payProfileSchema.nullable(),
-  deductions: z.array(deductionSchema),
-  adjustments: z.array(adjustmentSchema),
-  notes: z.array(dayNoteSchema).default([]),
-  rateChanges: z.array(rateChangeSchema).default([]),
-  extraPay: z.array(extraPaySchema).default([]),
-  assignments: z.array(assignmentSchema).default([]),
-  goals: z.array(goalSchema).default([]),
-  personalDates: z.array(personalDateSchema).default([]),
-  settings: settingsSchema.default({}),
-});
+export interface CollectionSpec<Item = unknown> {
+  schema: z.ZodType<Item, z.ZodTypeDef, unknown>;
+  /** The singular, user-facing name of one item. */
+  noun: string;
+  /** Above ten careers' worth, and low enough that every figure stays quick to compute. */
+  maxCount: number;
+}
 
-export type Records = z.infer<typeof recordsSchema>;
+/** Every list of records. Each is one storage key and one key of the backup file. */
+export const COLLECTIONS = {
+  jobs: { schema: jobSchema, noun: 'job', maxCount: 200 },
+  rotations: { schema: rotationSchema, noun: 'rotation', maxCount: 5000 },
+  shifts: { schema: shiftSchema, noun: 'moved crew change', maxCount: 5000 },
+  events: { schema: eventSchema, noun: 'logged change', maxCount: 30_000 },
+  payCalendars: { schema: payCalendarSchema, noun: 'payday schedule', maxCount: 500 },
+  payTerms: { schema: payTermsSchema, noun: 'pay rate', maxCount: 2000 },
+  deductions: { schema: deductionSchema, noun: 'deduction', maxCount: 1000 },
+  withholdings: { schema: withholdingSchema, noun: 'W-4', maxCount: 1000 },
+  extraPay: { schema: extraPaySchema, noun: 'extra payment', maxCount: 20_000 },
+  stubs: { schema: stubSchema, noun: 'pay stub', maxCount: 15_000 },
+  vessels: { schema: vesselSchema, noun: 'boat', maxCount: 5000 },
+  assignments: { schema: assignmentSchema, noun: 'boat assignment', maxCount: 5000 },
+  adjustments: { schema: adjustmentSchema, noun: 'adjustment', maxCount: 5000 },
+  letters: { schema: letterSchema, noun: 'letter row', maxCount: 2000 },
+  credentials: { schema: credentialSchema, noun: 'credential', maxCount: 2000 },
+  goals: { schema: goalSchema, noun: 'goal', maxCount: 200 },
+  notes: { schema: dayNoteSchema, noun: 'note', maxCount: 80_000 },
+  personalDates: { schema: personalDateSchema, noun: 'personal date', maxCount: 5000 },
+} satisfies Record<string, CollectionSpec>;
+
+export type CollectionKey = keyof typeof COLLECTIONS;
+export type CollectionItem<Key extends CollectionKey> = z.infer<
+  (typeof COLLECTIONS)[Key]['schema']
+>;
+export type Collections = { [Key in CollectionKey]: CollectionItem<Key>[] };
+export type Records = Collections & { settings: Settings };
 export type RecordKey = keyof Records;
-/** The keys whose value is a list of records with ids. */
-export type CollectionKey = Exclude<RecordKey, 'payProfile' | 'settings'>;
 
-export const RECORD_KEYS = recordsSchema.keyof().options;
+export const COLLECTION_KEYS = Object.keys(COLLECTIONS) as CollectionKey[];
+export const RECORD_KEYS: RecordKey[] = [...COLLECTION_KEYS, 'settings'];
+
+/** Builds records whose collection under each key is `getItems(key)`. */
+export function assembleRecords(
+  getItems: (key: CollectionKey) => unknown[],
+  settings: Settings,
+): Records {
+  const entries = COLLECTION_KEYS.map((key) => [key, getItems(key)]);
+  return { ...(Object.fromEntries(entries) as Collections), settings };
+}
 
 export function createEmptyRecords(): Records {
-  return recordsSchema.parse({
-    rotations: [],
-    overrides: [],
-    credentials: [],
-    payProfile: null,
-    deductions: [],
-    adjustments: [],
-  });
+  return assembleRecords(() => [], settingsSchema.parse({}));
 }
 
 /** Returns whether any record other than the settings exists. */
 export function hasUserRecords(records: Records): boolean {
-  return (
-    records.payProfile !== null ||
-    Object.values(records).some((value) => Array.isArray(value) && value.length > 0)
-  );
+  return COLLECTION_KEYS.some((key) => records[key].length > 0);
 }

@@ -56,6 +56,13 @@ export function createIntegerSchema(min: number, max: number) {
 }
 
 /** Accepts a missing or null value, and outputs null for both. */
-export function allowMissing<Value>(schema: z.ZodType<Value>) {
+export function allowMissing<Output, Input>(schema: z.ZodType<Output, z.ZodTypeDef, Input>) {
   return schema.nullable().default(null);
+}
+
+export const END_BEFORE_START_MESSAGE = 'The last day can’t be before the first.';
+
+/** A boolean that is false if it is missing or null. */
+export function allowMissingFlag() {
+  return allowMissing(z.boolean()).transform((flag) => flag ?? false);
 }

@@ -1,32 +1,67 @@
 import { z } from 'zod/v3';
 
+import { countDays, toDayRange } from '../dates';
 import {
   allowMissing,
-  shortTextSchema,
   createIntegerSchema,
   createNameSchema,
+  END_BEFORE_START_MESSAGE,
   idSchema,
   isoDateSchema,
   MAX_NOTE_LENGTH,
+  shortTextSchema,
 } from './primitives';
+import { serviceSchema } from './service';
+
+const MAX_LETTER_DAYS = 30_000;
+
+export const vesselSchema = z.object({
+  id: idSchema,
+  name: createNameSchema('Enter the boat’s name.'),
+  officialNumber: allowMissing(shortTextSchema),
+  tonnage: allowMissing(shortTextSchema),
+  horsepower: allowMissing(shortTextSchema),
+  propulsion: allowMissing(shortTextSchema),
+  length: allowMissing(shortTextSchema),
+  width: allowMissing(shortTextSchema),
+  depth: allowMissing(shortTextSchema),
+});
+
+/** Applies from `from` until the next assignment, or until a job ends. */
+export const assignmentSchema = z.object({
+  id: idSchema,
+  from: isoDateSchema,
+  service: serviceSchema,
+});
 
 export const adjustmentSchema = z.object({
   id: idSchema,
   date: isoDateSchema,
   days: createIntegerSchema(-365, 365),
   reason: createNameSchema('Enter a reason.', MAX_NOTE_LENGTH),
+  service: allowMissing(serviceSchema),
 });
 
-export const assignmentSchema = z.object({
+/** One row of a company letter. */
+export const letterFieldsSchema = z.object({
   id: idSchema,
+  /** Shared by the rows of one document. */
+  groupId: allowMissing(idSchema),
+  company: createNameSchema('Enter the company’s name.'),
   from: isoDateSchema,
-  vesselName: createNameSchema('Enter the boat’s name.'),
-  twelveHourDays: z.boolean(),
-  position: allowMissing(shortTextSchema),
-  officialNumber: allowMissing(shortTextSchema),
-  tonnage: allowMissing(shortTextSchema),
-  horsepower: allowMissing(shortTextSchema),
-  route: allowMissing(shortTextSchema),
+  to: isoDateSchema,
+  days: createIntegerSchema(0, MAX_LETTER_DAYS),
+  service: serviceSchema,
+});
+
+export const letterSchema = letterFieldsSchema.superRefine(({ from, to, days }, context) => {
+  const dateCount = countDays(toDayRange(from, to));
+  if (dateCount < 1) {
+    context.addIssue({ code: 'custom', path: ['to'], message: END_BEFORE_START_MESSAGE });
+  } else if (days > dateCount) {
+    const message = `Those dates hold only ${dateCount} days.`;
+    context.addIssue({ code: 'custom', path: ['days'], message });
+  }
 });
 
 export const goalSchema = z.object({
@@ -34,10 +69,16 @@ export const goalSchema = z.object({
   name: createNameSchema('Enter a name.'),
   targetDays: createIntegerSchema(1, 9999),
   startDate: isoDateSchema,
-  /** Whether a day under a twelve-hour assignment counts 1.5 toward the goal. */
+  /** Whether a twelve-hour day counts 1.5 toward the goal. */
   countsCredit: z.boolean(),
+  /** If set, only days in this position count. */
+  position: allowMissing(shortTextSchema),
+  /** If set, only days on this route count. */
+  route: allowMissing(shortTextSchema),
 });
 
-export type Adjustment = z.infer<typeof adjustmentSchema>;
+export type Vessel = z.infer<typeof vesselSchema>;
 export type Assignment = z.infer<typeof assignmentSchema>;
+export type Adjustment = z.infer<typeof adjustmentSchema>;
+export type Letter = z.infer<typeof letterSchema>;
 export type Goal = z.infer<typeof goalSchema>;

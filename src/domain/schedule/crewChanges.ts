@@ -1,7 +1,8 @@
 import { isInRange, type DayNumber, type DayRange } from '../dates';
+import type { CrewLocation } from '../records/schedule';
 import { findInterval } from '../timeline';
-import { getFirstScheduledDay, type Schedule } from './schedule';
-import { listStretches, type CrewLocation } from './stretches';
+import { listLocationIntervals } from './locationIntervals';
+import { isCrewChangeDay, type Schedule } from './schedule';
 
 /** The first day aboard, or the first day at home after a day aboard. */
 export interface CrewChange {
@@ -11,20 +12,19 @@ export interface CrewChange {
   time: string | null;
 }
 
-/** Returns the crew-change time (`HH:mm`) of the rotation in force on `day`. */
-export function getCrewChangeTime(schedule: Schedule, day: DayNumber): string | null {
-  return findInterval(schedule.cycles, day)?.rotation.crewChangeTime ?? null;
+/** Returns the crew-change time (`HH:mm`) of the rotation in force on `day` or the day before. */
+export function getCrewChangeTime({ cycles }: Schedule, day: DayNumber): string | null {
+  const cycle = findInterval(cycles, day) ?? findInterval(cycles, day - 1);
+  return cycle?.rotation.crewChangeTime ?? null;
 }
 
 export function listCrewChanges(schedule: Schedule, range: DayRange): CrewChange[] {
-  return listStretches(schedule, range)
-    .filter(({ from }) => isInRange(from, range))
-    .filter(
-      ({ from, location }) => location === 'aboard' || from !== getFirstScheduledDay(schedule),
-    )
-    .map(({ from, location }) => ({
-      day: from,
-      destination: location,
-      time: getCrewChangeTime(schedule, from),
-    }));
+  return listLocationIntervals(schedule, { from: range.from - 1, to: range.to })
+    .filter(({ location }) => location === 'aboard')
+    .flatMap(({ from, to }) => [
+      { day: from, destination: 'aboard' as const },
+      { day: to + 1, destination: 'home' as const },
+    ])
+    .filter(({ day }) => isInRange(day, range) && isCrewChangeDay(schedule, day))
+    .map((change) => ({ ...change, time: getCrewChangeTime(schedule, change.day) }));
 }

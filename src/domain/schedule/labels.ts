@@ -1,8 +1,7 @@
 import { formatCount } from '../formatting';
-import type { HitchStatus, StretchStatus } from './hitchStatus';
-import type { DayStatus } from './schedule';
-import type { CrewLocation } from './stretches';
-import type { Rotation } from '../records/schedule';
+import { hasRotation, type DayStatus } from './dayKinds';
+import type { HitchStatus, IntervalStatus } from './hitchStatus';
+import type { CrewLocation, EventKind, Rotation } from '../records/schedule';
 
 export const DAY_STATUS_LABELS: Record<DayStatus, string> = {
   on: 'On hitch',
@@ -10,8 +9,28 @@ export const DAY_STATUS_LABELS: Record<DayStatus, string> = {
   rideOver: 'Ride-over',
   homeEarly: 'Went home early',
   sick: 'Sick day',
+  tradeOn: 'Traded on',
+  tradeOff: 'Traded off',
+  otherWork: 'Other work',
+  paidAshore: 'Paid ashore',
+  betweenJobs: 'Between jobs',
   none: 'No schedule',
 };
+
+const EVENT_REQUIREMENTS: Record<EventKind, string> = {
+  rideOver: 'A ride-over can only be logged on a day off.',
+  homeEarly: 'Going home early can only be logged on a day on.',
+  sick: 'A sick day can only be logged on a day on.',
+  tradeOn: 'A day traded on can only be logged on a day off.',
+  tradeOff: 'A day traded off can only be logged on a day on.',
+  otherWork: 'Other work can only be logged on a day on.',
+  paidAshore: 'A paid day ashore can only be logged on a plain day on or off.',
+};
+
+/** Explains why an event of `kind` does not count on a day of `status`. */
+export function describeEventConflict(kind: EventKind, status: DayStatus): string {
+  return hasRotation(status) ? EVENT_REQUIREMENTS[kind] : 'There is no schedule on this date.';
+}
 
 /** The name of the next crew change, by the user's current location. */
 export const CREW_CHANGE_LABELS: Record<HitchStatus['location'], string> = {
@@ -31,15 +50,16 @@ export function formatLocationCounts({ aboard, home }: Record<CrewLocation, numb
 }
 
 /** Returns "of 28" or "of 14 off". */
-export function formatStretchLength({ totalDays, location }: StretchStatus): string {
+export function formatIntervalLength({ totalDays, location }: IntervalStatus): string {
   return location === 'home' ? `of ${totalDays} off` : `of ${totalDays}`;
 }
 
 /** Returns "Day 10 of 28" or "Day 8 of 14 off". */
-export function formatDayCount(status: StretchStatus): string {
-  return `Day ${status.currentDay} ${formatStretchLength(status)}`;
+export function formatDayCount(status: IntervalStatus): string {
+  return `Day ${status.currentDay} ${formatIntervalLength(status)}`;
 }
 
-export function formatRotation({ daysOn, daysOff }: Pick<Rotation, 'daysOn' | 'daysOff'>): string {
-  return `${daysOn} on, ${daysOff} off`;
+/** Returns "28 on, 14 off" or "14 on, 7 off, 14 on, 14 off". */
+export function formatRotation({ segments }: Pick<Rotation, 'segments'>): string {
+  return segments.map(({ daysOn, daysOff }) => `${daysOn} on, ${daysOff} off`).join(', ');
 }

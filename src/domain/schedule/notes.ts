@@ -1,11 +1,8 @@
 import type { IsoDate } from '../dates';
-import type { Records } from '../records';
+import type { DayNote } from '../records/schedule';
 
-/** Returns the note of `date` from its override or from the `notes` collection, or "". */
-export function getDayNote(records: Pick<Records, 'overrides' | 'notes'>, date: IsoDate): string {
-  return (
-    records.overrides.find((override) => override.date === date)?.note ??
-    records.notes.find((note) => note.date === date)?.text ??
-    ''
-  );
+/** Returns the note of `date`, or "". */
+export function getDayNote(notes: readonly DayNote[], date: IsoDate): string {
+  const note = notes.find((candidate) => candidate.date === date);
+  return [note?.text, note?.overflowText].filter(Boolean).join('\n');
 }

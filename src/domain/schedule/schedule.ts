@@ -1,121 +1,93 @@
-import { sortByText } from '@/lib/sorting';
+import type { Conflict } from '../conflicts';
+import type { DayNumber, DayRange } from '../dates';
+import type { DayEvent, Job, Shift } from '../records/schedule';
+import { findInterval, type Interval } from '../timeline';
+import { findCrewChangeIndex, getDestination, getPhaseRange, type Cycle } from './cycles';
+import { isAboard, type DayStatus, type ScheduledStatus } from './dayKinds';
 
-import { toDayNumber, type DayNumber, type DayRange } from '../dates';
-import type { Records } from '../records';
-import type { DayOverride, OverrideKind } from '../records/schedule';
-import { findInterval } from '../timeline';
-import {
-  buildCycles,
-  getCycleStatus,
-  getHitchRange,
-  type Cycle,
-  type ScheduledStatus,
-} from './cycles';
-
-/** `homeEarly` is the day of departure only; the later days of that hitch are `off`. */
-export type DayStatus = ScheduledStatus | OverrideKind;
-
-export interface FlaggedOverride {
-  override: DayOverride;
-  /** User-facing explanation of the conflict. */
-  reason: string;
+/** What one day is. Home, Calendar, Pay and Discharge all read it through this module. */
+export interface ResolvedDay {
+  status: DayStatus;
+  scheduledStatus: ScheduledStatus;
+  /** The event that gives the day its status. */
+  event: DayEvent | null;
+  /** The early departure that turned the day off, even if `event` was then logged on it. */
+  absence: DayEvent | null;
+  /** The late relief that made the day a ride-over day. */
+  shift: Shift | null;
 }
 
-/** The rotations and overrides, indexed by day number. */
+/** The jobs, rotations, shifts and events, indexed by day number. `buildSchedule` creates it. */
 export interface Schedule {
+  jobs: Interval<{ job: Job }>[];
   cycles: Cycle[];
-  /** The status of every day that a valid override changes. */
-  overriddenStatuses: Map<DayNumber, DayStatus>;
-  /** The `returnDate` of every valid early departure. */
-  returnDays: Set<DayNumber>;
-  /** Overrides that conflict with the schedule and have no effect, in date order. */
-  flagged: FlaggedOverride[];
+  /** Every day that an event or a late relief changes. */
+  changedDays: Map<DayNumber, ResolvedDay>;
+  /** Shifts, then events, each in date order. */
+  conflicts: Conflict[];
 }
 
-/** Returns the status of `day` without overrides. */
-export function getScheduledStatus(schedule: Schedule, day: DayNumber): ScheduledStatus {
-  return getCycleStatus(findInterval(schedule.cycles, day), day);
+function createPlainDay(status: ScheduledStatus): ResolvedDay {
+  return { status, scheduledStatus: status, event: null, absence: null, shift: null };
 }
 
-export function getDayStatus(schedule: Schedule, day: DayNumber): DayStatus {
-  return schedule.overriddenStatuses.get(day) ?? getScheduledStatus(schedule, day);
-}
+export const PLAIN_DAYS: Record<ScheduledStatus, ResolvedDay> = {
+  on: createPlainDay('on'),
+  off: createPlainDay('off'),
+  none: createPlainDay('none'),
+  betweenJobs: createPlainDay('betweenJobs'),
+};
 
-/** Returns the status of each day of the range; index 0 is `from`. */
-export function listDayStatuses(schedule: Schedule, { from, to }: DayRange): DayStatus[] {
-  const { cycles, overriddenStatuses } = schedule;
-  const statuses: DayStatus[] = [];
-  let cycle: Cycle | undefined;
-  for (let day = from; day <= to; day++) {
-    if (!cycle || day > cycle.to) cycle = findInterval(cycles, day);
-    statuses[day - from] = overriddenStatuses.get(day) ?? getCycleStatus(cycle, day);
-  }
-  return statuses;
-}
-
-export function isAboard(status: DayStatus): boolean {
-  return status === 'on' || status === 'sick' || status === 'rideOver';
-}
-
-/** Returns whether a day of `status` is a first day aboard or a first day home after one. */
-export function isCrewChange(previousStatus: DayStatus, status: DayStatus): boolean {
-  return isAboard(previousStatus) !== isAboard(status);
-}
-
-/** Returns the first day that has a schedule, or null if no rotation exists. */
+/** Returns the first day that has a rotation in force, or null if there is none. */
 export function getFirstScheduledDay(schedule: Schedule): DayNumber | null {
   return schedule.cycles[0]?.from ?? null;
 }
 
-export function listAllowedOverrides(status: DayStatus): OverrideKind[] {
-  if (status === 'on') return ['homeEarly', 'sick'];
-  return status === 'off' ? ['rideOver'] : [];
-}
-
-const CONFLICT_REASONS: Record<OverrideKind, string> = {
-  rideOver: 'A ride-over can only be logged on a day off.',
-  homeEarly: 'Going home early can only be logged on a day on.',
-  sick: 'A sick day can only be logged on a day on.',
-};
-
-/** Applies `override` to `schedule`, or returns the reason for the conflict and changes nothing. */
-function applyOverride(schedule: Schedule, override: DayOverride): string | null {
-  const day = toDayNumber(override.date);
+function getPlainDay(schedule: Schedule, day: DayNumber): ResolvedDay {
   const cycle = findInterval(schedule.cycles, day);
-  if (!cycle) return 'There is no schedule on this date.';
-  if (!listAllowedOverrides(getDayStatus(schedule, day)).includes(override.kind)) {
-    return CONFLICT_REASONS[override.kind];
+  if (cycle) {
+    const isOn = getDestination(findCrewChangeIndex(cycle, day)) === 'aboard';
+    return isOn ? PLAIN_DAYS.on : PLAIN_DAYS.off;
   }
-
-  if (override.kind === 'homeEarly') {
-    let lastDayOff = getHitchRange(cycle, day).to;
-    if (override.returnDate) {
-      const returnDay = toDayNumber(override.returnDate);
-      if (returnDay <= day || returnDay > lastDayOff) {
-        return 'The return date must be a later day of the same hitch.';
-      }
-      schedule.returnDays.add(returnDay);
-      lastDayOff = returnDay - 1;
-    }
-    for (let offDay = day + 1; offDay <= lastDayOff; offDay++) {
-      schedule.overriddenStatuses.set(offDay, 'off');
-    }
-  }
-  schedule.overriddenStatuses.set(day, override.kind);
-  return null;
+  const isBetweenJobs =
+    day > (getFirstScheduledDay(schedule) ?? Infinity) && !findInterval(schedule.jobs, day);
+  return isBetweenJobs ? PLAIN_DAYS.betweenJobs : PLAIN_DAYS.none;
 }
 
-/** Applies overrides in date order, so each is validated against the result of the earlier ones. */
-export function buildSchedule(records: Pick<Records, 'rotations' | 'overrides'>): Schedule {
-  const schedule: Schedule = {
-    cycles: buildCycles(records.rotations),
-    overriddenStatuses: new Map(),
-    returnDays: new Set(),
-    flagged: [],
-  };
-  for (const override of sortByText(records.overrides, ({ date }) => date)) {
-    const reason = applyOverride(schedule, override);
-    if (reason) schedule.flagged.push({ override, reason });
+export function resolveDay(schedule: Schedule, day: DayNumber): ResolvedDay {
+  return schedule.changedDays.get(day) ?? getPlainDay(schedule, day);
+}
+
+/** Resolves each day of the finite `range`; index 0 is `range.from`. */
+export function resolveDays(schedule: Schedule, range: DayRange): ResolvedDay[] {
+  const days: ResolvedDay[] = [];
+  let day = range.from;
+  while (day <= range.to) {
+    // The plain day is the same for a whole hitch or time off, so it is looked up once for each.
+    const plainDay = getPlainDay(schedule, day);
+    const cycle = findInterval(schedule.cycles, day);
+    const lastDay = cycle ? Math.min(getPhaseRange(cycle, day).to, cycle.to, range.to) : day;
+    for (; day <= lastDay; day++) days.push(schedule.changedDays.get(day) ?? plainDay);
   }
-  return schedule;
+  return days;
+}
+
+export function getDayStatus(schedule: Schedule, day: DayNumber): DayStatus {
+  return resolveDay(schedule, day).status;
+}
+
+export function listDayStatuses(schedule: Schedule, range: DayRange): DayStatus[] {
+  return resolveDays(schedule, range).map(({ status }) => status);
+}
+
+/** Returns whether `day` is a first day aboard, or a first day not aboard after one. */
+export function isCrewChangeDay(schedule: Schedule, day: DayNumber): boolean {
+  const previousStatus = getDayStatus(schedule, day - 1);
+  const { status, scheduledStatus } = resolveDay(schedule, day);
+  if (isAboard(previousStatus) === isAboard(status)) return false;
+  const beginsMidHitch =
+    previousStatus === 'none' &&
+    scheduledStatus === 'on' &&
+    getPhaseRange(findInterval(schedule.cycles, day)!, day).from < day;
+  return !beginsMidHitch;
 }

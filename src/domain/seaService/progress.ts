@@ -1,8 +1,8 @@
 import { addMonths, getAllowedRange, toDayNumber, type DayNumber } from '../dates';
+import { listDailyService } from './dailyService';
 import { getTrailingMonths } from './quickRanges';
-import { findAssignment, getDayCredit, isServed, type ServiceLog } from './serviceLog';
+import { getDayCredit, type ServiceLog } from './serviceLog';
 import type { Goal } from '../records/seaService';
-import { getDayStatus } from '../schedule/schedule';
 
 /** One year of service (360 days) in the last five is one way to renew: 46 CFR 10.227(e). */
 const RENEWAL_TARGET_DAYS = 360;
@@ -27,18 +27,13 @@ interface ProgressRule {
 
 function measureProgress(log: ServiceLog, rule: ProgressRule, today: DayNumber): Progress {
   const { targetDays } = rule;
-  const adjustmentsByDay = new Map<DayNumber, number>();
-  for (const { day, adjustment } of log.adjustments) {
-    adjustmentsByDay.set(day, (adjustmentsByDay.get(day) ?? 0) + adjustment.days);
-  }
+  const firstDay = rule.getWindowStart(today);
+  const values = listDailyService(log, { from: firstDay, to: rule.horizon }, (service) =>
+    rule.countsCredit ? getDayCredit(service) : 1,
+  );
+  const getDayValue = (day: DayNumber) => values[day - firstDay]!;
 
-  function getDayValue(day: DayNumber): number {
-    const adjustedDays = adjustmentsByDay.get(day) ?? 0;
-    if (!isServed(getDayStatus(log.schedule, day))) return adjustedDays;
-    return adjustedDays + (rule.countsCredit ? getDayCredit(findAssignment(log, day)) : 1);
-  }
-
-  let windowStart = rule.getWindowStart(today);
+  let windowStart = firstDay;
   let dayCount = 0;
   for (let day = windowStart; day <= today; day++) dayCount += getDayValue(day);
   if (dayCount >= targetDays) return { dayCount, targetDays, projectedDay: null };

@@ -7,8 +7,8 @@ import {
   type DayRange,
 } from '../dates';
 import { getHitchStatus } from '../schedule/hitchStatus';
+import { findLocationInterval } from '../schedule/locationIntervals';
 import type { Schedule } from '../schedule/schedule';
-import { findStretch } from '../schedule/stretches';
 
 export interface QuickRange extends DayRange {
   label: string;
@@ -25,8 +25,8 @@ export function getYearToDate(today: DayNumber): DayRange {
 
 /** Returns the current hitch up to today or, at home, the previous hitch. */
 function findLatestHitch(schedule: Schedule, today: DayNumber): QuickRange | null {
-  const stretch = findStretch(schedule, today);
-  const lastDay = stretch?.location === 'home' ? stretch.from - 1 : today;
+  const interval = findLocationInterval(schedule, today);
+  const lastDay = interval?.location === 'home' ? interval.from - 1 : today;
   const status = getHitchStatus(schedule, lastDay);
   if (status?.location !== 'aboard') return null;
   return {

@@ -12,9 +12,9 @@ import {
   type ServiceQuery,
   type ServiceReport,
 } from './report';
-import { getDayCredit, type ServiceLog } from './serviceLog';
+import { findVessel, getDayCredit, type ServiceLog } from './serviceLog';
 import { listVesselTotals } from './vesselTotals';
-import type { Assignment } from '../records/seaService';
+import type { Service } from '../records/service';
 
 const TITLE = 'Mariner’s own record of sea service';
 const DISCLAIMER =
@@ -55,11 +55,11 @@ function buildTables(
   const vesselTotals = listVesselTotals(report);
   const withCredit = <Value extends Cell>(cell: Value) =>
     report.credit === report.total ? [] : [cell];
-  const getVesselName = (assignment: Assignment | null) =>
-    assignment?.vesselName ?? (label || 'Not recorded');
-  const getVesselCells = (assignment: Assignment | null) => [
-    getVesselName(assignment),
-    assignment?.position ?? '',
+  const getVesselName = (service: Service | null) =>
+    findVessel(log, service)?.name ?? (label || 'Not recorded');
+  const getVesselCells = (service: Service | null) => [
+    getVesselName(service),
+    service?.position ?? '',
   ];
   const sumTerms = listSumTerms(report);
 
@@ -77,7 +77,7 @@ function buildTables(
         [
           formatDay(range.from),
           formatDay(range.to),
-          ...sumTerms.map(({ sign, dayCount }) => (sign === '−' ? -dayCount : dayCount)),
+          ...sumTerms.map(({ dayCount }) => dayCount),
           report.total,
           ...withCredit(report.credit),
         ],
@@ -95,13 +95,13 @@ function buildTables(
         'Days',
         ...withCredit('Estimated credit'),
       ],
-      rows: (vesselTotals.some(({ assignment }) => assignment) ? vesselTotals : []).map(
-        ({ assignment, dayCount, credit }) => [
-          ...getVesselCells(assignment),
-          assignment?.officialNumber ?? '',
-          assignment?.tonnage ?? '',
-          assignment?.horsepower ?? '',
-          assignment?.route ?? '',
+      rows: (vesselTotals.some(({ service }) => service) ? vesselTotals : []).map(
+        ({ service, dayCount, credit }) => [
+          ...getVesselCells(service),
+          findVessel(log, service)?.officialNumber ?? '',
+          findVessel(log, service)?.tonnage ?? '',
+          findVessel(log, service)?.horsepower ?? '',
+          service?.route ?? '',
           dayCount,
           ...withCredit(credit),
         ],
@@ -110,21 +110,21 @@ function buildTables(
     {
       title: 'Service',
       columns: ['From', 'To', 'Vessel', 'Position', 'Days', ...withCredit('Estimated credit')],
-      rows: report.stretches.map((stretch) => [
-        formatDay(stretch.from),
-        formatDay(stretch.to),
-        ...getVesselCells(stretch.assignment),
-        countDays(stretch),
-        ...withCredit(countDays(stretch) * getDayCredit(stretch.assignment)),
+      rows: report.intervals.map((interval) => [
+        formatDay(interval.from),
+        formatDay(interval.to),
+        ...getVesselCells(interval.service),
+        countDays(interval),
+        ...withCredit(countDays(interval) * getDayCredit(interval.service)),
       ]),
     },
     {
       title: 'Adjustments',
       columns: ['Date', 'Reason', 'Vessel', 'Days'],
-      rows: report.adjustments.map(({ day, adjustment, assignment }) => [
+      rows: report.adjustments.map(({ day, adjustment }) => [
         formatDay(day),
         adjustment.reason,
-        getVesselName(assignment),
+        getVesselName(adjustment.service),
         adjustment.days,
       ]),
     },

@@ -1,43 +1,59 @@
-import { getDateParts, getMonthRange, isInRange, type DayNumber, type DayRange } from '../dates';
-import type { Adjustment, Assignment } from '../records/seaService';
-import { getScheduledStatus, listDayStatuses } from '../schedule/schedule';
-import { findInterval } from '../timeline';
 import {
-  findAssignment,
-  getDayCredit,
-  isServed,
-  listVesselAssignments,
-  type ServiceLog,
-} from './serviceLog';
+  getDateParts,
+  getMonthRange,
+  intersectRanges,
+  isInRange,
+  type DayNumber,
+  type DayRange,
+} from '../dates';
+import type { Adjustment, Letter } from '../records/seaService';
+import type { Service } from '../records/service';
+import { isServed } from '../schedule/dayKinds';
+import { resolveDays, type ResolvedDay } from '../schedule/schedule';
+import { findInterval } from '../timeline';
+import { listUnscheduledRanges, spreadLetterDays } from './letters';
+import { findService, getDayCredit, listVesselsNamed, type ServiceLog } from './serviceLog';
 
 export interface ServiceQuery {
   range: DayRange;
-  /** Filters the report if it names an assigned vessel. */
+  /** Filters the report if it names a vessel. */
   vesselName: string;
   today: DayNumber;
 }
 
-/** Consecutive days served under one assignment. */
-export interface ServiceStretch extends DayRange {
-  assignment: Assignment | null;
+/** Consecutive days served with one service. */
+export interface ServiceInterval extends DayRange {
+  service: Service | null;
 }
 
-/** `total` = `onDays` − `earlyDays` − `sickDays` + `rideOverDays` + `adjustmentDays`. */
+/** The signed day counts whose sum is the report's total. */
+export type SumTerms = Record<keyof typeof SUM_TERM_LABELS, number>;
+
 export interface ServiceReport {
-  onDays: number;
-  earlyDays: number;
-  sickDays: number;
-  rideOverDays: number;
-  adjustmentDays: number;
+  terms: SumTerms;
   total: number;
   /** The part of `total` that is dated after today. */
   stillScheduled: number;
   credit: number;
   /** Every calendar month that overlaps the range. */
   months: (DayRange & { dayCount: number })[];
-  stretches: ServiceStretch[];
-  adjustments: { day: DayNumber; adjustment: Adjustment; assignment: Assignment | null }[];
+  intervals: ServiceInterval[];
+  adjustments: { day: DayNumber; adjustment: Adjustment }[];
+  /** The letter rows that count in the range, with the days that each adds. */
+  letters: { letter: Letter; dayCount: number }[];
 }
+
+const SUM_TERM_LABELS = {
+  on: 'Days on',
+  homeEarly: 'Home early',
+  sick: 'Sick days',
+  rideOver: 'Ride-over',
+  traded: 'Traded days',
+  paidAshore: 'Paid ashore',
+  adjustments: 'Adjustments',
+  letters: 'Company letters',
+};
+const OPTIONAL_TERMS: (keyof SumTerms)[] = ['traded', 'paidAshore', 'letters'];
 
 function listMonths(range: DayRange): ServiceReport['months'] {
   const months: ServiceReport['months'] = [];
@@ -49,75 +65,91 @@ function listMonths(range: DayRange): ServiceReport['months'] {
   return months;
 }
 
+function addDayToTerms(terms: SumTerms, { status, scheduledStatus, absence }: ResolvedDay): void {
+  if (status === 'rideOver') terms.rideOver++;
+  if (status === 'tradeOn') terms.traded++;
+  if (scheduledStatus !== 'on') return;
+  terms.on++;
+  if (absence) terms.homeEarly--;
+  else if (status === 'tradeOff') terms.traded--;
+  else if (status === 'sick' || status === 'paidAshore') terms[status]--;
+}
+
 export function buildServiceReport(
   log: ServiceLog,
   { range, vesselName, today }: ServiceQuery,
 ): ServiceReport {
-  const filter = new Set<Assignment | null>(listVesselAssignments(log, vesselName));
-  const isIncluded = (assignment: Assignment | null) => filter.size === 0 || filter.has(assignment);
+  const vesselIds = listVesselsNamed(log, vesselName).map(({ id }) => id);
+  const isIncluded = (service: Service | null) =>
+    vesselIds.length === 0 || vesselIds.includes(service?.vesselId ?? '');
   const report: ServiceReport = {
-    onDays: 0,
-    earlyDays: 0,
-    sickDays: 0,
-    rideOverDays: 0,
-    adjustmentDays: 0,
+    terms: {
+      on: 0,
+      homeEarly: 0,
+      sick: 0,
+      rideOver: 0,
+      traded: 0,
+      paidAshore: 0,
+      adjustments: 0,
+      letters: 0,
+    },
     total: 0,
     stillScheduled: 0,
     credit: 0,
     months: listMonths(range),
-    stretches: [],
+    intervals: [],
     adjustments: [],
+    letters: [],
   };
 
-  function addToTotals(day: DayNumber, dayCount: number, credit: number): void {
+  function addToTotals(day: DayNumber, dayCount: number, service: Service | null): void {
     report.total += dayCount;
-    report.credit += credit;
+    report.credit += dayCount * getDayCredit(service);
     if (day > today) report.stillScheduled += dayCount;
     findInterval(report.months, day)!.dayCount += dayCount;
   }
 
-  listDayStatuses(log.schedule, range).forEach((status, index) => {
+  resolveDays(log.schedule, range).forEach((resolved, index) => {
     const day = range.from + index;
-    const assignment = findAssignment(log, day);
-    if (!isIncluded(assignment)) return;
+    const service = findService(log, day, resolved);
+    if (!isIncluded(service)) return;
+    addDayToTerms(report.terms, resolved);
+    if (!isServed(resolved.status)) return;
 
-    if (getScheduledStatus(log.schedule, day) === 'on') {
-      report.onDays++;
-      if (status === 'sick') report.sickDays++;
-      else if (status !== 'on') report.earlyDays++;
-    }
-    if (status === 'rideOver') report.rideOverDays++;
-    if (!isServed(status)) return;
-
-    addToTotals(day, 1, getDayCredit(assignment));
-    const stretch = report.stretches.at(-1);
-    if (stretch?.to === day - 1 && stretch.assignment === assignment) stretch.to = day;
-    else report.stretches.push({ from: day, to: day, assignment });
+    addToTotals(day, 1, service);
+    const interval = report.intervals.at(-1);
+    if (interval?.to === day - 1 && interval.service === service) interval.to = day;
+    else report.intervals.push({ from: day, to: day, service });
   });
 
   for (const { day, adjustment } of log.adjustments) {
-    const assignment = findAssignment(log, day);
-    if (!isInRange(day, range) || !isIncluded(assignment)) continue;
-    report.adjustments.push({ day, adjustment, assignment });
-    report.adjustmentDays += adjustment.days;
-    addToTotals(day, adjustment.days, adjustment.days);
+    if (!isInRange(day, range) || !isIncluded(adjustment.service)) continue;
+    report.adjustments.push({ day, adjustment });
+    report.terms.adjustments += adjustment.days;
+    addToTotals(day, adjustment.days, adjustment.service);
+  }
+
+  for (const interval of log.letters) {
+    const { letter } = interval;
+    const overlap = isIncluded(letter.service) && intersectRanges(interval, range);
+    const totalBefore = report.total;
+    for (const gap of overlap ? listUnscheduledRanges(log.schedule, overlap) : []) {
+      for (let day = gap.from; day <= gap.to; day++) {
+        addToTotals(day, spreadLetterDays(interval, { from: day, to: day }), letter.service);
+      }
+    }
+    const dayCount = report.total - totalBefore;
+    report.terms.letters += dayCount;
+    if (dayCount > 0) report.letters.push({ letter, dayCount });
   }
   return report;
 }
 
-/** Returns the signed terms whose sum is `report.total`. */
-export function listSumTerms(report: ServiceReport) {
-  return [
-    { label: 'Days on', sign: '', dayCount: report.onDays },
-    { label: 'Home early', sign: '−', dayCount: report.earlyDays },
-    { label: 'Sick days', sign: '−', dayCount: report.sickDays },
-    { label: 'Ride-over', sign: '+', dayCount: report.rideOverDays },
-    {
-      label: 'Adjustments',
-      sign: report.adjustmentDays < 0 ? '−' : '+',
-      dayCount: Math.abs(report.adjustmentDays),
-    },
-  ];
+/** Returns the signed terms whose sum is `report.total`, without unused optional ones. */
+export function listSumTerms({ terms }: ServiceReport) {
+  return (Object.keys(SUM_TERM_LABELS) as (keyof SumTerms)[])
+    .filter((name) => terms[name] !== 0 || !OPTIONAL_TERMS.includes(name))
+    .map((name) => ({ name, label: SUM_TERM_LABELS[name], dayCount: terms[name] }));
 }
 
 export function groupMonthsByYear(months: ServiceReport['months']) {

@@ -1,46 +1,63 @@
-import { toDayNumber, type DayNumber } from '../dates';
+import { toDayNumber, toDayRange, type DayNumber } from '../dates';
 import { normalizeInput } from '../input/parseResult';
-import type { Adjustment, Assignment } from '../records/seaService';
-import type { DayStatus, Schedule } from '../schedule/schedule';
+import type { Records } from '../records';
+import type { Adjustment, Assignment, Letter, Vessel } from '../records/seaService';
+import type { Service } from '../records/service';
+import { resolveDay, type Schedule } from '../schedule/schedule';
 import { buildTimeline, findInterval, type Interval } from '../timeline';
 
 const TWELVE_HOUR_DAY_CREDIT = 1.5;
 
+export type ServiceRecords = Pick<Records, 'vessels' | 'assignments' | 'adjustments' | 'letters'>;
+
 /** The inputs of every sea-service figure, indexed by day number. */
 export interface ServiceLog {
   schedule: Schedule;
+  vesselsById: Map<string, Vessel>;
   assignments: Interval<{ assignment: Assignment }>[];
   /** In date order. */
   adjustments: { day: DayNumber; adjustment: Adjustment }[];
+  /** In order of their first day. They may overlap. */
+  letters: Interval<{ letter: Letter }>[];
 }
 
-export function buildServiceLog(
-  schedule: Schedule,
-  assignments: readonly Assignment[],
-  adjustments: readonly Adjustment[],
-): ServiceLog {
+export function buildServiceLog(schedule: Schedule, records: ServiceRecords): ServiceLog {
+  const findJobEnd = (day: DayNumber) => schedule.jobs.find(({ to }) => to >= day)?.to ?? Infinity;
   return {
     schedule,
+    vesselsById: new Map(records.vessels.map((vessel) => [vessel.id, vessel])),
     assignments: buildTimeline(
-      assignments.map((assignment) => ({ from: toDayNumber(assignment.from), assignment })),
-    ),
-    adjustments: adjustments
+      records.assignments.map((assignment) => ({ from: toDayNumber(assignment.from), assignment })),
+    ).map((interval) => ({ ...interval, to: Math.min(interval.to, findJobEnd(interval.from)) })),
+    adjustments: records.adjustments
       .map((adjustment) => ({ day: toDayNumber(adjustment.date), adjustment }))
       .sort((left, right) => left.day - right.day),
+    letters: records.letters
+      .map((letter) => ({ letter, ...toDayRange(letter.from, letter.to) }))
+      .sort((left, right) => left.from - right.from),
   };
 }
 
-export function findAssignment(log: ServiceLog, day: DayNumber): Assignment | null {
-  return findInterval(log.assignments, day)?.assignment ?? null;
+/** Returns the service of the day's event, else of its assignment, else null. */
+export function findService(
+  log: ServiceLog,
+  day: DayNumber,
+  { event } = resolveDay(log.schedule, day),
+): Service | null {
+  return event?.service ?? findInterval(log.assignments, day)?.assignment.service ?? null;
 }
 
-export function isServed(status: DayStatus): boolean {
-  return status === 'on' || status === 'rideOver';
+export function findVessel(log: ServiceLog, service: Service | null): Vessel | null {
+  return (service?.vesselId && log.vesselsById.get(service.vesselId)) || null;
 }
 
-/** Returns the estimated credit of one day served under `assignment`. */
-export function getDayCredit(assignment: Assignment | null): number {
-  return assignment?.twelveHourDays ? TWELVE_HOUR_DAY_CREDIT : 1;
+export function findVesselOn(log: ServiceLog, day: DayNumber): Vessel | null {
+  return findVessel(log, findService(log, day));
+}
+
+/** Returns the estimated credit of one day of `service`. */
+export function getDayCredit(service: Service | null): number {
+  return service?.twelveHourDays ? TWELVE_HOUR_DAY_CREDIT : 1;
 }
 
 /** Returns a comparison key that ignores case, accents, spacing, periods and an "M/V" prefix. */
@@ -52,11 +69,8 @@ export function getVesselKey(name: string): string {
     .replace(/[\u0300-\u036f\s.'’]/g, '');
 }
 
-/** Returns the assignments to the vessel that `vesselName` names. */
-export function listVesselAssignments(log: ServiceLog, vesselName: string): Assignment[] {
+/** Returns the vessels that `vesselName` names. */
+export function listVesselsNamed(log: ServiceLog, vesselName: string): Vessel[] {
   const key = getVesselKey(vesselName);
-  if (key === '') return [];
-  return log.assignments
-    .map(({ assignment }) => assignment)
-    .filter((assignment) => getVesselKey(assignment.vesselName) === key);
+  return [...log.vesselsById.values()].filter(({ name }) => key && getVesselKey(name) === key);
 }

@@ -4,8 +4,8 @@ import { WEEKDAY_NAMES } from '@/registry/calendarNames';
 import { addMonths, type DayNumber } from '../dates';
 import type { Formatters } from '../formatting';
 import { buildMonthGrid, listWeekdays } from '../monthGrid';
+import { getLocation } from '../schedule/dayKinds';
 import { listDayStatuses, type Schedule } from '../schedule/schedule';
-import { getLocation } from '../schedule/stretches';
 
 interface YearDocumentInput {
   schedule: Schedule;

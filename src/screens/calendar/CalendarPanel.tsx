@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { CalendarStepper } from '@/components/calendar/CalendarStepper';
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
 import { Text } from '@/components/ui/Text';
+import { showErrorToast } from '@/components/ui/Toast';
 import {
   findDateLimitError,
   getDateParts,
@@ -13,11 +14,15 @@ import {
 } from '@/domain/dates';
 import { listCalendarMarks } from '@/domain/planning/calendarMarks';
 import { formatLocationCounts } from '@/domain/schedule/labels';
-import { countDaysByLocation } from '@/domain/schedule/stretches';
-import { showErrorToast } from '@/hooks/useDispatch';
+import { countDaysByLocation } from '@/domain/schedule/locationIntervals';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { useAppState } from '@/providers/AppProvider';
-import { selectSchedule, selectShowHolidays, selectToday } from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
+import {
+  selectPayLedger,
+  selectSchedule,
+  selectShowHolidays,
+  selectToday,
+} from '@/store/selectors';
 
 import { JumpToDateSheet } from './JumpToDateSheet';
 import { Legend } from './Legend';
@@ -30,6 +35,7 @@ export function CalendarPanel() {
   const today = useAppState(selectToday);
   const records = useAppState((state) => state.records);
   const schedule = useAppState(selectSchedule);
+  const ledger = useAppState(selectPayLedger);
   const showHolidays = useAppState(selectShowHolidays);
   const { columnWidth } = useScreenLayout();
   const [{ view, day }, showPeriod] = useCalendarPeriod();
@@ -37,7 +43,7 @@ export function CalendarPanel() {
 
   const { year } = getDateParts(day);
   const range = getUnitRange(view, day);
-  const marks = listCalendarMarks(records, showHolidays, range);
+  const marks = listCalendarMarks(records, ledger, showHolidays, range);
   const showMonth = (monthDay: DayNumber) => showPeriod({ view: 'month', day: monthDay });
   const jumpAction = { name: 'go to a date', onPress: () => setIsJumpOpen(true) };
 

@@ -6,7 +6,7 @@ import { ReviewBanner } from '@/components/ReviewBanner';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Columns } from '@/components/ui/Section';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectToday } from '@/store/selectors';
 
 import { CalendarPanel } from './CalendarPanel';

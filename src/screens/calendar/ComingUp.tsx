@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { MARK_ICONS, STATUS_ICONS, WHEREABOUTS_BADGES } from '@/components/dayPresentation';
+import { MARK_ICONS, STATUS_ICONS, LOCATION_BADGES } from '@/components/dayPresentation';
 import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { getNextTwelveMonths, toIsoDate } from '@/domain/dates';
-import { getWhereabouts, listOccasions } from '@/domain/planning/occasions';
+import { getDayLocation, listOccasions } from '@/domain/planning/occasions';
 import { listCrewChanges } from '@/domain/schedule/crewChanges';
 import { DESTINATION_LABELS } from '@/domain/schedule/labels';
 import { useOccasionSources } from '@/hooks/useOccasionSources';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
 
 const COLLAPSED_ROW_COUNT = 6;
@@ -49,7 +49,7 @@ export function ComingUp() {
               key={index}
               {...row}
               subtitle={formatNearDate(day)}
-              badge={WHEREABOUTS_BADGES[getWhereabouts(schedule, day)]}
+              badge={LOCATION_BADGES[getDayLocation(schedule, day)]}
               onPress={() => router.navigate(`/day/${toIsoDate(day)}`)}
             />
           ))}

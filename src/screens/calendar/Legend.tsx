@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { ShapeLayers } from '@/components/calendar/ShapeLayers';
 import { SHAPES, type ShapeKind } from '@/components/calendar/shapes';
 import { Text } from '@/components/ui/Text';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectShowHolidays } from '@/store/selectors';
 
 const SWATCH_SIZE = 20;
@@ -37,11 +37,9 @@ function LegendItem({
 
 /** Hidden from screen readers, because each day's label states the same in words. */
 export const Legend = memo(function Legend() {
-  const { payProfile, credentials, personalDates, notes, overrides } = useAppState(
-    (state) => state.records,
-  );
+  const { payCalendars, credentials, personalDates, notes } = useAppState((state) => state.records);
   const showHolidays = useAppState(selectShowHolidays);
-  const hasNotes = notes.length > 0 || overrides.some((override) => override.note);
+  const hasNotes = notes.length > 0;
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
       <LegendItem kind="aboard" label="Aboard" radius={STATUS_RADIUS} />
@@ -49,7 +47,7 @@ export const Legend = memo(function Legend() {
       <LegendItem kind="homeEarly" label="Home early" radius={STATUS_RADIUS} />
       <LegendItem kind="sick" label="Sick" radius={STATUS_RADIUS} />
       <LegendItem kind="highlight" label="Today" radius={STATUS_RADIUS} />
-      {payProfile && <LegendItem kind="payday" label="Payday" />}
+      {payCalendars.length > 0 && <LegendItem kind="payday" label="Payday" />}
       {credentials.length > 0 && <LegendItem kind="expiry" label="Expiry" />}
       {showHolidays && <LegendItem kind="holiday" label="Holiday" />}
       {personalDates.length > 0 && <LegendItem kind="personal" label="Personal" />}

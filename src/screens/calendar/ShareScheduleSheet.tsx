@@ -13,8 +13,8 @@ import { buildCalendarFile } from '@/domain/sharing/calendarFile';
 import { buildScheduleText } from '@/domain/sharing/scheduleText';
 import { buildYearDocument } from '@/domain/sharing/yearDocument';
 import { useFileTask } from '@/hooks/useFileTask';
-import { useAppState, useServices } from '@/providers/AppProvider';
 import type { FileExchange } from '@/services/files/fileExchange';
+import { useAppState, useServices } from '@/store/AppProvider';
 import {
   selectFirstWeekday,
   selectFormatters,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { getYearRange, isInRange, type CalendarUnit } from '@/domain/dates';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectToday } from '@/store/selectors';
 
 import type { CalendarPeriod } from './useCalendarPeriod';

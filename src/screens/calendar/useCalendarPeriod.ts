@@ -10,7 +10,7 @@ import {
   type DayNumber,
 } from '@/domain/dates';
 import { parseDayParam, useRouteParam } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectToday } from '@/store/selectors';
 
 /** Setting route parameters re-renders every navigator, so it waits until the user stops paging. */

@@ -9,7 +9,7 @@ import { findCurrentMmc } from '@/domain/credentials';
 import { addMonths, toDayNumber } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
 import type { Credential } from '@/domain/records/credentials';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
 import type { CredentialFormState } from './credentialFormSchema';

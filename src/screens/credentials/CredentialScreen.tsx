@@ -7,9 +7,10 @@ import { useRecordForm } from '@/components/form/useRecordForm';
 import { ChoiceField } from '@/components/ui/Chip';
 import type { Credential } from '@/domain/records/credentials';
 import { goBack } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
 import { CREDENTIAL_PRESETS, type CredentialPreset } from '@/registry/credentials';
+import { removeItem } from '@/store/actions/action';
 import { saveCredential } from '@/store/actions/credentials';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
 import { CredentialDates } from './CredentialDates';
@@ -43,9 +44,9 @@ function CredentialForm({ record }: { record?: Credential }) {
     },
     parentPath: PARENT_PATH,
     buildAction: (values) => saveCredential({ ...values, id: record?.id }),
-    async onSaved(values) {
+    async onSaved(values, undoButton) {
       goBack(PARENT_PATH);
-      await reportReminderOutcome(values);
+      await reportReminderOutcome(values, undoButton);
     },
   });
   const { control, values } = form;
@@ -66,8 +67,7 @@ function CredentialForm({ record }: { record?: Credential }) {
       title={record ? 'Edit credential' : 'New credential'}
       deletion={
         record && {
-          key: 'credentials',
-          id: record.id,
+          action: removeItem('credentials', record.id),
           noun: 'credential',
           message: `“${record.name}” and its reminder will be removed.`,
         }

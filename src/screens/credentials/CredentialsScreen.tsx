@@ -11,7 +11,7 @@ import { sortByExpiry } from '@/domain/credentials';
 import { toDayNumber } from '@/domain/dates';
 import type { Credential } from '@/domain/records/credentials';
 import { openRecord } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 
 import { RenewalWindowText } from './RenewalWindowText';
 

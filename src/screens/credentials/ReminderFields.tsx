@@ -7,8 +7,8 @@ import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Banner } from '@/components/ui/Banner';
 import { ChoiceField } from '@/components/ui/Chip';
 import { findUpcomingReminderDay, REMINDER_TIME } from '@/domain/reminders';
-import { useAppState, useServices } from '@/providers/AppProvider';
 import { MMC_REMINDER_DAYS, REMINDER_DAY_PRESETS } from '@/registry/credentials';
+import { useAppState, useServices } from '@/store/AppProvider';
 import { selectFormatters, selectHasReminders } from '@/store/selectors';
 
 import { createCredentialFormSchema, type CredentialFormState } from './credentialFormSchema';

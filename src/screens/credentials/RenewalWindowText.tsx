@@ -2,7 +2,7 @@ import { Text } from '@/components/ui/Text';
 import { getRenewalWindow } from '@/domain/credentials';
 import type { DayNumber } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
 
 /** States the time ashore that is left for a renewal appointment. */
@@ -14,7 +14,7 @@ export function RenewalWindowText({ expiryDay }: { expiryDay: DayNumber }) {
     useAppState(selectToday),
   );
   if (!renewalWindow) return null;
-  const { homeDayCount, lastHomeStretch, expiresAboard } = renewalWindow;
+  const { homeDayCount, lastHomeRange, expiresAboard } = renewalWindow;
   return (
     <Text size="caption" color="secondary" className="pt-1">
       {expiresAboard && (
@@ -22,8 +22,8 @@ export function RenewalWindowText({ expiryDay }: { expiryDay: DayNumber }) {
           Runs out mid-hitch.{' '}
         </Text>
       )}
-      {lastHomeStretch
-        ? `${formatCount(homeDayCount, 'day')} at home before it expires. Last time home: ${formatRange(lastHomeStretch)}.`
+      {lastHomeRange
+        ? `${formatCount(homeDayCount, 'day')} at home before it expires. Last time home: ${formatRange(lastHomeRange)}.`
         : 'No days at home before it expires.'}
     </Text>
   );

@@ -1,8 +1,7 @@
-import { showToast } from '@/components/ui/Toast';
+import { showToast, type ToastAction } from '@/components/ui/Toast';
 import type { Credential } from '@/domain/records/credentials';
 import { findUpcomingReminderDay } from '@/domain/reminders';
-import { showErrorToast } from '@/hooks/useDispatch';
-import { useAppStore, useServices } from '@/providers/AppProvider';
+import { useAppStore, useServices } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
 /** Returns a function that, after a save, asks for permission if needed and reports the result. */
@@ -12,23 +11,24 @@ export function useReminderOutcome() {
 
   return async function reportReminderOutcome(
     credential: Pick<Credential, 'expiryDate' | 'reminderDays'>,
+    undoButton: ToastAction,
   ) {
+    const showOutcome = (message: string, isError = false) =>
+      showToast({ message, isError, actions: [undoButton] });
     const reminderDay = findUpcomingReminderDay(credential, clock.getNow(), clock.getTimeZone());
     if (reminderDay === null) {
-      showToast({ message: 'Saved without a reminder: its time is already past.' });
+      showOutcome('Saved without a reminder: its time is already past.');
       return;
     }
 
     await store.requestReminderPermission();
     const state = store.getState();
     const { permission, failedIds = [] } = state.reminderStatus ?? {};
-    if (permission === 'unsupported') showToast({ message: 'Credential saved.' });
-    else if (failedIds.length > 0) showErrorToast('Saved, but a reminder couldn’t be scheduled.');
+    if (permission === 'unsupported') showOutcome('Credential saved.');
+    else if (failedIds.length > 0)
+      showOutcome('Saved, but a reminder couldn’t be scheduled.', true);
     else if (permission !== 'granted')
-      showErrorToast('Saved, but you won’t be reminded until notifications are allowed.');
-    else
-      showToast({
-        message: `Saved. Reminder on ${selectFormatters(state).formatDate(reminderDay)}.`,
-      });
+      showOutcome('Saved, but you won’t be reminded until notifications are allowed.', true);
+    else showOutcome(`Saved. Reminder on ${selectFormatters(state).formatDate(reminderDay)}.`);
   };
 }

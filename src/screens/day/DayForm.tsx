@@ -3,21 +3,20 @@ import CalendarHeartIcon from 'lucide-react-native/icons/calendar-heart';
 
 import { FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { ImpactPreview } from '@/components/form/ImpactPreview';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { countDays, toIsoDate, type DayNumber, type DayRange } from '@/domain/dates';
+import { addDaysToDate, toDayNumber, toIsoDate, type DayNumber } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
-import { DAY_STATUS_LABELS } from '@/domain/schedule/labels';
 import { getDayNote } from '@/domain/schedule/notes';
-import { findStatusRun, planScheduleShift } from '@/domain/schedule/rotationChanges';
+import { resolveDay } from '@/domain/schedule/schedule';
 import { openRecord } from '@/hooks/navigation';
-import { useUndoableDispatch, useUndoToast } from '@/hooks/useDispatch';
-import { usePreviewSchedule, useReplacementConfirmation } from '@/hooks/useScheduleChange';
-import { useAppState, useServices } from '@/providers/AppProvider';
-import { combineActions } from '@/store/actions/action';
-import { logOverride, removeOverrides, setDayNote } from '@/store/actions/days';
-import { shiftSchedule } from '@/store/actions/rotations';
+import { useEdit } from '@/hooks/useEdit';
+import { combineActions, removeItem, type RecordsAction } from '@/store/actions/action';
+import { removeEvent, saveEvent, saveShift } from '@/store/actions/events';
+import { setDayNote } from '@/store/actions/notes';
+import { useAppState, useServices } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
 
 import { createDayFormSchema, type DayFormOutput } from './dayFormSchema';
@@ -33,25 +32,41 @@ function formatDistance(dayOffset: number): string {
 export function DayForm({ day }: { day: DayNumber }) {
   const { haptics } = useServices();
   const today = useAppState(selectToday);
-  const { formatDate, formatIsoDate, formatRange } = useAppState(selectFormatters);
-  const previewSchedule = usePreviewSchedule();
-  const getReplacementConfirmation = useReplacementConfirmation();
-  const dispatchWithUndo = useUndoableDispatch();
-  const showUndoToast = useUndoToast();
+  const { formatDate, formatIsoDate } = useAppState(selectFormatters);
+  const { tryEdit } = useEdit();
 
-  const records = useAppState((state) => state.records);
+  const notes = useAppState((state) => state.records.notes);
   const schedule = useAppState(selectSchedule);
   const date = toIsoDate(day);
   const calendarPath = `/calendar?month=${date.slice(0, 7)}`;
-  const override = records.overrides.find((candidate) => candidate.date === date);
-  const conflict = schedule.flagged.find((flagged) => flagged.override === override);
-  const activeOverride = conflict ? undefined : override;
-  const run = activeOverride && activeOverride.kind !== 'homeEarly' && findStatusRun(schedule, day);
+  const { status, event, ...resolved } = resolveDay(schedule, day);
+  const shift = event || resolved.absence ? null : resolved.shift;
+  const conflict = schedule.conflicts.find(({ days }) => days.includes(day));
+  const from = event?.from ?? shift?.scheduledDate ?? date;
+  const to = shift ? addDaysToDate(shift.actualDate, -1) : event?.to;
+  const canShift =
+    resolveDay(schedule, toDayNumber(from) - 1).scheduledStatus === 'on' &&
+    resolveDay(schedule, toDayNumber(from)).scheduledStatus === 'off';
+  const eventRemovals = event ? [removeEvent(event.id)] : [];
+  const shiftRemovals = shift ? [removeItem('shifts', shift.id)] : [];
 
-  function planShift({ kind, lastDate, shiftsSchedule }: DayFormOutput) {
-    const preview =
-      kind && shiftsSchedule && previewSchedule(logOverride({ kind, date, lastDate }));
-    return preview ? planScheduleShift(preview, day) : null;
+  function listChangeActions({
+    kind,
+    lastDate,
+    returnDate,
+    shiftsSchedule,
+  }: DayFormOutput): RecordsAction[] {
+    if (!kind) return [];
+    if (kind === 'rideOver' && shiftsSchedule) {
+      const actualDate = addDaysToDate(lastDate ?? from, 1);
+      return [
+        ...eventRemovals,
+        saveShift({ id: shift?.id, destination: 'home', scheduledDate: from, actualDate }),
+      ];
+    }
+    const to =
+      kind === 'homeEarly' ? returnDate && addDaysToDate(returnDate, -1) : (lastDate ?? from);
+    return [...shiftRemovals, saveEvent({ id: event?.id, kind, from, to })];
   }
 
   function returnToCalendar() {
@@ -62,36 +77,27 @@ export function DayForm({ day }: { day: DayNumber }) {
   const form = useRecordForm({
     createSchema: createDayFormSchema,
     defaultValues: {
-      kind: activeOverride?.kind ?? null,
-      lastDate: '',
-      returnDate: formatIsoDate(activeOverride?.returnDate),
-      shiftsSchedule: false,
-      note: getDayNote(records, date),
+      kind: shift ? 'rideOver' : (event?.kind ?? null),
+      lastDate: to === from ? '' : formatIsoDate(to),
+      returnDate: formatIsoDate(to && addDaysToDate(to, 1)),
+      shiftsSchedule: shift !== null,
+      note: getDayNote(notes, date),
     },
     parentPath: calendarPath,
-    buildAction(values) {
-      const { kind, lastDate, returnDate, note } = values;
-      const actions = [setDayNote(date, note)];
-      if (kind) actions.push(logOverride({ kind, date, lastDate, returnDate }));
-      if (planShift(values)) actions.push(shiftSchedule(date));
-      return combineActions(...actions);
-    },
-    getConfirmation(values) {
-      const shift = planShift(values);
-      return shift && getReplacementConfirmation(shift.effectiveFrom);
-    },
-    onSaved(_values, before) {
-      showUndoToast(`${formatDate(day, 'short')} saved.`, before);
-      returnToCalendar();
-    },
+    isLog: true,
+    savedMessage: `${formatDate(day, 'short')} saved.`,
+    buildAction: (values) =>
+      combineActions(setDayNote(date, values.note), ...listChangeActions(values)),
+    onSaved: returnToCalendar,
   });
 
-  function removeRange({ from, to }: DayRange) {
+  async function removeChange() {
     const action = combineActions(
       setDayNote(date, form.values.note),
-      removeOverrides(toIsoDate(from), toIsoDate(to)),
+      ...eventRemovals,
+      ...shiftRemovals,
     );
-    if (!dispatchWithUndo(action, 'Override removed.')) return;
+    if (!(await tryEdit(action, { isLog: true, message: 'Override removed.' }))) return;
     form.allowLeaving();
     returnToCalendar();
   }
@@ -99,22 +105,15 @@ export function DayForm({ day }: { day: DayNumber }) {
   return (
     <FormScreen
       form={form}
+      hasOwnPreview
       title={formatDate(day, 'weekdayYear')}
       subtitle={formatDistance(day - today)}
     >
       <DaySummary day={day} />
-      {conflict && (
-        <Banner
-          message={`“${DAY_STATUS_LABELS[conflict.override.kind]}” is logged here but isn’t counted. ${conflict.reason}`}
-        />
-      )}
-      {!conflict && <OverrideFields form={form} day={day} schedule={schedule} />}
-      {override && (
-        <Button label="Remove override" onPress={() => removeRange({ from: day, to: day })} />
-      )}
-      {run && countDays(run) > 1 && (
-        <Button label={`Remove ${formatRange(run, 'short')}`} onPress={() => removeRange(run)} />
-      )}
+      {conflict && <Banner message={`A change logged here isn’t counted. ${conflict.reason}`} />}
+      <OverrideFields form={form} day={day} status={status} canShift={canShift} />
+      {form.impact && <ImpactPreview impact={form.impact} />}
+      {(event || shift) && <Button label="Remove override" onPress={removeChange} />}
       <FormTextField control={form.control} name="note" label="Note" multiline />
       <Button
         label="Add a personal date"

@@ -1,6 +1,6 @@
 import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { parseDayParam, useRouteParam } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectToday } from '@/store/selectors';
 
 import { DayForm } from './DayForm';

@@ -1,20 +1,21 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 
-import { MARK_ICONS, STATUS_ICONS, WHEREABOUTS_BADGES } from '@/components/dayPresentation';
+import { MARK_ICONS, STATUS_ICONS, LOCATION_BADGES } from '@/components/dayPresentation';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { toIsoDate, type DayNumber } from '@/domain/dates';
 import type { DayMark } from '@/domain/dayMarks';
 import { joinDetails } from '@/domain/formatting';
 import { listCalendarMarks } from '@/domain/planning/calendarMarks';
-import { getWhereabouts } from '@/domain/planning/occasions';
+import { getDayLocation } from '@/domain/planning/occasions';
+import { isAboard } from '@/domain/schedule/dayKinds';
 import { getHitchStatus } from '@/domain/schedule/hitchStatus';
 import { DAY_STATUS_LABELS, formatDayCount } from '@/domain/schedule/labels';
-import { getDayStatus, getScheduledStatus, isAboard } from '@/domain/schedule/schedule';
-import { findAssignment } from '@/domain/seaService/serviceLog';
+import { resolveDay } from '@/domain/schedule/schedule';
+import { findVesselOn } from '@/domain/seaService/serviceLog';
 import { openRecord } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
-import { selectServiceLog, selectShowHolidays } from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
+import { selectPayLedger, selectServiceLog, selectShowHolidays } from '@/store/selectors';
 
 function getMarkHandler({ kind, day, recordId }: DayMark): (() => void) | undefined {
   if (kind === 'payday') return () => router.navigate(`/check/${toIsoDate(day)}`);
@@ -26,16 +27,20 @@ function getMarkHandler({ kind, day, recordId }: DayMark): (() => void) | undefi
 export const DaySummary = memo(function DaySummary({ day }: { day: DayNumber }) {
   const records = useAppState((state) => state.records);
   const log = useAppState(selectServiceLog);
-  const marks = listCalendarMarks(records, useAppState(selectShowHolidays), { from: day, to: day });
+  const marks = listCalendarMarks(
+    records,
+    useAppState(selectPayLedger),
+    useAppState(selectShowHolidays),
+    { from: day, to: day },
+  );
   const { schedule } = log;
-  const status = getDayStatus(schedule, day);
-  const scheduledStatus = getScheduledStatus(schedule, day);
+  const { status, scheduledStatus } = resolveDay(schedule, day);
   const hitchStatus = getHitchStatus(schedule, day);
   const details = [
     hitchStatus && hitchStatus.location !== 'waiting'
       ? formatDayCount(hitchStatus)
       : 'No rotation covers this day.',
-    isAboard(status) && findAssignment(log, day)?.vesselName,
+    isAboard(status) && findVesselOn(log, day)?.name,
     status !== scheduledStatus && `Scheduled ${DAY_STATUS_LABELS[scheduledStatus].toLowerCase()}`,
   ];
 
@@ -46,7 +51,7 @@ export const DaySummary = memo(function DaySummary({ day }: { day: DayNumber }) 
 
         title={DAY_STATUS_LABELS[status]}
         badge={
-          getWhereabouts(schedule, day) === 'crewChange' ? WHEREABOUTS_BADGES.crewChange : undefined
+          getDayLocation(schedule, day) === 'crewChange' ? LOCATION_BADGES.crewChange : undefined
         }
         subtitle={joinDetails(details)}
       />

@@ -1,28 +1,17 @@
 import CheckIcon from 'lucide-react-native/icons/check';
-import { useMemo } from 'react';
 
 import { STATUS_ICONS } from '@/components/dayPresentation';
 import { FormChoiceField, FormDateField } from '@/components/form/fields';
 import type { FormOf } from '@/components/form/useRecordForm';
 import { Button } from '@/components/ui/Button';
 import { EqualRow } from '@/components/ui/EqualRow';
-import { toIsoDate, type DayNumber } from '@/domain/dates';
-import type { OverrideKind } from '@/domain/records/schedule';
-import { planScheduleShift } from '@/domain/schedule/rotationChanges';
-import { getDayStatus, listAllowedOverrides, type Schedule } from '@/domain/schedule/schedule';
-import { usePreviewSchedule } from '@/hooks/useScheduleChange';
-import { combineActions } from '@/store/actions/action';
-import { logOverride } from '@/store/actions/days';
-import { shiftSchedule } from '@/store/actions/rotations';
+import type { DayNumber } from '@/domain/dates';
+import { isEventAllowed, type DayStatus } from '@/domain/schedule/dayKinds';
 
 import type { createDayFormSchema } from './dayFormSchema';
-import { OverridePreview } from './OverridePreview';
 
-const ACTION_LABELS: Record<OverrideKind, string> = {
-  rideOver: 'Log ride-over',
-  homeEarly: 'Go home early',
-  sick: 'Sick day',
-};
+const ACTION_KINDS = ['rideOver', 'homeEarly', 'sick'] as const;
+const ACTION_LABELS = { rideOver: 'Log ride-over', homeEarly: 'Go home early', sick: 'Sick day' };
 
 const LATE_RELIEF_OPTIONS = [
   { value: false, label: 'Keep my schedule' },
@@ -32,28 +21,13 @@ const LATE_RELIEF_OPTIONS = [
 interface OverrideFieldsProps {
   form: FormOf<typeof createDayFormSchema>;
   day: DayNumber;
-  schedule: Schedule;
+  status: DayStatus;
+  canShift: boolean;
 }
 
-export function OverrideFields({ form, day, schedule }: OverrideFieldsProps) {
-  const previewSchedule = usePreviewSchedule();
+export function OverrideFields({ form, day, status, canShift }: OverrideFieldsProps) {
   const { control, values } = form;
-  const allowedKinds = listAllowedOverrides(getDayStatus(schedule, day));
-  const { kind, lastDate, returnDate, shiftsSchedule } = form.schema.safeParse(values).data ?? {};
-
-  const preview = useMemo(() => {
-    if (!kind) return null;
-    const date = toIsoDate(day);
-    const logAction = logOverride({ kind, date, lastDate, returnDate });
-    const logged = previewSchedule(logAction);
-    if (!logged) return null;
-    const canShift = planScheduleShift(logged, day) !== null;
-    const shifted =
-      canShift && shiftsSchedule
-        ? previewSchedule(combineActions(logAction, shiftSchedule(date)))
-        : null;
-    return { logged, shifted, canShift };
-  }, [day, kind, lastDate, previewSchedule, returnDate, shiftsSchedule]);
+  const allowedKinds = ACTION_KINDS.filter((kind) => isEventAllowed(kind, status));
 
   return (
     <>
@@ -84,7 +58,7 @@ export function OverrideFields({ form, day, schedule }: OverrideFieldsProps) {
           initialDay={day}
         />
       )}
-      {(values.kind === 'rideOver' || values.kind === 'sick') && (
+      {values.kind !== null && values.kind !== 'homeEarly' && (
         <FormDateField
           control={control}
           name="lastDate"
@@ -93,7 +67,7 @@ export function OverrideFields({ form, day, schedule }: OverrideFieldsProps) {
           initialDay={day}
         />
       )}
-      {preview?.canShift && (
+      {canShift && values.kind === 'rideOver' && (
         <FormChoiceField
           control={control}
           name="shiftsSchedule"
@@ -104,14 +78,6 @@ export function OverrideFields({ form, day, schedule }: OverrideFieldsProps) {
               ? 'You get your full time off, and later hitches move.'
               : 'You go back on the same day as before.'
           }
-        />
-      )}
-      {preview && (
-        <OverridePreview
-          day={day}
-          current={schedule}
-          logged={preview.logged}
-          shifted={preview.shifted}
         />
       )}
     </>

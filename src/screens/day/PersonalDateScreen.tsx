@@ -9,8 +9,9 @@ import type { FieldSchemas } from '@/domain/input/fieldSchemas';
 import { findExactOccurrence } from '@/domain/planning/occasions';
 import { personalDateSchema, type PersonalDate } from '@/domain/records/personalDates';
 import { parseDayParam, useRouteParam } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { removeItem } from '@/store/actions/action';
 import { savePersonalDate } from '@/store/actions/personalDates';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
 const REPEAT_OPTIONS = [
@@ -49,8 +50,7 @@ function PersonalDateForm({ record }: { record?: PersonalDate }) {
       subtitle="See whether you’ll be home for it"
       deletion={
         record && {
-          key: 'personalDates',
-          id: record.id,
+          action: removeItem('personalDates', record.id),
           noun: 'date',
           message: `“${record.name}” will leave your calendar.`,
         }

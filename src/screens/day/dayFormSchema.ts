@@ -2,13 +2,13 @@ import { z } from 'zod/v3';
 
 import { allowBlank, createFieldReader, type FieldSchemas } from '@/domain/input/fieldSchemas';
 import { noteSchema } from '@/domain/records/primitives';
-import { overrideSchema } from '@/domain/records/schedule';
+import { eventKindSchema } from '@/domain/records/schedule';
 
 export function createDayFormSchema(fields: FieldSchemas) {
   const optionalDate = allowBlank(fields.date);
   return z
     .object({
-      kind: overrideSchema.shape.kind.nullable(),
+      kind: eventKindSchema.nullable(),
       lastDate: z.string(),
       returnDate: z.string(),
       shiftsSchedule: z.boolean(),
@@ -16,7 +16,7 @@ export function createDayFormSchema(fields: FieldSchemas) {
     })
     .transform((values, context) => {
       const readField = createFieldReader(values, context);
-      const isRun = values.kind === 'rideOver' || values.kind === 'sick';
+      const isRun = values.kind !== null && values.kind !== 'homeEarly';
       return {
         ...values,
         lastDate: isRun ? readField('lastDate', optionalDate) : null,

@@ -5,11 +5,14 @@ import { FormDateField, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordRoute } from '@/components/form/RecordRoute';
 import { useRecordForm } from '@/components/form/useRecordForm';
+import { toDayNumber } from '@/domain/dates';
 import type { FieldSchemas } from '@/domain/input/fieldSchemas';
 import { adjustmentSchema, type Adjustment } from '@/domain/records/seaService';
-import { useAppState } from '@/providers/AppProvider';
+import { findService } from '@/domain/seaService/serviceLog';
+import { removeItem } from '@/store/actions/action';
 import { saveAdjustment } from '@/store/actions/seaService';
-import { selectFormatters } from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
+import { selectFormatters, selectServiceLog } from '@/store/selectors';
 
 /** The plain number pad has no minus key. */
 const SIGNED_KEYBOARD = Platform.select({
@@ -24,6 +27,7 @@ function createSchema(fields: FieldSchemas) {
 
 function AdjustmentForm({ record }: { record?: Adjustment }) {
   const { formatIsoDate } = useAppState(selectFormatters);
+  const log = useAppState(selectServiceLog);
   const form = useRecordForm({
     createSchema,
     defaultValues: {
@@ -32,7 +36,16 @@ function AdjustmentForm({ record }: { record?: Adjustment }) {
       date: formatIsoDate(record?.date),
     },
     parentPath: '/discharge',
-    buildAction: (values) => saveAdjustment({ ...values, id: record?.id }),
+    isLog: !record,
+    buildAction(values) {
+      // Days that are taken off come off the vessel of their date.
+      const defaultService = values.days < 0 ? findService(log, toDayNumber(values.date)) : null;
+      return saveAdjustment({
+        ...values,
+        id: record?.id,
+        service: record?.service ?? defaultService,
+      });
+    },
   });
   const { control } = form;
   return (
@@ -42,8 +55,7 @@ function AdjustmentForm({ record }: { record?: Adjustment }) {
       subtitle="Add or take off days by hand"
       deletion={
         record && {
-          key: 'adjustments',
-          id: record.id,
+          action: removeItem('adjustments', record.id),
           noun: 'adjustment',
           message: 'Its days will leave your totals.',
         }

@@ -11,14 +11,16 @@ import { RecordRoute } from '@/components/form/RecordRoute';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { Disclosure } from '@/components/ui/Section';
 import { answerSchema, optionalTextSchema, type FieldSchemas } from '@/domain/input/fieldSchemas';
-import { assignmentSchema, type Assignment } from '@/domain/records/seaService';
-import { useAppState } from '@/providers/AppProvider';
+import { vesselSchema, type Assignment } from '@/domain/records/seaService';
+import { findVessel } from '@/domain/seaService/serviceLog';
+import { removeItem } from '@/store/actions/action';
 import { saveAssignment } from '@/store/actions/seaService';
-import { selectFormatters } from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
+import { selectFormatters, selectServiceLog } from '@/store/selectors';
 
 function createSchema(fields: FieldSchemas) {
   return z.object({
-    vesselName: assignmentSchema.shape.vesselName,
+    vesselName: vesselSchema.shape.name,
     from: fields.date,
     twelveHourDays: answerSchema,
     position: optionalTextSchema,
@@ -31,20 +33,33 @@ function createSchema(fields: FieldSchemas) {
 
 function BoatForm({ record }: { record?: Assignment }) {
   const { formatIsoDate } = useAppState(selectFormatters);
+  const vessel = findVessel(useAppState(selectServiceLog), record?.service ?? null);
   const form = useRecordForm({
     createSchema,
     defaultValues: {
-      vesselName: record?.vesselName ?? '',
+      vesselName: vessel?.name ?? '',
       from: formatIsoDate(record?.from),
-      twelveHourDays: record?.twelveHourDays ?? null,
-      position: record?.position ?? '',
-      officialNumber: record?.officialNumber ?? '',
-      tonnage: record?.tonnage ?? '',
-      horsepower: record?.horsepower ?? '',
-      route: record?.route ?? '',
+      twelveHourDays: record?.service.twelveHourDays ?? null,
+      position: record?.service.position ?? '',
+      officialNumber: vessel?.officialNumber ?? '',
+      tonnage: vessel?.tonnage ?? '',
+      horsepower: vessel?.horsepower ?? '',
+      route: record?.service.route ?? '',
     },
     parentPath: '/discharge',
-    buildAction: (values) => saveAssignment({ ...values, id: record?.id }),
+    buildAction: ({ from, position, route, twelveHourDays, vesselName, ...particulars }) =>
+      saveAssignment(
+        { id: record?.id, from, service: { position, route, twelveHourDays } },
+        {
+          propulsion: null,
+          length: null,
+          width: null,
+          depth: null,
+          ...vessel,
+          ...particulars,
+          name: vesselName,
+        },
+      ),
   });
   const { control, values } = form;
   return (
@@ -54,8 +69,7 @@ function BoatForm({ record }: { record?: Assignment }) {
       subtitle="You’re on it until you add the next one"
       deletion={
         record && {
-          key: 'assignments',
-          id: record.id,
+          action: removeItem('assignments', record.id),
           noun: 'boat',
           message: 'Its days stay in your totals, under the boat before it if there is one.',
         }

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import type { DayRange } from '@/domain/dates';
 import { buildServiceReport, type ServiceReport } from '@/domain/seaService/report';
 import { goBack, openRecord, useRouteParam } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectServiceLog, selectToday } from '@/store/selectors';
 
 import { ProgressSection } from './ProgressSection';

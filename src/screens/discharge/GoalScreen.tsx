@@ -11,8 +11,9 @@ import { RecordRoute } from '@/components/form/RecordRoute';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { answerSchema, type FieldSchemas } from '@/domain/input/fieldSchemas';
 import { goalSchema, type Goal } from '@/domain/records/seaService';
-import { useAppState } from '@/providers/AppProvider';
+import { removeItem } from '@/store/actions/action';
 import { saveGoal } from '@/store/actions/seaService';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
 function createSchema(fields: FieldSchemas) {
@@ -36,7 +37,7 @@ function GoalForm({ record }: { record?: Goal }) {
       countsCredit: record?.countsCredit ?? null,
     },
     parentPath: '/discharge',
-    buildAction: (values) => saveGoal({ ...values, id: record?.id }),
+    buildAction: (values) => saveGoal({ position: null, route: null, ...record, ...values }),
   });
   const { control } = form;
   return (
@@ -46,8 +47,7 @@ function GoalForm({ record }: { record?: Goal }) {
       subtitle="Count days toward an upgrade"
       deletion={
         record && {
-          key: 'goals',
-          id: record.id,
+          action: removeItem('goals', record.id),
           noun: 'goal',
           message: 'Your sea days stay as they are.',
         }

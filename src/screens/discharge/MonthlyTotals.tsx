@@ -6,7 +6,7 @@ import { Disclosure, Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';
 import { formatCount } from '@/domain/formatting';
 import { groupMonthsByYear, type ServiceReport } from '@/domain/seaService/report';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
 /** Twelve months that start mid-month overlap 13 calendar months. Longer ranges group by year. */

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { findCurrentMmc } from '@/domain/credentials';
 import { measureGoal, measureRenewal, type Progress } from '@/domain/seaService/progress';
 import { openRecord } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectServiceLog, selectToday } from '@/store/selectors';
 
 interface ProgressRowProps {
@@ -47,7 +47,9 @@ export const ProgressSection = memo(function ProgressSection() {
   const log = useAppState(selectServiceLog);
   const goals = useAppState((state) => state.records.goals);
   const hasMmc = useAppState((state) => findCurrentMmc(state.records.credentials) !== undefined);
-  const hasTwelveHourDays = log.assignments.some(({ assignment }) => assignment.twelveHourDays);
+  const hasTwelveHourDays = log.assignments.some(
+    ({ assignment }) => assignment.service.twelveHourDays,
+  );
   const creditNote = hasTwelveHourDays
     ? 'Twelve-hour days count 1.5.'
     : 'Add a boat with twelve-hour days to count them at 1.5.';

@@ -5,7 +5,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
 import { listQuickRanges } from '@/domain/seaService/quickRanges';
 import { getVesselKey } from '@/domain/seaService/serviceLog';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectServiceLog, selectToday } from '@/store/selectors';
 
 import type { ServiceQueryState } from './useServiceQuery';
@@ -23,10 +23,7 @@ export function QueryFields({ query }: { query: ServiceQueryState }) {
   const selectedRange =
     matchingRanges.find(({ label }) => label === pressedLabel) ?? matchingRanges.at(-1);
   const vesselNamesByKey = new Map(
-    log.assignments.map(({ assignment }) => [
-      getVesselKey(assignment.vesselName),
-      assignment.vesselName,
-    ]),
+    [...log.vesselsById.values()].map(({ name }) => [getVesselKey(name), name]),
   );
   const selectedVessel = vesselNamesByKey.get(getVesselKey(query.vesselName));
 

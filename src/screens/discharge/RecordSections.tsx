@@ -5,14 +5,16 @@ import { memo } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RecordGroup } from '@/components/ui/RecordGroup';
 import { Section } from '@/components/ui/Section';
-import { joinDetails } from '@/domain/formatting';
+import { formatSigned, joinDetails } from '@/domain/formatting';
+import { findVessel } from '@/domain/seaService/serviceLog';
 import { openRecord } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectServiceLog } from '@/store/selectors';
 
 /** Lists every adjustment and boat, whatever the selected range. */
 export const RecordSections = memo(function RecordSections() {
-  const { adjustments, assignments } = useAppState(selectServiceLog);
+  const log = useAppState(selectServiceLog);
+  const { adjustments, assignments } = log;
   const { formatDate } = useAppState(selectFormatters);
   return (
     <>
@@ -24,7 +26,7 @@ export const RecordSections = memo(function RecordSections() {
               icon={PencilIcon}
               title={reason}
               subtitle={formatDate(day)}
-              value={`${days < 0 ? '−' : '+'}${Math.abs(days)}`}
+              value={formatSigned(days)}
               onPress={() => openRecord('adjustment', id)}
             />
           ))}
@@ -32,15 +34,15 @@ export const RecordSections = memo(function RecordSections() {
       </Section>
       <Section title="Boats">
         <RecordGroup addLabel="Add a boat" onAdd={() => openRecord('boat')}>
-          {assignments.map(({ from, assignment: { id, vesselName, position, twelveHourDays } }) => (
+          {assignments.map(({ from, assignment: { id, service } }) => (
             <ListRow
               key={id}
               icon={ShipIcon}
-              title={vesselName}
+              title={findVessel(log, service)?.name ?? 'No boat recorded'}
               subtitle={joinDetails([
                 `From ${formatDate(from)}`,
-                position,
-                twelveHourDays && '12-hour days',
+                service.position,
+                service.twelveHourDays && '12-hour days',
               ])}
               onPress={() => openRecord('boat', id)}
             />

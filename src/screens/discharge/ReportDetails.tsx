@@ -5,12 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';
-import { joinDetails } from '@/domain/formatting';
+import { formatSigned, joinDetails } from '@/domain/formatting';
 import { buildServiceCsv, buildServiceDocument } from '@/domain/seaService/recordExport';
 import { listSumTerms, type ServiceQuery, type ServiceReport } from '@/domain/seaService/report';
+import { findVessel } from '@/domain/seaService/serviceLog';
 import { listVesselTotals } from '@/domain/seaService/vesselTotals';
 import { useFileTask } from '@/hooks/useFileTask';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectPaperSize, selectServiceLog } from '@/store/selectors';
 
 import { MonthlyTotals } from './MonthlyTotals';
@@ -61,31 +62,32 @@ function ExportRows({ query }: { query: ServiceQuery }) {
 }
 
 export function ReportDetails({ report, query }: { report: ServiceReport; query: ServiceQuery }) {
+  const log = useAppState(selectServiceLog);
   const vesselTotals = listVesselTotals(report);
   return (
     <>
       <Section title="The sum">
         <Card>
-          {listSumTerms(report).map(({ label, sign, dayCount }) => (
+          {listSumTerms(report).map(({ label, dayCount }, index) => (
             <ValueLine
               key={label}
               label={label}
-              value={`${dayCount === 0 ? '' : sign}${dayCount}`}
+              value={index === 0 ? String(dayCount) : formatSigned(dayCount)}
             />
           ))}
           <ValueLine isTotal label="Total" value={String(report.total)} />
         </Card>
       </Section>
       <MonthlyTotals months={report.months} />
-      {vesselTotals.some(({ assignment }) => assignment) && (
+      {vesselTotals.some(({ service }) => service) && (
         <Section title="By vessel">
           <Card>
-            {vesselTotals.map(({ key, assignment, dayCount, credit }) => (
+            {vesselTotals.map(({ key, service, dayCount, credit }) => (
               <ValueLine
                 key={key}
-                label={assignment?.vesselName ?? 'No boat recorded'}
+                label={findVessel(log, service)?.name ?? 'No boat recorded'}
                 detail={joinDetails([
-                  assignment?.position,
+                  service?.position,
                   credit !== dayCount && `${credit} estimated credit`,
                 ])}
                 value={String(dayCount)}

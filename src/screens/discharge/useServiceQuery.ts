@@ -4,7 +4,7 @@ import { useParsedDate } from '@/components/form/DateField';
 import { toIsoDate, type DayRange } from '@/domain/dates';
 import { getYearToDate } from '@/domain/seaService/quickRanges';
 import { parseDayParam } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
 export type RangeParams = Partial<Record<keyof DayRange, string>>;

@@ -5,9 +5,9 @@ import { useEffect } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useBackupExport } from '@/hooks/useBackup';
-import { useServices } from '@/providers/AppProvider';
+import { useBackupExport } from '@/hooks/useBackupExport';
 import { AppShell } from '@/providers/AppShell';
+import { useServices } from '@/store/AppProvider';
 
 /** Replaces the root layout after a rendering error, so it provides its own AppShell. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {

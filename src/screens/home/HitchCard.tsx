@@ -8,19 +8,19 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { CappedText, Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
-import { toIsoDate } from '@/domain/dates';
+import { toIsoDate, type DayNumber } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatting';
-import type { HitchStatus, StretchStatus } from '@/domain/schedule/hitchStatus';
+import type { HitchStatus, IntervalStatus } from '@/domain/schedule/hitchStatus';
 import {
   CREW_CHANGE_LABELS,
   DAY_STATUS_LABELS,
   formatDayCount,
-  formatStretchLength,
+  formatIntervalLength,
 } from '@/domain/schedule/labels';
 import { getDayStatus } from '@/domain/schedule/schedule';
-import { findAssignment } from '@/domain/seaService/serviceLog';
+import { findVesselOn } from '@/domain/seaService/serviceLog';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectServiceLog, selectToday } from '@/store/selectors';
 import { FONT_SIZES } from '@/theme/tokens';
 
@@ -30,7 +30,13 @@ const MAX_RING_SCALE = 1.8;
 /** Wide enough for "Day 28" and too narrow for "Day 8 of", so the line breaks before "of". */
 const RING_TEXT_WIDTH = 79;
 
-function DayRing({ status }: { status: StretchStatus }) {
+const WAITING_HEADINGS = {
+  noSchedule: 'First hitch',
+  betweenJobs: 'Between jobs',
+  jobEnding: 'At home',
+};
+
+function DayRing({ status }: { status: IntervalStatus }) {
   const scale = Math.min(useScreenLayout().fontScale, MAX_RING_SCALE);
   return (
     <ProgressRing
@@ -48,17 +54,23 @@ function DayRing({ status }: { status: StretchStatus }) {
       >
         Day {status.currentDay}{' '}
         <CappedText color="secondary" maxFontSize={FONT_SIZES.body.size * scale}>
-          {formatStretchLength(status)}
+          {formatIntervalLength(status)}
         </CappedText>
       </CappedText>
     </ProgressRing>
   );
 }
 
-function CrewChangeLink({ status }: { status: HitchStatus }) {
+function CrewChangeLink({
+  status,
+  crewChangeDay,
+}: {
+  status: HitchStatus;
+  crewChangeDay: DayNumber;
+}) {
   const today = useAppState(selectToday);
   const { formatNearDate, formatTime } = useAppState(selectFormatters);
-  const { crewChangeDay, crewChangeTime } = status;
+  const { crewChangeTime } = status;
   const scheduledDay = status.location === 'waiting' ? null : status.scheduledCrewChangeDay;
   const details = joinDetails([
     crewChangeDay === today + 1 && 'Tomorrow',
@@ -96,23 +108,28 @@ export function HitchCard({ status }: { status: HitchStatus }) {
   const { isStacked } = useScreenLayout();
   const dayStatus = getDayStatus(log.schedule, today);
   const isWaiting = status.location === 'waiting';
-  const dayCount = isWaiting ? status.crewChangeDay - today : status.remainingDays;
-  const vesselName = status.location === 'aboard' && findAssignment(log, today)?.vesselName;
-  const heading = { waiting: 'First hitch', home: 'At home', aboard: DAY_STATUS_LABELS[dayStatus] };
+  const { crewChangeDay } = status;
+  const dayCount = isWaiting ? (crewChangeDay ?? today) - today : status.remainingDays;
+  const vesselName = status.location === 'aboard' && findVesselOn(log, today)?.name;
+  const headings = { ...WAITING_HEADINGS, home: 'At home', aboard: DAY_STATUS_LABELS[dayStatus] };
 
   return (
     <View className="rounded-hero border border-hairline bg-surface">
       <View className={clsx('gap-3 p-5', !isStacked && 'flex-row items-center')}>
         <View accessible className={clsx('gap-1', !isStacked && 'flex-1')}>
           <Text size="overline" color={TONES[STATUS_ICONS[dayStatus].tone].color}>
-            {heading[status.location]}
+            {headings[isWaiting ? status.reason : status.location]}
           </Text>
-          <View testID="home-remaining">
-            <Text size="display" isTabular>{`${dayCount} `}</Text>
-            <Text color="secondary">
-              {dayCount === 1 ? 'day' : 'days'} {isWaiting ? 'to go' : 'remaining'}
-            </Text>
-          </View>
+          {crewChangeDay === null ? (
+            <Text size="figure">No next day on yet</Text>
+          ) : (
+            <View testID="home-remaining">
+              <Text size="display" isTabular>{`${dayCount} `}</Text>
+              <Text color="secondary">
+                {dayCount === 1 ? 'day' : 'days'} {isWaiting ? 'to go' : 'remaining'}
+              </Text>
+            </View>
+          )}
           {!!vesselName && (
             <Text size="small" weight="semibold" className="pt-1">
               {vesselName}
@@ -121,7 +138,7 @@ export function HitchCard({ status }: { status: HitchStatus }) {
         </View>
         {!isWaiting && <DayRing status={status} />}
       </View>
-      <CrewChangeLink status={status} />
+      {crewChangeDay !== null && <CrewChangeLink status={status} crewChangeDay={crewChangeDay} />}
     </View>
   );
 }

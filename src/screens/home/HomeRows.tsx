@@ -2,15 +2,16 @@ import { router } from 'expo-router';
 import DownloadIcon from 'lucide-react-native/icons/download';
 
 import { CredentialRow } from '@/components/CredentialRow';
-import { MARK_ICONS, WHEREABOUTS_BADGES } from '@/components/dayPresentation';
+import { MARK_ICONS, LOCATION_BADGES } from '@/components/dayPresentation';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { isExportOverdue } from '@/domain/backup';
 import { listUrgentCredentials } from '@/domain/credentials';
 import { toIsoDate } from '@/domain/dates';
-import { findNextPersonalDate, getWhereabouts } from '@/domain/planning/occasions';
-import { useAppState } from '@/providers/AppProvider';
+import { sumCents } from '@/domain/pay/money';
+import { findNextPersonalDate, getDayLocation } from '@/domain/planning/occasions';
+import { useAppState } from '@/store/AppProvider';
 import {
   selectFormatters,
   selectHasReminders,
@@ -49,17 +50,18 @@ function NextPaydayRow() {
   const today = useAppState(selectToday);
   const ledger = useAppState(selectPayLedger);
   const { formatNearDate, formatMoney } = useAppState(selectFormatters);
-  const check = ledger?.findCheck(ledger.getNextPayday(today));
-  if (!check) return null;
+  const payday = ledger.findNextPayday(today);
+  if (payday === null) return null;
+  const checks = ledger.listChecks({ from: payday, to: payday });
+  const isIncomplete = checks.some((check) => check.isIncomplete);
   return (
     <ListRow
       {...MARK_ICONS.payday}
-
-      title={check.payday === today ? 'Payday today' : 'Next payday'}
-      badge={check.isIncomplete ? { label: 'Incomplete', tone: 'warning' } : undefined}
-      subtitle={`${formatNearDate(check.payday)} · est. net`}
-      value={formatMoney(check.net)}
-      onPress={() => router.navigate(`/check/${toIsoDate(check.payday)}`)}
+      title={payday === today ? 'Payday today' : 'Next payday'}
+      badge={isIncomplete ? { label: 'Incomplete', tone: 'warning' } : undefined}
+      subtitle={`${formatNearDate(payday)} · est. net`}
+      value={formatMoney(sumCents(checks, (check) => check.effectiveNet))}
+      onPress={() => router.navigate(`/check/${toIsoDate(payday)}`)}
     />
   );
 }
@@ -74,7 +76,7 @@ function NextPersonalDateRow() {
     <ListRow
       {...MARK_ICONS.personal}
       title={next.name}
-      badge={WHEREABOUTS_BADGES[getWhereabouts(schedule, next.day)]}
+      badge={LOCATION_BADGES[getDayLocation(schedule, next.day)]}
       subtitle={formatNearDate(next.day)}
       onPress={() => router.navigate(`/day/${toIsoDate(next.day)}`)}
     />
@@ -98,7 +100,7 @@ export function HomeRows() {
         <ListRow
           icon={DownloadIcon}
           title="Time for a backup"
-          subtitle="Changes have gone 90 days without one."
+          subtitle="You have changes that no backup holds."
           onPress={() => router.navigate('/settings')}
         />
       )}

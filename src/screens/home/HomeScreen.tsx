@@ -11,7 +11,7 @@ import { Columns } from '@/components/ui/Section';
 import { hasUserRecords } from '@/domain/records';
 import { getHitchStatus } from '@/domain/schedule/hitchStatus';
 import { useIsAfterFirstPaint } from '@/hooks/useIsAfterFirstPaint';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
 
 import { HitchCard } from './HitchCard';

@@ -10,11 +10,11 @@ import { IconButton } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useDispatch } from '@/hooks/useDispatch';
-import { useAppState } from '@/providers/AppProvider';
 import { updateSettings } from '@/store/actions/settings';
+import { useAppState } from '@/store/AppProvider';
 
 export function SetupChecklist() {
-  const { credentials, payProfile, settings } = useAppState((state) => state.records);
+  const { credentials, payTerms, settings } = useAppState((state) => state.records);
   const tryDispatch = useDispatch();
   const steps = [
     {
@@ -23,7 +23,7 @@ export function SetupChecklist() {
       path: '/credential/new',
       isDone: credentials.length > 0,
     },
-    { title: 'Set up your pay', icon: WalletIcon, path: '/pay-setup', isDone: payProfile !== null },
+    { title: 'Set up your pay', icon: WalletIcon, path: '/pay-setup', isDone: payTerms.length > 0 },
     {
       title: 'Make a first backup',
       icon: DownloadIcon,

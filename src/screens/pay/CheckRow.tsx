@@ -7,8 +7,8 @@ import { Badge } from '@/components/ui/Badge';
 import { CARD_CLASSES } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { toIsoDate } from '@/domain/dates';
-import type { Paycheck } from '@/domain/pay/ledger';
-import { useAppState } from '@/providers/AppProvider';
+import type { Paycheck } from '@/domain/pay/paycheck';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
 function AmountCell({ label, amount, testID }: { label: string; amount: string; testID: string }) {
@@ -51,14 +51,14 @@ export const CheckRow = memo(function CheckRow({
           color={check.isIncomplete ? 'warning' : 'primary'}
           className="ml-auto"
         >
-          {formatMoney(check.net)}
+          {formatMoney(check.effectiveNet)}
         </Text>
       </View>
       <Text size="small" color="secondary">
         For {formatRange(check, 'short')}
       </Text>
       <View className="flex-row flex-wrap gap-x-6 gap-y-1 pt-2">
-        <AmountCell testID="check-gross" label="Gross" amount={formatMoney(check.gross)} />
+        <AmountCell testID="check-gross" label="Gross" amount={formatMoney(check.effectiveGross)} />
         <AmountCell
           testID="check-deductions"
           label="Deductions"

@@ -7,10 +7,11 @@ import { Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';
 import { joinDetails } from '@/domain/formatting';
 import type { DeductionLine } from '@/domain/pay/deductions';
-import type { Paycheck } from '@/domain/pay/ledger';
+import type { Paycheck } from '@/domain/pay/paycheck';
+import { TAX_KINDS, TAX_LABELS } from '@/domain/pay/taxes';
 import { DAY_STATUS_LABELS } from '@/domain/schedule/labels';
 import { goBack, parseDayParam, useRouteParam } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectPayLedger, selectToday } from '@/store/selectors';
 
 const RULE_LABELS = {
@@ -35,17 +36,42 @@ function DeductionLineRow({ line }: { line: DeductionLine }) {
   );
 }
 
+function OtherPayLines({ check, taxed }: { check: Paycheck; taxed: boolean }) {
+  const { formatDate, formatMoney } = useAppState(selectFormatters);
+  const lines = [
+    ...check.allowances.map((line) => ({
+      ...line,
+      label: line.name,
+      detail: `${line.count} × ${formatMoney(line.rate)}`,
+    })),
+    ...check.extras.map((line) => ({
+      ...line,
+      detail: `Extra pay, ${formatDate(line.day, 'short')}`,
+    })),
+  ];
+  return lines
+    .filter((line) => line.taxed === taxed)
+    .map(({ label, detail, amount }, index) => (
+      <ValueLine
+        key={index}
+        label={label}
+        detail={joinDetails([detail, !taxed && 'not taxed'])}
+        value={formatMoney(amount)}
+      />
+    ));
+}
+
 function EarningsCard({ check }: { check: Paycheck }) {
   const { formatDate, formatMoney } = useAppState(selectFormatters);
   return (
     <Card>
       {check.salary !== null && <ValueLine label="Salary" value={formatMoney(check.salary)} />}
-      {check.days.map(({ day, status, amount, rule }) => (
+      {check.days.map(({ day, status, amount, rule, isSalaried }) => (
         <ValueLine
           key={day}
           label={`${formatDate(day, 'weekday')} · ${DAY_STATUS_LABELS[status]}`}
           detail={rule ? RULE_LABELS[rule] : undefined}
-          value={check.salary !== null && status === 'on' ? 'In salary' : formatMoney(amount)}
+          value={isSalaried && status === 'on' ? 'In salary' : formatMoney(amount)}
         />
       ))}
       {check.floorCorrection > 0 && (
@@ -55,44 +81,39 @@ function EarningsCard({ check }: { check: Paycheck }) {
           value={formatMoney(check.floorCorrection)}
         />
       )}
-      {check.extras.map(({ id, label, day, amount }) => (
-        <ValueLine
-          key={id}
-          label={label}
-          detail={`Extra pay, ${formatDate(day, 'short')}`}
-          value={formatMoney(amount)}
-        />
-      ))}
+      <OtherPayLines check={check} taxed />
       <ValueLine isTotal label="Gross" value={formatMoney(check.gross)} />
+      <OtherPayLines check={check} taxed={false} />
     </Card>
   );
 }
 
-export function CheckScreen() {
-  const ledger = useAppState(selectPayLedger);
-  const { formatDate, formatRange, formatMoney } = useAppState(selectFormatters);
-  const payday = parseDayParam(useRouteParam('payday'), useAppState(selectToday));
-  const check = payday === null ? undefined : ledger?.findCheck(payday);
-  if (!check) return <NotFoundScreen />;
-
+function CheckDetails({ check }: { check: Paycheck }) {
+  const { formatMoney } = useAppState(selectFormatters);
+  const { taxes } = check;
+  const deductionLines = check.deductionLines.filter((line) => line.isActive || line.carriedIn > 0);
   return (
-    <Screen
-      title={formatDate(check.payday, 'weekdayYear')}
-      subtitle={`Check for ${formatRange(check, 'short')}`}
-      onBack={() => goBack('/pay')}
-    >
+    <>
       <HeadlineFigure
-        label="Estimated net"
-        value={formatMoney(check.net)}
-        detail={`${formatMoney(check.gross)} gross − ${formatMoney(check.deductionsApplied)} deductions`}
+        label={check.stub ? 'Net on your stub' : 'Estimated net'}
+        value={formatMoney(check.effectiveNet)}
+        detail={
+          check.stub
+            ? `Estimated ${formatMoney(check.net)}`
+            : `${formatMoney(check.gross)} gross − ${formatMoney(check.deductionsApplied)} deductions`
+        }
       />
       {check.isIncomplete && (
         <MissingScheduleBanner firstDay={check.from} consequence="this check is incomplete." />
       )}
-      {check.deductionLines.length > 0 && (
+      {(taxes || deductionLines.length > 0) && (
         <Section title="Deductions taken">
           <Card>
-            {check.deductionLines.map((line) => (
+            {taxes &&
+              TAX_KINDS.map((kind) => (
+                <ValueLine key={kind} label={TAX_LABELS[kind]} value={formatMoney(taxes[kind])} />
+              ))}
+            {deductionLines.map((line) => (
               <DeductionLineRow key={line.deduction.id} line={line} />
             ))}
             <ValueLine
@@ -111,6 +132,26 @@ export function CheckScreen() {
       <Section title="Day by day">
         <EarningsCard check={check} />
       </Section>
+    </>
+  );
+}
+
+export function CheckScreen() {
+  const ledger = useAppState(selectPayLedger);
+  const { formatDate, formatRange } = useAppState(selectFormatters);
+  const payday = parseDayParam(useRouteParam('payday'), useAppState(selectToday));
+  const checks = payday === null ? [] : ledger.listChecks({ from: payday, to: payday });
+  if (!checks[0]) return <NotFoundScreen />;
+
+  return (
+    <Screen
+      title={formatDate(checks[0].payday, 'weekdayYear')}
+      subtitle={`Check for ${checks.map((check) => formatRange(check, 'short')).join(' and ')}`}
+      onBack={() => goBack('/pay')}
+    >
+      {checks.map((check) => (
+        <CheckDetails key={check.id} check={check} />
+      ))}
     </Screen>
   );
 }

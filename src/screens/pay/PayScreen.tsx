@@ -5,7 +5,7 @@ import WalletIcon from 'lucide-react-native/icons/wallet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectPayLedger } from '@/store/selectors';
 
 import { PayOverview } from './PayOverview';
@@ -16,7 +16,7 @@ function openPaySetup() {
 
 export function PayScreen() {
   const ledger = useAppState(selectPayLedger);
-  if (!ledger) {
+  if (!ledger.paydayRange) {
     return (
       <Screen isTab title="Pay">
         <EmptyState

@@ -13,16 +13,17 @@ import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { getDateParts, getNextTwelveMonths, toIsoDate } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
-import type { Paycheck, PayLedger } from '@/domain/pay/ledger';
+import type { PayLedger } from '@/domain/pay/ledger';
 import { sumCents } from '@/domain/pay/money';
+import type { Paycheck } from '@/domain/pay/paycheck';
 import { buildPayCsv } from '@/domain/pay/payCsv';
 import { useFileTask } from '@/hooks/useFileTask';
-import { useAppState } from '@/providers/AppProvider';
 import { MONTH_NAMES } from '@/registry/calendarNames';
+import { useAppState } from '@/store/AppProvider';
 import { selectCurrency, selectFormatters, selectToday } from '@/store/selectors';
 
 function sumNet(checks: Paycheck[]) {
-  return sumCents(checks, (check) => check.net);
+  return sumCents(checks, (check) => check.effectiveNet);
 }
 
 function appendIncompleteNote(text: string, checks: Paycheck[]): string {
@@ -40,7 +41,7 @@ function UpcomingTiles({ ledger }: { ledger: PayLedger }) {
         icon={BanknoteIcon}
         tone="positive"
         label="Next check"
-        value={formatMoney(nextCheck.net)}
+        value={formatMoney(nextCheck.effectiveNet)}
         detail={appendIncompleteNote(formatNearDate(nextCheck.payday), [nextCheck])}
         onPress={() => router.navigate(`/check/${toIsoDate(nextCheck.payday)}`)}
       />
@@ -61,7 +62,7 @@ export function YearSummary({ ledger, year }: { ledger: PayLedger; year: number 
   const runFileTask = useFileTask();
   const checks = ledger.listChecksOfYear(year);
   const incompleteChecks = checks.filter((check) => check.isIncomplete);
-  const gross = sumCents(checks, (check) => check.gross);
+  const gross = sumCents(checks, (check) => check.effectiveGross);
   const bars = MONTH_NAMES.map((name, index) => {
     const net = sumNet(checks.filter(({ payday }) => getDateParts(payday).month === index + 1));
     return { axisLabel: name.charAt(0), value: net, description: `${name}: ${formatMoney(net)}` };
@@ -86,7 +87,7 @@ export function YearSummary({ ledger, year }: { ledger: PayLedger; year: number 
         detail={
           checks.length > 0
             ? appendIncompleteNote(`${formatMoney(gross)} gross`, checks)
-            : `Your first check is in ${ledger.firstYear}.`
+            : `You have no checks in ${year}.`
         }
       />
       {incompleteChecks[0] && (

@@ -9,30 +9,38 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/formatting';
-import { sortDeductions } from '@/domain/pay/deductions';
+import { findCurrentAmount, sortDeductions } from '@/domain/pay/deductions';
 import { toCents } from '@/domain/pay/money';
 import type { Deduction } from '@/domain/records/pay';
+import { filterByJob } from '@/domain/schedule/jobs';
 import { openRecord } from '@/hooks/navigation';
 import { useDispatch } from '@/hooks/useDispatch';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { useAppState } from '@/providers/AppProvider';
 import { moveDeduction } from '@/store/actions/pay';
-import { selectFormatters } from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
+import { selectCurrentJob, selectFormatters, selectToday } from '@/store/selectors';
 
 export function DeductionList() {
-  const deductions = sortDeductions(useAppState((state) => state.records.deductions));
+  const deductions = sortDeductions(
+    filterByJob(
+      useAppState((state) => state.records.deductions),
+      useAppState(selectCurrentJob)?.id,
+    ),
+  );
+  const today = useAppState(selectToday);
   const { formatMoney, formatDecimal, formatIsoDate } = useAppState(selectFormatters);
   const { isStacked } = useScreenLayout();
   const tryDispatch = useDispatch();
   const [isReordering, setIsReordering] = useState(false);
 
-  function describeDeduction({ mode, value, from, until, yearlyCap }: Deduction): string {
+  function describeDeduction(deduction: Deduction): string {
+    const { yearlyCap } = deduction;
+    const { mode, value = '0', from } = findCurrentAmount(deduction, today) ?? {};
     const details = [
       mode === 'percent'
         ? `${formatDecimal(value)}% of gross`
         : `${formatMoney(toCents(value))} a check`,
       from && `from ${formatIsoDate(from)}`,
-      until && `until ${formatIsoDate(until)}`,
       yearlyCap && `up to ${formatMoney(toCents(yearlyCap))} a year`,
     ];
     return joinDetails(details);
@@ -51,7 +59,11 @@ export function DeductionList() {
             <ListRow
               title={deduction.name}
               subtitle={describeDeduction(deduction)}
-              badge={deduction.active ? undefined : { label: 'Off', tone: 'neutral' }}
+              badge={
+                findCurrentAmount(deduction, today)?.active
+                  ? undefined
+                  : { label: 'Off', tone: 'neutral' }
+              }
               onPress={() => openRecord('deduction', deduction.id)}
             />
           </View>

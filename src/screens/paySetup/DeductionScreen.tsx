@@ -15,11 +15,14 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/Chip';
 import { Disclosure } from '@/components/ui/Section';
 import { allowBlank, createFieldReader, type FieldSchemas } from '@/domain/input/fieldSchemas';
-import { deductionBaseSchema, type Deduction } from '@/domain/records/pay';
-import { useAppState } from '@/providers/AppProvider';
+import { findCurrentAmount } from '@/domain/pay/deductions';
+import { deductionSchema, type Deduction } from '@/domain/records/pay';
 import { DEDUCTION_PRESETS } from '@/registry/deductions';
+import { removeItem } from '@/store/actions/action';
+import { runForJob } from '@/store/actions/jobs';
 import { saveDeduction } from '@/store/actions/pay';
-import { selectFormatters } from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
+import { selectFormatters, selectToday } from '@/store/selectors';
 
 import { StubPercentSheet } from './StubPercentSheet';
 
@@ -37,14 +40,13 @@ function createSchema(fields: FieldSchemas) {
       value: z.string(),
       active: z.boolean(),
       from: allowBlank(fields.date),
-      until: allowBlank(fields.date),
       yearlyCap: allowBlank(fields.amount),
     })
     .transform((values, context) => {
       const readField = createFieldReader(values, context);
       return {
         ...values,
-        name: readField('name', deductionBaseSchema.shape.name),
+        name: readField('name', deductionSchema.shape.name),
         value: readField('value', values.mode === 'percent' ? fields.percent : fields.amount),
       };
     });
@@ -53,19 +55,23 @@ function createSchema(fields: FieldSchemas) {
 function DeductionForm({ record }: { record?: Deduction }) {
   const { formatDecimal, formatIsoDate } = useAppState(selectFormatters);
   const [isStubSheetOpen, setIsStubSheetOpen] = useState(false);
+  const today = useAppState(selectToday);
+  const amount = record && findCurrentAmount(record, today);
   const form = useRecordForm({
     createSchema,
     defaultValues: {
       name: record?.name ?? '',
-      mode: record?.mode ?? 'percent',
-      value: formatDecimal(record?.value),
-      active: record?.active ?? true,
-      from: formatIsoDate(record?.from),
-      until: formatIsoDate(record?.until),
+      mode: amount?.mode ?? 'percent',
+      value: formatDecimal(amount?.value),
+      active: amount?.active ?? true,
+      from: formatIsoDate(amount?.from),
       yearlyCap: formatDecimal(record?.yearlyCap),
     },
     parentPath: '/pay-setup',
-    buildAction: (values) => saveDeduction({ ...values, id: record?.id }),
+    buildAction: ({ name, yearlyCap, ...typedAmount }) =>
+      runForJob((jobId) =>
+        saveDeduction({ jobId, taxTreatment: 'afterTax', ...record, name, yearlyCap }, typedAmount),
+      ),
   });
   const { control, values } = form;
 
@@ -75,11 +81,10 @@ function DeductionForm({ record }: { record?: Deduction }) {
       title={record ? 'Edit deduction' : 'New deduction'}
       deletion={
         record && {
-          key: 'deductions',
-          id: record.id,
+          action: removeItem('deductions', record.id),
           noun: 'deduction',
           message:
-            'It will leave past checks too. To stop it from a date, give it a last payday under More options.',
+            'It will leave past checks too. To stop it from a date, switch it off and give a first payday under More options.',
         }
       }
     >
@@ -115,12 +120,11 @@ function DeductionForm({ record }: { record?: Deduction }) {
           control={control}
           name="active"
           label="Take this deduction"
-          hint="Off leaves it out of every check."
+          hint="Off leaves it out from its first payday on."
         />
       )}
-      <Disclosure shouldExpand={!!(values.from || values.until || values.yearlyCap)}>
+      <Disclosure shouldExpand={!!(values.from || values.yearlyCap)}>
         <FormDateField control={control} name="from" label="First payday (optional)" />
-        <FormDateField control={control} name="until" label="Last payday (optional)" />
         <FormAmountField
           control={control}
           name="yearlyCap"

@@ -4,10 +4,13 @@ import { FormAmountField, FormDateField, FormTextField } from '@/components/form
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordRoute } from '@/components/form/RecordRoute';
 import { useRecordForm } from '@/components/form/useRecordForm';
+import { toDayNumber } from '@/domain/dates';
 import type { FieldSchemas } from '@/domain/input/fieldSchemas';
 import { extraPaySchema, type ExtraPay } from '@/domain/records/pay';
-import { useAppState } from '@/providers/AppProvider';
+import { removeItem } from '@/store/actions/action';
+import { runForJob } from '@/store/actions/jobs';
 import { saveExtraPay } from '@/store/actions/pay';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
 function createSchema(fields: FieldSchemas) {
@@ -24,7 +27,12 @@ function ExtraPayForm({ record }: { record?: ExtraPay }) {
       date: formatIsoDate(record?.date),
     },
     parentPath: '/pay-setup',
-    buildAction: (values) => saveExtraPay({ ...values, id: record?.id }),
+    isLog: !record,
+    buildAction: (values) =>
+      runForJob(
+        (jobId) => saveExtraPay({ taxed: true, ...record, ...values, jobId }),
+        toDayNumber(values.date),
+      ),
   });
   const { control } = form;
   return (
@@ -33,8 +41,7 @@ function ExtraPayForm({ record }: { record?: ExtraPay }) {
       title="Extra pay"
       deletion={
         record && {
-          key: 'extraPay',
-          id: record.id,
+          action: removeItem('extraPay', record.id),
           noun: 'extra pay',
           message: `“${record.label}” will leave its check.`,
         }

@@ -5,11 +5,13 @@ import {
   FormSwitchRow,
 } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { RecordRoute } from '@/components/form/RecordRoute';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Section';
+import type { PayTerms } from '@/domain/records/pay';
+import { removePayTerms } from '@/store/actions/payTerms';
 
 import { PaydayFields } from './PaydayFields';
-import { getRateLabel } from './payLabels';
 import { usePayProfileForm } from './usePayProfileForm';
 
 const BASIS_OPTIONS = [
@@ -29,8 +31,8 @@ const CREW_CHANGE_OPTIONS = [
 ] as const;
 
 /** `onSaved` replaces the default of going back. */
-export function PayProfileForm({ onSaved }: { onSaved?(): void }) {
-  const { form, isRateChanged, calendar } = usePayProfileForm(onSaved);
+export function PayProfileForm({ record, onSaved }: { record?: PayTerms; onSaved?(): void }) {
+  const { form, isRateChanged, calendar } = usePayProfileForm(record, onSaved);
   const { control, values, errors } = form;
   const { basis } = values;
   const isSalary = basis === 'salary';
@@ -41,28 +43,36 @@ export function PayProfileForm({ onSaved }: { onSaved?(): void }) {
   }
 
   return (
-    <FormScreen form={form} title="Rate and paydays" subtitle="Have a pay stub at hand">
+    <FormScreen
+      form={form}
+      deletion={
+        record?.from
+          ? {
+              action: removePayTerms(record.id),
+              noun: 'raise',
+              message: 'The earlier rates will apply again.',
+            }
+          : undefined
+      }
+      title="Rate and paydays"
+      subtitle="Have a pay stub at hand"
+    >
       <FormChoiceField control={control} name="basis" label="I’m paid" options={BASIS_OPTIONS} />
       {isSalary ? (
-        <FormAmountField
-          key="salary"
-          control={control}
-          name="annualSalary"
-          label={getRateLabel('annualSalary', basis)}
-        />
+        <FormAmountField key="salary" control={control} name="annualSalary" label="Yearly salary" />
       ) : (
         <FormAmountField
           key="dayRate"
           control={control}
           name="dayRate"
-          label={getRateLabel('dayRate', basis)}
+          label="Day rate"
           onChangeText={syncRideOverRate}
         />
       )}
       <FormAmountField
         control={control}
         name="rideOverRate"
-        label={getRateLabel('rideOverRate', basis)}
+        label="Ride-over rate"
         hint={
           isSalary
             ? 'Per extra day, on top of salary. Enter 0 for none.'
@@ -74,7 +84,7 @@ export function PayProfileForm({ onSaved }: { onSaved?(): void }) {
         <FormAmountField
           control={control}
           name="sickRate"
-          label={getRateLabel('sickRate', basis)}
+          label="Sick-day rate"
           hint={isSalary ? 'Gives back up to what a missed day is docked.' : undefined}
         />
       )}
@@ -98,7 +108,7 @@ export function PayProfileForm({ onSaved }: { onSaved?(): void }) {
           <FormAmountField
             control={control}
             name="dockRate"
-            label={getRateLabel('dayRate', basis)}
+            label="Docked per missed day"
             hint="Leave empty if a missed day costs nothing."
           />
         ) : (
@@ -117,4 +127,8 @@ export function PayProfileForm({ onSaved }: { onSaved?(): void }) {
 
 export function PayProfileScreen() {
   return <PayProfileForm />;
+}
+
+export function RaiseScreen() {
+  return <RecordRoute collection="payTerms" form={PayProfileForm} />;
 }

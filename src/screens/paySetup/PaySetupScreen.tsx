@@ -9,36 +9,27 @@ import { RecordGroup } from '@/components/ui/RecordGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Disclosure } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/Toast';
+import { describeRecord } from '@/domain/editing/recordDescriptions';
 import { toCents } from '@/domain/pay/money';
-import { getRatesOn, sortRateChanges } from '@/domain/pay/rates';
-import { RATE_FIELDS, type PayProfile, type RateChange } from '@/domain/records/pay';
+import { findTermsOn } from '@/domain/pay/terms';
+import type { PayTerms } from '@/domain/records/pay';
+import { filterByJob } from '@/domain/schedule/jobs';
 import { goBack, openRecord } from '@/hooks/navigation';
 import { sortByText } from '@/lib/sorting';
-import { useAppState } from '@/providers/AppProvider';
-import { selectFormatters, selectToday } from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
+import { selectCurrentJob, selectFormatters } from '@/store/selectors';
 
 import { DeductionList } from './DeductionList';
-import { FREQUENCY_OPTIONS, getRateLabel } from './payLabels';
 import { PayProfileForm } from './PayProfileScreen';
 
-function PaySetupMenu({ payProfile }: { payProfile: PayProfile }) {
-  const { rateChanges, extraPay } = useAppState((state) => state.records);
-  const { formatMoney, formatIsoDate } = useAppState(selectFormatters);
-  const rates = getRatesOn(payProfile, rateChanges, useAppState(selectToday));
-  const formatAmount = (amount: string | null) => formatMoney(toCents(amount ?? '0'));
-  const rateText =
-    payProfile.basis === 'salary'
-      ? `${formatAmount(rates.annualSalary)} a year`
-      : `${formatAmount(rates.dayRate)} a day`;
-  const frequencyText = FREQUENCY_OPTIONS.find(
-    ({ value }) => value === payProfile.frequency,
-  )?.label;
-
-  function describeRaise(change: RateChange): string {
-    return RATE_FIELDS.filter((field) => change[field] !== null)
-      .map((field) => `${getRateLabel(field, payProfile.basis)} ${formatAmount(change[field])}`)
-      .join(' · ');
-  }
+function PaySetupMenu({ terms }: { terms: PayTerms }) {
+  const { payTerms, extraPay } = useAppState((state) => state.records);
+  const formatters = useAppState(selectFormatters);
+  const { formatMoney, formatIsoDate } = formatters;
+  const raises = sortByText(
+    payTerms.filter(({ from }) => from),
+    ({ from }) => from ?? '',
+  );
 
   return (
     <Screen
@@ -52,18 +43,18 @@ function PaySetupMenu({ payProfile }: { payProfile: PayProfile }) {
         icon={WalletIcon}
         tone="positive"
         title="Rate and paydays"
-        subtitle={`${rateText} · ${frequencyText}`}
+        subtitle={describeRecord('payTerms', terms, formatters)}
         onPress={() => router.navigate('/pay-profile')}
       />
       <DeductionList />
-      <Disclosure shouldExpand={rateChanges.length + extraPay.length > 0}>
+      <Disclosure shouldExpand={raises.length + extraPay.length > 0}>
         <RecordGroup addLabel="Add a raise" onAdd={() => openRecord('raise')}>
-          {sortRateChanges(rateChanges).map((change) => (
+          {raises.map((change) => (
             <ListRow
               key={change.id}
               icon={TrendingUpIcon}
-              title={`Raise from ${formatIsoDate(change.effectiveFrom)}`}
-              subtitle={describeRaise(change)}
+              title={`Raise from ${formatIsoDate(change.from)}`}
+              subtitle={describeRecord('payTerms', { ...change, from: null }, formatters)}
               onPress={() => openRecord('raise', change.id)}
             />
           ))}
@@ -75,7 +66,7 @@ function PaySetupMenu({ payProfile }: { payProfile: PayProfile }) {
               icon={BanknoteIcon}
               title={label}
               subtitle={formatIsoDate(date)}
-              value={formatAmount(amount)}
+              value={formatMoney(toCents(amount))}
               onPress={() => openRecord('extra-pay', id)}
             />
           ))}
@@ -87,8 +78,10 @@ function PaySetupMenu({ payProfile }: { payProfile: PayProfile }) {
 
 /** Starts with the rate form. Once a profile exists, it lists the deductions and other options. */
 export function PaySetupScreen() {
-  const payProfile = useAppState((state) => state.records.payProfile);
-  if (payProfile) return <PaySetupMenu payProfile={payProfile} />;
+  const terms = useAppState((state) =>
+    findTermsOn(filterByJob(state.records.payTerms, selectCurrentJob(state)?.id), state.today),
+  );
+  if (terms) return <PaySetupMenu terms={terms} />;
   return (
     <PayProfileForm onSaved={() => showToast({ message: 'Saved. Now add your deductions.' })} />
   );

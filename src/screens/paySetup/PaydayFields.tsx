@@ -5,9 +5,9 @@ import { Text } from '@/components/ui/Text';
 import { ValueLine } from '@/components/ui/ValueLine';
 import { getDateParts } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
-import { countEarlierPaydays, extendCalendarToJanuary } from '@/domain/pay/calendarSetup';
-import { findPaydayIndex, getPayPeriod, type PayCalendar } from '@/domain/pay/periods';
-import { useAppState } from '@/providers/AppProvider';
+import { countEarlierPaydays, extendCycleToJanuary } from '@/domain/pay/calendarSetup';
+import { findPaydayIndex, getPayPeriod, type PayCycle } from '@/domain/pay/periods';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
 import { findAmbiguousPayday, type PayFormState } from './payFormSchema';
@@ -15,7 +15,7 @@ import { FREQUENCY_OPTIONS } from './payLabels';
 
 const PREVIEW_CHECK_COUNT = 3;
 
-function CheckPreview({ calendar }: { calendar: PayCalendar }) {
+function CheckPreview({ calendar }: { calendar: PayCycle }) {
   const { formatNearDate, formatRange } = useAppState(selectFormatters);
   const firstIndex = findPaydayIndex(calendar, useAppState(selectToday));
   const periods = Array.from({ length: PREVIEW_CHECK_COUNT }, (_, offset) =>
@@ -38,7 +38,7 @@ function CheckPreview({ calendar }: { calendar: PayCalendar }) {
 }
 
 /** `calendar` is undefined while the typed dates are incomplete or invalid. */
-export function PaydayFields({ form, calendar }: { form: PayFormState; calendar?: PayCalendar }) {
+export function PaydayFields({ form, calendar }: { form: PayFormState; calendar?: PayCycle }) {
   const { year } = getDateParts(useAppState(selectToday));
   const fields = useFieldSchemas();
   const { control, values } = form;
@@ -95,7 +95,7 @@ export function PaydayFields({ form, calendar }: { form: PayFormState; calendar?
       )}
       {calendar && (
         <CheckPreview
-          calendar={values.countsBack ? extendCalendarToJanuary(calendar, year) : calendar}
+          calendar={values.countsBack ? extendCycleToJanuary(calendar, year) : calendar}
         />
       )}
       {earlierCount > 0 && (

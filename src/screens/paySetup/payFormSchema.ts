@@ -9,11 +9,10 @@ import {
   type FieldSchemas,
 } from '@/domain/input/fieldSchemas';
 import { findPayCalendarError } from '@/domain/pay/calendarRules';
-import { buildPayCalendar, type StubDates } from '@/domain/pay/calendarSetup';
+import { buildPayCycle, type StubDates } from '@/domain/pay/calendarSetup';
+import { ZERO_AMOUNT } from '@/domain/pay/money';
 import { FIXED_PERIOD_DAYS, getRepeatDay, type PayFrequency } from '@/domain/pay/periods';
-import { payProfileFieldsSchema } from '@/domain/records/pay';
-
-const ZERO_AMOUNT = '0.00';
+import { crewChangePaySchema, payCycleSchema } from '@/domain/records/pay';
 
 /** Returns the day number of a monthly payday that could mean either that number or the month's end. */
 export function findAmbiguousPayday(
@@ -30,7 +29,7 @@ export function findAmbiguousPayday(
 export function createStubDatesSchema(fields: FieldSchemas) {
   return z
     .object({
-      frequency: payProfileFieldsSchema.shape.frequency,
+      frequency: payCycleSchema.shape.frequency,
       firstPayday: fields.date,
       periodEnd: fields.date,
       secondPayday: z.string(),
@@ -55,7 +54,7 @@ export function createStubDatesSchema(fields: FieldSchemas) {
         ? createFieldReader(values, context)('keepDayOfMonth', answerSchema)
         : !!values.keepDayOfMonth;
       const stubDates = { ...values, keepDayOfMonth };
-      const error = findPayCalendarError(buildPayCalendar(stubDates));
+      const error = findPayCalendarError(buildPayCycle(stubDates));
       if (error) {
         const field = error.field === 'secondPeriodAnchor' ? 'secondPeriodEnd' : error.field;
         context.addIssue({ code: 'custom', path: [field], message: error.message });
@@ -67,35 +66,31 @@ export function createStubDatesSchema(fields: FieldSchemas) {
 export function createRatesSchema(fields: FieldSchemas) {
   return z
     .object({
-      basis: payProfileFieldsSchema.shape.basis,
+      basis: z.enum(['dayRate', 'salary']),
       dayRate: z.string(),
       annualSalary: z.string(),
       dockRate: z.string(),
       rideOverRate: z.string(),
       sickPaid: z.boolean(),
       sickRate: z.string(),
-      crewChangePay: payProfileFieldsSchema.shape.crewChangePay.removeDefault(),
+      crewChangePay: crewChangePaySchema,
     })
     .transform((values, context) => {
       const readField = createFieldReader(values, context);
       const { basis, sickPaid, crewChangePay } = values;
-      const isSalary = basis === 'salary';
-      return {
-        rates: {
-          basis,
-          sickPaid,
-          crewChangePay,
-          dayRate: isSalary
-            ? (readField('dockRate', allowBlank(fields.amount)) ?? ZERO_AMOUNT)
-            : readField('dayRate', fields.amount),
-          annualSalary: isSalary ? readField('annualSalary', fields.amount) : null,
-          rideOverRate: readField('rideOverRate', fields.amount),
-          sickRate: readField(
-            'sickRate',
-            sickPaid ? fields.amount : fields.amount.catch(ZERO_AMOUNT),
-          ),
-        },
+      const common = {
+        rideOverRate: readField('rideOverRate', fields.amount),
+        sickRate: sickPaid ? readField('sickRate', fields.amount) : null,
+        inactiveSickRate: sickPaid ? null : (fields.amount.safeParse(values.sickRate).data ?? null),
       };
+      if (basis === 'dayRate') {
+        return {
+          rates: { ...common, basis, crewChangePay, dayRate: readField('dayRate', fields.amount) },
+        };
+      }
+      const annualSalary = readField('annualSalary', fields.amount);
+      const absenceRate = readField('dockRate', allowBlank(fields.amount)) ?? ZERO_AMOUNT;
+      return { rates: { ...common, basis, annualSalary, absenceRate } };
     });
 }
 

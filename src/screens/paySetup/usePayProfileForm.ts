@@ -1,23 +1,28 @@
-import { useMemo } from 'react';
-import { shallow } from 'zustand/vanilla/shallow';
+import isEqual from 'fast-deep-equal';
+import { useMemo, useState } from 'react';
 
 import { useFieldSchemas, useRecordForm } from '@/components/form/useRecordForm';
 import { getDateParts } from '@/domain/dates';
 import { ValidationError } from '@/domain/errors';
 import type { Formatters } from '@/domain/formatting';
 import {
-  buildPayCalendar,
-  extendCalendarToJanuary,
+  buildPayCycle,
+  extendCycleToJanuary,
   toStubDates,
   type StubDates,
 } from '@/domain/pay/calendarSetup';
-import { toCents } from '@/domain/pay/money';
-import type { PayCalendar } from '@/domain/pay/periods';
-import { getRatesOn, listChangedRates } from '@/domain/pay/rates';
-import type { PayProfile } from '@/domain/records/pay';
-import { useAppState } from '@/providers/AppProvider';
-import { savePayProfile } from '@/store/actions/pay';
-import { selectCurrency, selectFormatters, selectToday } from '@/store/selectors';
+import type { PayCycle } from '@/domain/pay/periods';
+import { findTermsOn } from '@/domain/pay/terms';
+import type { PayCalendar, PayTerms } from '@/domain/records/pay';
+import { filterByJob } from '@/domain/schedule/jobs';
+import { sortByText } from '@/lib/sorting';
+import { combineActions } from '@/store/actions/action';
+import { runForJob } from '@/store/actions/jobs';
+import { savePayCalendar } from '@/store/actions/pay';
+import { savePayTerms } from '@/store/actions/payTerms';
+import { updateSettings } from '@/store/actions/settings';
+import { useAppState } from '@/store/AppProvider';
+import { selectCurrency, selectCurrentJob, selectFormatters, selectToday } from '@/store/selectors';
 
 import {
   createPayFormSchema,
@@ -28,59 +33,61 @@ import {
 } from './payFormSchema';
 
 function toFormValues(
-  profile: PayProfile | null,
+  terms: PayTerms | undefined,
+  calendar: PayCalendar | undefined,
   { formatIsoDate, formatDecimal }: Formatters,
 ): PayFormState['values'] {
-  const stubDates = profile && toStubDates(profile);
-  const isSalary = profile?.basis === 'salary';
-  const hasSickRate = profile && (profile.sickPaid || toCents(profile.sickRate) > 0);
+  const stubDates = calendar && toStubDates(calendar);
+  const isSalary = terms?.basis === 'salary';
   return {
-    basis: profile?.basis ?? 'dayRate',
-    dayRate: isSalary ? '' : formatDecimal(profile?.dayRate),
-    dockRate: isSalary ? formatDecimal(profile.dayRate) : '',
-    annualSalary: formatDecimal(profile?.annualSalary),
-    rideOverRate: formatDecimal(profile?.rideOverRate),
-    sickPaid: profile?.sickPaid ?? false,
-    sickRate: hasSickRate ? formatDecimal(profile.sickRate) : '',
-    crewChangePay: profile?.crewChangePay ?? 'boardingDay',
-    frequency: profile?.frequency ?? 'biweekly',
+    basis: terms?.basis ?? 'dayRate',
+    dayRate: isSalary ? '' : formatDecimal(terms?.dayRate),
+    dockRate: isSalary ? formatDecimal(terms.absenceRate) : '',
+    annualSalary: isSalary ? formatDecimal(terms.annualSalary) : '',
+    rideOverRate: formatDecimal(terms?.rideOverRate),
+    sickPaid: !!terms?.sickRate,
+    sickRate: formatDecimal(terms?.sickRate ?? terms?.inactiveSickRate),
+    crewChangePay: (!isSalary && terms?.crewChangePay) || 'boardingDay',
+    frequency: calendar?.frequency ?? 'biweekly',
     firstPayday: formatIsoDate(stubDates?.firstPayday),
     periodEnd: formatIsoDate(stubDates?.periodEnd),
     secondPayday: formatIsoDate(stubDates?.secondPayday),
     secondPeriodEnd: formatIsoDate(stubDates?.secondPeriodEnd),
-    keepDayOfMonth: profile?.keepDayOfMonth ?? null,
+    keepDayOfMonth: calendar?.keepDayOfMonth ?? null,
     countsBack: false,
     isRaise: null,
     raiseDate: '',
   };
 }
 
-/** Returns the pay form, and the previews that follow from its current values. */
-export function usePayProfileForm(onSaved?: () => void) {
+/** Returns the form for `record` or the terms in force today, and the previews of its values. */
+export function usePayProfileForm(record?: PayTerms, onSaved?: () => void) {
   const today = useAppState(selectToday);
   const currency = useAppState(selectCurrency);
   const formatters = useAppState(selectFormatters);
-  const { payProfile, rateChanges } = useAppState((state) => state.records);
+  const { payTerms, payCalendars } = useAppState((state) => state.records);
+  const currentJobId = useAppState(selectCurrentJob)?.id;
+  // Read once, so that midnight cannot change which terms the form edits.
+  const [terms] = useState(() => record ?? findTermsOn(filterByJob(payTerms, currentJobId), today));
+  const calendar = sortByText(
+    filterByJob(payCalendars, terms?.jobId ?? currentJobId),
+    (item) => item.periodAnchor,
+  ).at(-1);
   const fields = useFieldSchemas();
   const partSchemas = useMemo(
     () => ({ rates: createRatesSchema(fields), dates: createStubDatesSchema(fields) }),
     [fields],
   );
-  const profileToday = payProfile && {
-    ...payProfile,
-    ...getRatesOn(payProfile, rateChanges, today),
-  };
 
   function hasRateChange(rates: PayFormOutput['rates']): boolean {
-    if (profileToday?.basis !== rates.basis) return false;
-    return listChangedRates(profileToday, rates).some((field) => rates[field] !== null);
+    return !!terms && !isEqual(terms, { ...terms, ...rates });
   }
 
   /** Unchanged dates keep the stored calendar, which a stub's dates do not always determine. */
-  function toCalendar(stubDates: StubDates): PayCalendar {
-    return payProfile && shallow(toStubDates(payProfile), stubDates)
-      ? payProfile
-      : buildPayCalendar(stubDates);
+  function toCycle(stubDates: StubDates): PayCycle {
+    return calendar && isEqual(toStubDates(calendar), stubDates)
+      ? calendar
+      : buildPayCycle(stubDates);
   }
 
   function getRaiseDate({ rates, isRaise, raiseDate }: PayFormOutput) {
@@ -93,27 +100,22 @@ export function usePayProfileForm(onSaved?: () => void) {
 
   const form = useRecordForm({
     createSchema: createPayFormSchema,
-    defaultValues: toFormValues(profileToday, formatters),
+    defaultValues: toFormValues(terms, calendar, formatters),
     parentPath: '/pay',
     buildAction(values) {
-      const typedCalendar = toCalendar(values.stubDates);
-      const calendar = values.countsBack
-        ? extendCalendarToJanuary(typedCalendar, getDateParts(today).year)
-        : typedCalendar;
-      return savePayProfile({ ...calendar, ...values.rates, currency }, getRaiseDate(values));
-    },
-    getConfirmation({ rates, stubDates }) {
-      if (!payProfile) return null;
-      const changesBasis = rates.basis !== payProfile.basis;
-      if (!changesBasis && toCalendar(stubDates) === payProfile) return null;
-      const raiseWarning =
-        changesBasis && rateChanges.length > 0 ? ' Your saved raises will be removed.' : '';
-      return {
-        title: changesBasis ? 'Change how you’re paid?' : 'Change your paydays?',
-        message: `Every check will be worked out again, past ones too.${raiseWarning}`,
-        confirmLabel: 'Change',
-        isDestructive: true,
-      };
+      const typedCycle = toCycle(values.stubDates);
+      const cycle = values.countsBack
+        ? extendCycleToJanuary(typedCycle, getDateParts(today).year)
+        : typedCycle;
+      const raiseDate = getRaiseDate(values);
+      const raise = raiseDate ? { id: undefined, from: raiseDate } : {};
+      return runForJob((jobId) =>
+        combineActions(
+          savePayCalendar({ jobId, movesToBusinessDay: false, ...calendar, ...cycle }),
+          savePayTerms({ jobId, from: null, allowances: [], ...terms, ...values.rates, ...raise }),
+          updateSettings({ currency }),
+        ),
+      );
     },
     onSaved,
   });
@@ -123,6 +125,6 @@ export function usePayProfileForm(onSaved?: () => void) {
   return {
     form,
     isRateChanged: !!typedRates && hasRateChange(typedRates),
-    calendar: typedDates && toCalendar(typedDates),
+    calendar: typedDates && toCycle(typedDates),
   };
 }

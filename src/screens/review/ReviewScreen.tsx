@@ -9,31 +9,31 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { EqualRow } from '@/components/ui/EqualRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { toDayNumber } from '@/domain/dates';
-import { DAY_STATUS_LABELS } from '@/domain/schedule/labels';
-import type { FlaggedOverride } from '@/domain/schedule/schedule';
+import type { Conflict } from '@/domain/conflicts';
+import { groupConsecutiveDays, toIsoDate } from '@/domain/dates';
+import { describeRecord } from '@/domain/editing/recordDescriptions';
 import { goBack } from '@/hooks/navigation';
-import { useUndoableDispatch } from '@/hooks/useDispatch';
-import { useAppState } from '@/providers/AppProvider';
-import { removeOverrides } from '@/store/actions/days';
-import { selectFormatters, selectSchedule } from '@/store/selectors';
+import { useEdit } from '@/hooks/useEdit';
+import { removeItem } from '@/store/actions/action';
+import { useAppState } from '@/store/AppProvider';
+import { selectConflicts, selectFormatters } from '@/store/selectors';
 
-function FlaggedCard({ override, reason }: FlaggedOverride) {
-  const { formatDate } = useAppState(selectFormatters);
-  const dispatchWithUndo = useUndoableDispatch();
+function ConflictCard({ conflict: { key, record, days, reason } }: { conflict: Conflict }) {
+  const formatters = useAppState(selectFormatters);
+  const { tryEdit } = useEdit();
+  const date = toIsoDate(days[0]!);
+  const ranges = groupConsecutiveDays(days).map((range) => formatters.formatRange(range, 'short'));
   return (
-    <Card testID={`flagged-${override.date}`}>
-      <Text weight="semibold">
-        {DAY_STATUS_LABELS[override.kind]} · {formatDate(toDayNumber(override.date), 'weekdayYear')}
-      </Text>
+    <Card testID={`conflict-${date}`}>
+      <Text weight="semibold">{describeRecord(key, record, formatters)}</Text>
       <Text size="small" color="secondary">
-        {reason}
+        {ranges.join(', ')}: {reason}
       </Text>
       <EqualRow>
-        <Button label="Open day" onPress={() => router.navigate(`/day/${override.date}`)} />
+        <Button label="Open day" onPress={() => router.navigate(`/day/${date}`)} />
         <Button
           label="Remove"
-          onPress={() => dispatchWithUndo(removeOverrides(override.date), 'Override removed.')}
+          onPress={() => tryEdit(removeItem(key, record.id), { message: 'Removed.' })}
         />
       </EqualRow>
     </Card>
@@ -41,19 +41,19 @@ function FlaggedCard({ override, reason }: FlaggedOverride) {
 }
 
 export function ReviewScreen() {
-  const { flagged } = useAppState(selectSchedule);
+  const conflicts = useAppState(selectConflicts);
   return (
     <Screen title="Needs review" isList onBack={() => goBack('/')}>
       <PausedWhenBlurred>
         <CardList
-          items={flagged}
-          getKey={({ override }) => override.id}
-          renderItem={(item) => <FlaggedCard {...item} />}
+          items={conflicts}
+          getKey={({ key, record }) => `${key} ${record.id}`}
+          renderItem={(conflict) => <ConflictCard conflict={conflict} />}
           header={
-            flagged.length > 0 ? (
+            conflicts.length > 0 ? (
               <Text color="secondary">
-                These days no longer fit your schedule. They count for nothing now, and count again
-                if they fit again.
+                These days no longer fit. They count for nothing now, and count again if they fit
+                again.
               </Text>
             ) : (
               <EmptyState

@@ -4,14 +4,14 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { hasUserRecords } from '@/domain/records';
 import { resetToHome } from '@/hooks/navigation';
-import { useBackupRestore } from '@/hooks/useBackup';
-import { useAppState } from '@/providers/AppProvider';
+import { useBackupRestore } from '@/hooks/useBackupRestore';
+import { useAppState } from '@/store/AppProvider';
 
 import { RotationForm } from './RotationForm';
 
 export function OnboardingScreen() {
   const hasRecords = useAppState((state) => hasUserRecords(state.records));
-  const restoreBackup = useBackupRestore();
+  const { restoreBackup } = useBackupRestore();
 
   function renderRestoreOption(allowLeaving: () => void) {
     function openHome() {

@@ -8,10 +8,10 @@ import { EqualRow } from '@/components/ui/EqualRow';
 import { Disclosure } from '@/components/ui/Section';
 import type { Rotation } from '@/domain/records/schedule';
 import { getInitialEffectiveDate, type RotationFields } from '@/domain/schedule/rotationChanges';
-import { usePreviewSchedule, useReplacementConfirmation } from '@/hooks/useScheduleChange';
-import { useAppState } from '@/providers/AppProvider';
 import { ROTATION_PRESETS } from '@/registry/rotations';
+import { removeItem } from '@/store/actions/action';
 import { changeRotation, correctRotation } from '@/store/actions/rotations';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
 
 import { createRotationFormSchema, type RotationFormOutput } from './rotationFormSchema';
@@ -37,12 +37,14 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
   const today = useAppState(selectToday);
   const { cycles } = useAppState(selectSchedule);
   const { formatIsoDate, formatTime } = useAppState(selectFormatters);
-  const previewSchedule = usePreviewSchedule();
-  const getReplacementConfirmation = useReplacementConfirmation();
   const template = record ?? cycles.at(-1)?.rotation;
   const isFirstRotation = cycles[0]?.rotation.id === record?.id;
 
-  function toRotationFields(values: RotationFormOutput): RotationFields {
+  function toRotationFields({ daysOn, daysOff, ...dates }: RotationFormOutput): RotationFields {
+    const values = {
+      ...dates,
+      segments: [{ daysOn, daysOff }, ...(record?.segments.slice(1) ?? [])],
+    };
     const defaultDate = isFirstRotation ? getInitialEffectiveDate(values, today) : values.startDate;
     return { ...values, effectiveFrom: values.effectiveFrom ?? defaultDate };
   }
@@ -55,8 +57,8 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
   const form = useRecordForm({
     createSchema: createRotationFormSchema,
     defaultValues: {
-      daysOn: String(template?.daysOn ?? ''),
-      daysOff: String(template?.daysOff ?? ''),
+      daysOn: String(template?.segments[0]?.daysOn ?? ''),
+      daysOff: String(template?.segments[0]?.daysOff ?? ''),
       startDate: formatIsoDate(record?.startDate),
       crewChangeTime: template?.crewChangeTime ? formatTime(template.crewChangeTime) : '',
       effectiveFrom:
@@ -64,18 +66,13 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
     },
     parentPath: '/rotations',
     buildAction,
-    getConfirmation: (values) =>
-      record ? null : getReplacementConfirmation(toRotationFields(values).effectiveFrom),
     onSaved,
   });
-  const { control, values, errors } = form;
-  const parsed = form.schema.safeParse(values).data;
-  const preview = parsed && previewSchedule(buildAction(parsed));
+  const { control, values, errors, parsedValues: parsed, impact } = form;
   const deletion =
     record && cycles.length > 1
       ? ({
-          key: 'rotations',
-          id: record.id,
+          action: removeItem('rotations', record.id),
           noun: 'rotation',
           message: isFirstRotation
             ? 'Its days will have no schedule.'
@@ -84,7 +81,12 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
       : undefined;
 
   return (
-    <FormScreen form={form} deletion={deletion} {...screenProps}>
+    <FormScreen
+      form={form}
+      deletion={deletion}
+      hasOwnPreview={cycles.length === 0}
+      {...screenProps}
+    >
       <ChoiceField
         label="Your rotation"
         options={PRESET_OPTIONS}
@@ -110,7 +112,9 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
             : 'The first day of your first hitch on this rotation.'
         }
       />
-      {preview && <RotationPreview schedule={preview} startDate={parsed.startDate} />}
+      {parsed && impact && (
+        <RotationPreview schedule={impact.after.schedule} startDate={parsed.startDate} />
+      )}
       <FormTextField
         control={control}
         name="crewChangeTime"

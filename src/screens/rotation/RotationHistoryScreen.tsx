@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { isInRange } from '@/domain/dates';
 import { formatRotation } from '@/domain/schedule/labels';
 import { goBack, openRecord } from '@/hooks/navigation';
-import { useAppState } from '@/providers/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
 
 export function RotationHistoryScreen() {

@@ -1,16 +1,14 @@
-import { OccasionChanges } from '@/components/OccasionChanges';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { toDayNumber, type IsoDate } from '@/domain/dates';
-import { formatCount } from '@/domain/formatting';
 import { getHitchStatus } from '@/domain/schedule/hitchStatus';
 import { CREW_CHANGE_LABELS, formatDayCount } from '@/domain/schedule/labels';
+import { findLocationInterval } from '@/domain/schedule/locationIntervals';
 import type { Schedule } from '@/domain/schedule/schedule';
-import { findStretch } from '@/domain/schedule/stretches';
-import { useAppState } from '@/providers/AppProvider';
-import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
+import { selectFormatters, selectToday } from '@/store/selectors';
 
-/** Shows what Home would say under `schedule`, and what it would change. */
+/** Shows what Home would say under `schedule`. */
 export function RotationPreview({
   schedule,
   startDate,
@@ -18,11 +16,10 @@ export function RotationPreview({
   schedule: Schedule;
   startDate: IsoDate;
 }) {
-  const currentSchedule = useAppState(selectSchedule);
   const { formatNearDate, formatRange } = useAppState(selectFormatters);
   const status = getHitchStatus(schedule, useAppState(selectToday));
-  if (!status) return null;
-  const hitch = findStretch(schedule, toDayNumber(startDate));
+  if (!status || status.crewChangeDay === null) return null;
+  const hitch = findLocationInterval(schedule, toDayNumber(startDate));
   return (
     <Card aria-live="polite">
       <Text size="overline" color="positive">
@@ -34,16 +31,8 @@ export function RotationPreview({
       <Text color="secondary">
         {CREW_CHANGE_LABELS[status.location]}: {formatNearDate(status.crewChangeDay)}
       </Text>
-      {hitch && hitch.from >= status.crewChangeDay && (
+      {hitch?.location === 'aboard' && hitch.from >= status.crewChangeDay && (
         <Text color="secondary">Aboard {formatRange(hitch)}</Text>
-      )}
-      {currentSchedule.cycles.length > 0 && (
-        <OccasionChanges before={currentSchedule} after={schedule} />
-      )}
-      {schedule.flagged.length > 0 && (
-        <Text size="small" color="warning">
-          {formatCount(schedule.flagged.length, 'logged day')} would need review.
-        </Text>
       )}
     </Card>
   );

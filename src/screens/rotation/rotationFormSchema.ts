@@ -1,13 +1,13 @@
 import { z } from 'zod/v3';
 
 import { allowBlank, type FieldSchemas } from '@/domain/input/fieldSchemas';
-import { rotationSchema } from '@/domain/records/schedule';
+import { segmentSchema } from '@/domain/records/schedule';
 
 export function createRotationFormSchema(fields: FieldSchemas) {
   return z
     .object({
-      daysOn: fields.integer.pipe(rotationSchema.shape.daysOn),
-      daysOff: fields.integer.pipe(rotationSchema.shape.daysOff),
+      daysOn: fields.integer.pipe(segmentSchema.shape.daysOn),
+      daysOff: fields.integer.pipe(segmentSchema.shape.daysOff),
       startDate: fields.date,
       crewChangeTime: allowBlank(fields.time),
       effectiveFrom: allowBlank(fields.date),

@@ -1,13 +1,15 @@
 import DownloadIcon from 'lucide-react-native/icons/download';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
 import UploadIcon from 'lucide-react-native/icons/upload';
 
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { getLocalDay } from '@/domain/timeZones';
-import { useBackupExport, useBackupRestore } from '@/hooks/useBackup';
-import { useAppState, useAppStore } from '@/providers/AppProvider';
+import { useBackupExport } from '@/hooks/useBackupExport';
+import { useBackupRestore } from '@/hooks/useBackupRestore';
+import { useAppState, useAppStore } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
 export function BackupSection() {
@@ -15,8 +17,9 @@ export function BackupSection() {
   const lastExportAt = useAppState((state) => state.records.settings.lastExportAt);
   const timeZone = useAppState((state) => state.timeZone);
   const { formatDate } = useAppState(selectFormatters);
-  const { exportBackup, exportRawData } = useBackupExport();
-  const restoreBackup = useBackupRestore();
+  const { exportBackup, exportStoredData } = useBackupExport();
+  const hasRestorePoint = useAppState((state) => state.restorePoint !== undefined);
+  const { restoreBackup, undoRestore } = useBackupRestore();
   const exportStatus = lastExportAt
     ? `Last export: ${formatDate(getLocalDay(Date.parse(lastExportAt), timeZone))}`
     : 'Not exported yet';
@@ -39,6 +42,15 @@ export function BackupSection() {
           subtitle="Replaces what is on this device"
           onPress={() => restoreBackup()}
         />
+        {hasRestorePoint && (
+          <ListRow
+            isCommand
+            icon={UndoIcon}
+            title="Undo last restore"
+            subtitle="Brings back what it replaced"
+            onPress={undoRestore}
+          />
+        )}
         {store.hasQuarantinedValues() && (
           <ListRow
             isCommand
@@ -46,7 +58,7 @@ export function BackupSection() {
             tone="warning"
             title="Export damaged data"
             subtitle="Set aside during a recovery"
-            onPress={exportRawData}
+            onPress={exportStoredData}
           />
         )}
       </RowGroup>

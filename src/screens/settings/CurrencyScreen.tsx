@@ -5,8 +5,8 @@ import { FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { ChoiceField } from '@/components/ui/Chip';
-import { useAppState } from '@/providers/AppProvider';
-import { setCurrency } from '@/store/actions/settings';
+import { updateSettings } from '@/store/actions/settings';
+import { useAppState } from '@/store/AppProvider';
 import { selectCurrency } from '@/store/selectors';
 
 const COMMON_CURRENCIES = ['USD', 'CAD', 'EUR', 'GBP', 'AUD', 'MXN'];
@@ -28,7 +28,7 @@ export function CurrencyScreen() {
     createSchema,
     defaultValues: { currency: useAppState(selectCurrency) },
     parentPath: '/settings',
-    buildAction: ({ currency }) => setCurrency(currency),
+    buildAction: updateSettings,
   });
   const options = [...new Set([deviceCurrency, ...COMMON_CURRENCIES])].map((code) => ({
     value: code,

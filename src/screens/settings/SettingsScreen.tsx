@@ -16,8 +16,8 @@ import { findInterval } from '@/domain/timeline';
 import { goBack, resetToHome } from '@/hooks/navigation';
 import { useDispatch } from '@/hooks/useDispatch';
 import { APP_VERSION } from '@/lib/version';
-import { useAppState, useAppStore } from '@/providers/AppProvider';
 import { updateSettings } from '@/store/actions/settings';
+import { useAppState, useAppStore } from '@/store/AppProvider';
 import {
   selectCurrency,
   selectFirstWeekday,

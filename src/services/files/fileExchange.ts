@@ -26,6 +26,8 @@ export interface PickedFile {
 
 /** The only route by which data enters or leaves the app. Sharing also resolves on cancel. */
 export interface FileExchange {
+  /** Resolves to true once the file has left the app, or to false if the user cancels. */
+  saveFile(file: TextFile): Promise<boolean>;
   shareFile(file: TextFile): Promise<void>;
   sharePdf(document: PdfDocument): Promise<void>;
   shareText(text: string): Promise<'shared' | 'copied'>;

@@ -2,9 +2,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
-import { FILE_TYPES, type FileExchange } from './fileExchange';
+import { FILE_TYPES, type FileExchange, type TextFile } from './fileExchange';
+import { StorageError } from '../storage/repository';
 
 const EXPORT_DIRECTORY = 'exports';
 /** expo-print and expo-document-picker write to cache directories of their own. */
@@ -14,18 +15,51 @@ const PAPER_SIZES = { letter: { width: 612, height: 792 }, a4: { width: 595, hei
 /** In points. iOS takes margins from this option; Android takes them from the `@page` rule. */
 const PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
+/** In UTF-8, per UTF-16 code unit. */
+const MAX_BYTES_PER_CHARACTER = 3;
+
 function getExportFile(name: string): File {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
   directory.create({ idempotent: true });
   return new File(directory, name);
 }
 
-export const deviceFiles: FileExchange = {
-  async shareFile({ baseName, extension, content }) {
+/** Throws a StorageError if the write fails for lack of space. */
+function writeExportFile({ baseName, extension, content }: TextFile): File {
+  try {
     const file = getExportFile(`${baseName}.${extension}`);
     file.create({ overwrite: true });
     file.write(content);
-    await shareAsync(file.uri, FILE_TYPES[extension]);
+    return file;
+  } catch (error) {
+    throw Paths.availableDiskSpace < content.length * MAX_BYTES_PER_CHARACTER
+      ? new StorageError(error)
+      : error;
+  }
+}
+
+/** Android's share sheet does not report a cancel, so the file goes to a directory of the user's. */
+async function saveToDirectory({ baseName, extension, content }: TextFile): Promise<boolean> {
+  try {
+    const directory = await Directory.pickDirectoryAsync();
+    directory.createFile(`${baseName}.${extension}`, FILE_TYPES[extension].mimeType).write(content);
+    return true;
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED')
+      return false;
+    throw error;
+  }
+}
+
+export const deviceFiles: FileExchange = {
+  async saveFile(file) {
+    if (Platform.OS === 'android') return saveToDirectory(file);
+    const { action } = await Share.share({ url: writeExportFile(file).uri });
+    return action === Share.sharedAction;
+  },
+
+  async shareFile(file) {
+    await shareAsync(writeExportFile(file).uri, FILE_TYPES[file.extension]);
   },
 
   async sharePdf({ baseName, content, paperSize }) {

@@ -1,18 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { FILE_TYPES, type FileExchange } from './fileExchange';
+import { FILE_TYPES, type FileExchange, type TextFile } from './fileExchange';
 
 const objectUrls: string[] = [];
 let printFrame: HTMLIFrameElement | undefined;
 
+async function downloadFile({ baseName, extension, content }: TextFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: FILE_TYPES[extension].mimeType }));
+  link.download = `${baseName}.${extension}`;
+  link.click();
+  objectUrls.push(link.href);
+}
+
 export const deviceFiles: FileExchange = {
-  async shareFile({ baseName, extension, content }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([content], { type: FILE_TYPES[extension].mimeType }));
-    link.download = `${baseName}.${extension}`;
-    link.click();
-    objectUrls.push(link.href);
-  },
+  /** A browser does not report whether a download completes. */
+  saveFile: (file) => downloadFile(file).then(() => true),
+  shareFile: downloadFile,
 
   /** Prints from an iframe, because expo-print ignores its `html` option in a browser. */
   async sharePdf({ content }) {

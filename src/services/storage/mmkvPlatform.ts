@@ -10,6 +10,10 @@ export function assertPersistent(): void {}
 export function eraseStore(store: MMKV): void {
   const fillerLength = Math.max(store.byteSize, MAX_PAGE_BYTES);
   store.clearAll();
-  store.set('filler', '0'.repeat(fillerLength));
+  try {
+    store.set('filler', '0'.repeat(fillerLength));
+  } catch {
+    // A full disk refuses the filler, which must not keep the other store from being cleared.
+  }
   store.clearAll();
 }

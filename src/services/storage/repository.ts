@@ -11,3 +11,15 @@ export interface RepositoryPair {
   primary: Repository;
   mirror: Repository;
 }
+
+/** A write that a repository refused. `cause` is the repository's own error. */
+export class StorageError extends Error {
+  /** True if the cause is a browser's limit on localStorage. */
+  readonly isQuotaExceeded: boolean;
+
+  constructor(cause: unknown) {
+    super('Failed to write to a repository.', { cause });
+    this.name = 'StorageError';
+    this.isQuotaExceeded = cause instanceof Error && cause.name === 'QuotaExceededError';
+  }
+}

@@ -1,29 +1,36 @@
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
-import type { Adjustment, Assignment, Goal } from '@/domain/records/seaService';
+import type { Adjustment, Assignment, Goal, Vessel } from '@/domain/records/seaService';
+import type { Service } from '@/domain/records/service';
 
-import { upsertItem, type Draft, type RecordsAction } from './action';
+import { combineActions, saveItem, type Draft, type RecordsAction } from './action';
 
 export function saveAdjustment(draft: Draft<Adjustment>): RecordsAction {
-  return ({ adjustments }, { today, createId }) => {
-    assertDateAllowed(draft.date, today, 'date');
-    return { adjustments: upsertItem(adjustments, { ...draft, id: draft.id ?? createId() }) };
+  return (records, context) => {
+    assertDateAllowed(draft.date, context.today, 'date');
+    return saveItem('adjustments', draft)(records, context);
   };
 }
 
-export function saveAssignment(draft: Draft<Assignment>): RecordsAction {
-  return ({ assignments }, { today, createId }) => {
-    assertDateAllowed(draft.from, today, 'from');
-    const conflict = assignments.find(({ id, from }) => id !== draft.id && from === draft.from);
-    if (conflict) {
-      throw new ValidationError(`You already joined ${conflict.vesselName} on this date.`, 'from');
+type AssignmentDraft = Draft<Omit<Assignment, 'service'>> & { service: Omit<Service, 'vesselId'> };
+
+/** Saves an assignment together with its vessel. */
+export function saveAssignment(draft: AssignmentDraft, vessel: Draft<Vessel>): RecordsAction {
+  return (records, context) => {
+    assertDateAllowed(draft.from, context.today, 'from');
+    if (records.assignments.some(({ id, from }) => id !== draft.id && from === draft.from)) {
+      throw new ValidationError('You already joined a boat on this date.', 'from');
     }
-    return { assignments: upsertItem(assignments, { ...draft, id: draft.id ?? createId() }) };
+    const vesselId = vessel.id ?? context.createId();
+    return combineActions(
+      saveItem('vessels', { ...vessel, id: vesselId }),
+      saveItem('assignments', { ...draft, service: { ...draft.service, vesselId } }),
+    )(records, context);
   };
 }
 
 export function saveGoal(draft: Draft<Goal>): RecordsAction {
-  return ({ goals }, { today, createId }) => {
-    assertDateAllowed(draft.startDate, today, 'startDate');
-    return { goals: upsertItem(goals, { ...draft, id: draft.id ?? createId() }) };
+  return (records, context) => {
+    assertDateAllowed(draft.startDate, context.today, 'startDate');
+    return saveItem('goals', draft)(records, context);
   };
 }

@@ -1,156 +1,159 @@
-import { FORMAT_VERSION, type Records } from '@/domain/records';
-import type { RepositoryPair } from '@/services/storage/repository';
+import { FORMAT_VERSION, hasUserRecords, type Records } from '@/domain/records';
+import { StorageError, type RepositoryPair } from '@/services/storage/repository';
 
+import { addToQuarantine, readQuarantine } from './quarantine';
+import { serializeStoredData } from './restoreFile';
 import {
-  assembleRevision,
   createEmptyRevision,
   createNextRevision,
-  isSameSnapshot,
-  listManifests,
+  isStorageLocked,
+  listCorruptKeys,
+  listDamagedKeys,
+  resolveStoredState,
+  salvageCopies,
+  type StoredState,
+} from './revision';
+import {
+  listSnapshotKeys,
+  MANIFEST_KEY,
   readSnapshot,
-  SNAPSHOT_KEYS,
+  removeUnusedKeys,
+  RESTORE_POINT_KEY,
   writeSnapshot,
-  type Revision,
   type Snapshot,
 } from './snapshot';
 
-/** Holds the values that a repair replaced, as one JSON array `[key, value]` per line. */
-const QUARANTINE_KEY = 'quarantine';
-
-export type StorageStatus = 'ok' | 'recovered' | 'unreadable' | 'newerFormat';
-
-export function isStorageLocked(status: StorageStatus): boolean {
-  return status === 'unreadable' || status === 'newerFormat';
-}
-
-interface StoredState {
-  status: StorageStatus;
-  revision: Revision;
-}
-
-function resolveStoredState(copies: Snapshot[]): StoredState {
-  const manifests = listManifests(copies);
-  const emptyRevision = createEmptyRevision(manifests[0]?.revision ?? 0);
-  if (copies.every((copy) => isSameSnapshot(copy, {}))) {
-    return { status: 'ok', revision: emptyRevision };
-  }
-  if (manifests.length > 0 && manifests.every(({ version }) => version > FORMAT_VERSION)) {
-    return { status: 'newerFormat', revision: emptyRevision };
-  }
-  for (const manifest of manifests) {
-    // Falling back from a damaged revision to revision 0 would present it as a fresh install.
-    const isFallbackToEmpty = manifest.revision === 0 && emptyRevision.manifest.revision > 0;
-    if (isFallbackToEmpty || manifest.version !== FORMAT_VERSION) continue;
-    const revision = assembleRevision(manifest, copies);
-    if (!revision) continue;
-    const isIntact = copies.every((copy) => isSameSnapshot(copy, revision.snapshot));
-    return { status: isIntact ? 'ok' : 'recovered', revision };
-  }
-  return { status: 'unreadable', revision: emptyRevision };
-}
-
 /**
  * Stores the records in two repositories. A save completes in `primary` before it starts in
- * `mirror`, so an interruption at any step leaves either the old or the new revision complete.
+ * `mirror`, and removes old keys last, so an interruption leaves the old or the new revision whole.
  */
 export function createRecordStorage({ primary, mirror }: RepositoryPair) {
-  let state = readState();
-  /** True while the repositories hold values that the current revision does not account for. */
-  let hasDamagedValues = state.status !== 'ok';
+  const repositories = [mirror, primary];
+  let state: StoredState;
+
+  /** Returns null if a repository cannot be read. */
+  function readCopies(): Snapshot[] | null {
+    try {
+      return [primary, mirror].map(readSnapshot);
+    } catch {
+      return null;
+    }
+  }
 
   function readState(): StoredState {
-    try {
-      return resolveStoredState([primary, mirror].map(readSnapshot));
-    } catch {
-      return { status: 'unreadable', revision: createEmptyRevision(0) };
-    }
+    const copies = readCopies();
+    return copies
+      ? resolveStoredState(copies)
+      : { status: 'unreadable', revision: createEmptyRevision(0) };
   }
 
-  function quarantineDamagedValues(): void {
-    const lines = new Set(primary.get(QUARANTINE_KEY)?.split('\n'));
-    for (const copy of [primary, mirror].map(readSnapshot)) {
-      for (const key of SNAPSHOT_KEYS) {
-        const isDamaged = copy[key] !== undefined && copy[key] !== state.revision.snapshot[key];
-        if (isDamaged) lines.add(JSON.stringify([key, copy[key]]));
-      }
-    }
-    if (lines.size > 0) primary.put(QUARANTINE_KEY, [...lines].join('\n'));
-    hasDamagedValues = false;
-  }
-
-  /** Makes both repositories hold the current revision. Locked storage has none to write. */
+  /** Makes both repositories hold the current revision and nothing else. Locked storage has none. */
   function repairCopies(): void {
-    if (hasDamagedValues) quarantineDamagedValues();
     if (isStorageLocked(state.status)) return;
-    writeSnapshot(mirror, state.revision.snapshot);
-    writeSnapshot(primary, state.revision.snapshot);
-  }
-
-  function tryRepairCopies(): void {
-    try {
-      repairCopies();
-    } catch {
-      // The next save repeats the repair, and fails if it is still impossible.
+    const { snapshot } = state.revision;
+    for (const repository of repositories) writeSnapshot(repository, snapshot);
+    for (const repository of repositories) {
+      removeUnusedKeys(repository, snapshot, listSnapshotKeys(repository));
     }
   }
 
-  /** Throws only if the previous revision is still the stored one. */
-  function saveChanges(changes: Partial<Records>): void {
-    const next = createNextRevision(state.revision, changes);
+  /** Runs a write whose failure loses nothing, because the next save repeats it. */
+  function attemptWrite(write: () => void): void {
+    try {
+      write();
+    } catch {
+      // The next save reports the failure if it persists.
+    }
+  }
+
+  /** Throws a StorageError only if the previous revision is still the stored one. */
+  function commitRevision(records: Records, restorePoint: string | undefined): void {
+    const next = createNextRevision(state.revision, records, restorePoint);
     try {
       repairCopies();
+      const oldKeys = [...new Set(repositories.flatMap(listSnapshotKeys))];
       writeSnapshot(primary, next.snapshot);
       writeSnapshot(mirror, next.snapshot);
+      for (const repository of repositories) {
+        attemptWrite(() => removeUnusedKeys(repository, next.snapshot, oldKeys));
+      }
     } catch (error) {
-      tryRepairCopies();
-      const isCommitted = readState().revision.snapshot.manifest === next.snapshot.manifest;
-      if (!isCommitted) throw error;
+      attemptWrite(repairCopies);
+      const storedManifest = readState().revision.snapshot[MANIFEST_KEY];
+      if (storedManifest !== next.snapshot[MANIFEST_KEY]) throw new StorageError(error);
     }
     state = { status: 'ok', revision: next };
   }
 
-  function eraseAll(): void {
-    const emptyRevision = createEmptyRevision(0);
-    // Clearing two repositories is not atomic, so the empty records are committed first.
-    hasDamagedValues = false;
-    saveChanges(emptyRevision.records);
-    primary.clearAll();
-    mirror.clearAll();
-    state = { status: 'ok', revision: emptyRevision };
+  function saveRecords(records: Records): void {
+    commitRevision(records, state.revision.snapshot[RESTORE_POINT_KEY]);
   }
 
+  function quarantineValues(listKeys: (copy: Snapshot) => string[]): void {
+    const entries = repositories.map(readSnapshot).flatMap((copy) =>
+      listKeys(copy)
+        .filter((key) => copy[key] !== undefined)
+        .map((key): [string, unknown] => [key, copy[key]]),
+    );
+    addToQuarantine(primary, entries);
+  }
+
+  /** Reads both repositories, repairs a damaged copy, and stores the result of any migration. */
   function reloadState(): void {
     state = readState();
-    hasDamagedValues = state.status !== 'ok';
-    if (state.status === 'recovered') tryRepairCopies();
+    const { status, revision } = state;
+    const isOutdated = revision.manifest.version < FORMAT_VERSION;
+    if (status === 'recovered' || isOutdated) {
+      quarantineValues((copy) => listDamagedKeys(revision, copy));
+    }
+    if (status === 'recovered') attemptWrite(repairCopies);
+    if (isOutdated) attemptWrite(() => saveRecords(revision.records));
+    state = { ...state, status };
   }
 
-  /** Reloads if both repositories agree on another revision, as after a save in another tab. */
-  function reloadIfStale(): void {
-    if (isStorageLocked(state.status)) return;
-    const manifest = primary.get('manifest');
-    const isUnwritten = manifest === undefined && state.revision.manifest.revision === 0;
-    const isCurrent = isUnwritten || manifest === state.revision.snapshot.manifest;
-    if (!isCurrent && manifest === mirror.get('manifest')) reloadState();
-  }
-
-  if (state.status === 'recovered') tryRepairCopies();
+  reloadState();
 
   return {
     getRecords: () => state.revision.records,
     getStatus: () => state.status,
-    saveChanges,
-    eraseAll,
+    getRestorePoint: () => state.revision.snapshot[RESTORE_POINT_KEY],
+    saveRecords,
     reloadState,
-    reloadIfStale,
-    hasQuarantinedValues: () => primary.get(QUARANTINE_KEY) !== undefined,
+
+    /** Reloads if both repositories agree on another revision, as after a save in another window. */
+    reloadIfStale(): void {
+      if (isStorageLocked(state.status)) return;
+      const manifest = primary.get(MANIFEST_KEY);
+      const isUnwritten = manifest === undefined && state.revision.manifest.revision === 0;
+      const isCurrent = isUnwritten || manifest === state.revision.snapshot[MANIFEST_KEY];
+      if (!isCurrent && manifest === mirror.get(MANIFEST_KEY)) reloadState();
+    },
+
+    /** Stores `records`, even over locked storage, and keeps what they replace as the restore point. */
+    replaceRecords(records: Records): void {
+      if (state.status === 'unreadable') quarantineValues(listCorruptKeys);
+      const hasContent = isStorageLocked(state.status) || hasUserRecords(state.revision.records);
+      commitRevision(
+        records,
+        hasContent ? serializeStoredData(readSnapshot(primary), readSnapshot(mirror)) : undefined,
+      );
+    },
+
+    /** Needs no free space. Until `primary` is cleared, it alone still holds every record. */
+    eraseAll(): void {
+      try {
+        for (const repository of repositories) repository.clearAll();
+      } catch (error) {
+        throw new StorageError(error);
+      } finally {
+        reloadState();
+      }
+    },
+
+    readIntactRecords: () => salvageCopies(readCopies() ?? []),
+    hasQuarantinedValues: () => readQuarantine(primary).length > 0,
     /** Serializes everything in both repositories, readable or not. */
-    dumpRawData: () =>
-      JSON.stringify({
-        format: 'hitchlight-raw-storage',
-        primary: readSnapshot(primary),
-        mirror: readSnapshot(mirror),
-        quarantine: primary.get(QUARANTINE_KEY)?.split('\n'),
-      }),
+    dumpStoredData: () =>
+      serializeStoredData(readSnapshot(primary), readSnapshot(mirror), readQuarantine(primary)),
   };
 }

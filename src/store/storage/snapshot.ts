@@ -1,111 +1,67 @@
-import { str as computeChecksum } from 'crc-32';
 import { z } from 'zod/v3';
 
-import {
-  createEmptyRecords,
-  FORMAT_VERSION,
-  RECORD_KEYS,
-  recordsSchema,
-  type RecordKey,
-  type Records,
-} from '@/domain/records';
+import { FORMATS } from '@/domain/migrations';
 import type { Repository } from '@/services/storage/repository';
 
-/** The manifest is last, because writing it commits the values before it. */
-export const SNAPSHOT_KEYS = [...RECORD_KEYS, 'manifest'] as const;
+/** Writing the manifest commits the values whose checksums it holds. */
+export const MANIFEST_KEY = 'manifest';
+/** Holds what the last restore replaced, as the text of a stored-data file. */
+export const RESTORE_POINT_KEY = 'restorePoint';
 
-/** The raw contents of a repository. A missing record key stands for that key's empty value. */
-export type Snapshot = Partial<Record<RecordKey | 'manifest', string>>;
+/** The raw contents of a repository, by storage key. A missing record key stands for an empty list. */
+export type Snapshot = Record<string, string | undefined>;
 
 const manifestSchema = z.object({
   version: z.number().int(),
   revision: z.number().int(),
+  /** By storage key. */
   checksums: z.record(z.string(), z.number().int().optional()),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
 
-/** One consistent state of the data, in both its parsed and its stored form. */
-export interface Revision {
-  manifest: Manifest;
-  snapshot: Snapshot;
-  records: Records;
+/** Each version has its own keys, so that a migration overwrites no old value. */
+export function getStorageKey(recordKey: string, version: number): string {
+  return version === 1 ? recordKey : `${recordKey}.v${version}`;
 }
 
-export function readSnapshot(repository: Repository): Snapshot {
-  return Object.fromEntries(SNAPSHOT_KEYS.map((key) => [key, repository.get(key)]));
-}
-
-/** Writes only the keys that differ, so it never disturbs a value that is already correct. */
-export function writeSnapshot(repository: Repository, snapshot: Snapshot): void {
-  for (const key of SNAPSHOT_KEYS) {
-    const value = snapshot[key];
-    if (repository.get(key) === value) continue;
-    if (value === undefined) repository.remove(key);
-    else repository.put(key, value);
-  }
-}
-
-export function isSameSnapshot(left: Snapshot, right: Snapshot): boolean {
-  return SNAPSHOT_KEYS.every((key) => left[key] === right[key]);
-}
-
-export function createEmptyRevision(revision: number): Revision {
-  const manifest = { version: FORMAT_VERSION, revision, checksums: {} };
-  return {
-    manifest,
-    snapshot: { manifest: JSON.stringify(manifest) },
-    records: createEmptyRecords(),
-  };
-}
-
-/** Omits null fields, which the schemas restore on read. Returns undefined for a null `value`. */
-function serializeValue(value: Records[RecordKey]): string | undefined {
-  return JSON.stringify(value, (_key, field: unknown) => field ?? undefined);
-}
-
-export function createNextRevision(base: Revision, changes: Partial<Records>): Revision {
-  const records = { ...base.records, ...changes };
-  const snapshot = { ...base.snapshot };
-  const checksums = { ...base.manifest.checksums };
-  for (const key of RECORD_KEYS) {
-    if (records[key] === base.records[key]) continue;
-    const text = serializeValue(records[key]);
-    snapshot[key] = text;
-    checksums[key] = text === undefined ? undefined : computeChecksum(text);
-  }
-  const manifest = { version: FORMAT_VERSION, revision: base.manifest.revision + 1, checksums };
-  return { manifest, records, snapshot: { ...snapshot, manifest: JSON.stringify(manifest) } };
-}
-
-function parseJson(text: string | undefined): unknown {
+export function parseJson(text: string | undefined): unknown {
   try {
-    return JSON.parse(text ?? '');
+    return text === undefined ? undefined : JSON.parse(text);
   } catch {
     return undefined;
   }
 }
 
-/** Returns the readable manifests of `copies`, highest revision first. */
-export function listManifests(copies: Snapshot[]): Manifest[] {
-  return copies
-    .flatMap((copy) => manifestSchema.safeParse(parseJson(copy.manifest)).data ?? [])
-    .sort((left, right) => right.revision - left.revision);
+export function parseManifest(text: string | undefined): Manifest | undefined {
+  return manifestSchema.safeParse(parseJson(text)).data;
 }
 
-/** Rebuilds the revision of `manifest`, taking each value from any copy that matches its checksum. */
-export function assembleRevision(manifest: Manifest, copies: Snapshot[]): Revision | null {
-  const snapshot: Snapshot = { manifest: JSON.stringify(manifest) };
-  const values: Record<string, unknown> = createEmptyRecords();
-  for (const [name, checksum] of Object.entries(manifest.checksums)) {
-    const key = RECORD_KEYS.find((recordKey) => recordKey === name);
-    if (!key) return null;
-    snapshot[key] = copies
-      .map((copy) => copy[key])
-      .find((text) => text !== undefined && computeChecksum(text) === checksum);
-    values[key] = parseJson(snapshot[key]);
-    if (values[key] === undefined) return null;
+/** Returns the keys of every known format, and those that a newer format's manifest names. */
+export function listSnapshotKeys(repository: Repository): string[] {
+  const formatKeys = FORMATS.flatMap(({ version, keyNames }) =>
+    Object.keys(keyNames).map((key) => getStorageKey(key, version)),
+  );
+  const manifestKeys = Object.keys(parseManifest(repository.get(MANIFEST_KEY))?.checksums ?? {});
+  return [...new Set([...formatKeys, ...manifestKeys, RESTORE_POINT_KEY, MANIFEST_KEY])];
+}
+
+export function readSnapshot(repository: Repository): Snapshot {
+  const entries = listSnapshotKeys(repository).map((key) => [key, repository.get(key)]);
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+}
+
+/** Writes the values that differ, and the manifest last. It removes no key. */
+export function writeSnapshot(repository: Repository, snapshot: Snapshot): void {
+  const { [MANIFEST_KEY]: manifest, ...values } = snapshot;
+  for (const [key, value] of Object.entries({ ...values, [MANIFEST_KEY]: manifest })) {
+    if (value !== undefined && repository.get(key) !== value) repository.put(key, value);
   }
-  const records = recordsSchema.safeParse(values).data;
-  return records ? { manifest, snapshot, records } : null;
+}
+
+/** Removes each of `keys` that `snapshot` does not hold. */
+export function removeUnusedKeys(repository: Repository, snapshot: Snapshot, keys: string[]): void {
+  for (const key of keys) {
+    if (snapshot[key] === undefined && repository.get(key) !== undefined) repository.remove(key);
+  }
 }

@@ -21,7 +21,7 @@ test('the two repositories are separate MMKV files', () => {
 
 test('each record type is JSON under its own key', () => {
   const { repositories, primaryStore } = createAdapter();
-  createRecordStorage(repositories).saveChanges(buildRecords());
+  createRecordStorage(repositories).saveRecords(buildRecords());
   expect(JSON.parse(primaryStore.getString('rotations'))).toMatchObject([{ daysOn: 28 }]);
 });
 

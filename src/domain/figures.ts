@@ -1,0 +1,51 @@
+import { memoizeLast } from '@/lib/memoize';
+
+import type { Conflict } from './conflicts';
+import { createPayLedger, type PayLedger } from './pay/ledger';
+import type { CollectionKey, Records } from './records';
+import { buildSchedule } from './schedule/buildSchedule';
+import type { Schedule } from './schedule/schedule';
+import { buildServiceLog, type ServiceLog } from './seaService/serviceLog';
+
+/** Everything that is derived from one state of the records. */
+export interface Figures {
+  records: Records;
+  schedule: Schedule;
+  ledger: PayLedger;
+  serviceLog: ServiceLog;
+  /** Returns the review list. */
+  listConflicts(): Conflict[];
+}
+
+const SCHEDULE_KEYS = ['jobs', 'rotations', 'shifts', 'events'] as const;
+export const SERVICE_KEYS = ['jobs', 'vessels', 'assignments', 'adjustments', 'letters'] as const;
+export const PAY_KEYS = [
+  'jobs',
+  'payCalendars',
+  'payTerms',
+  'deductions',
+  'withholdings',
+  'extraPay',
+  'stubs',
+] as const;
+
+export function hasSameCollections(left: Records, right: Records, keys: readonly CollectionKey[]) {
+  return keys.every((key) => left[key] === right[key]);
+}
+
+/** Derives the figures of `records`, reusing each part of `base` whose inputs are identical. */
+export function deriveFigures(records: Records, base?: Figures): Figures {
+  const findReusable = (keys: readonly CollectionKey[]) =>
+    base && hasSameCollections(records, base.records, [...SCHEDULE_KEYS, ...keys]) ? base : null;
+  const schedule = findReusable([])?.schedule ?? buildSchedule(records);
+  const ledger = findReusable(PAY_KEYS)?.ledger ?? createPayLedger(records, schedule);
+  const serviceLog = findReusable(SERVICE_KEYS)?.serviceLog ?? buildServiceLog(schedule, records);
+  return createFigures({ records, schedule, ledger, serviceLog });
+}
+
+/** Is separate from `deriveFigures`, so that its closure does not retain `base`. */
+function createFigures(parts: Omit<Figures, 'listConflicts'>): Figures {
+  const { schedule, ledger } = parts;
+  const listConflicts = memoizeLast(() => [...schedule.conflicts, ...ledger.listConflicts()]);
+  return { ...parts, listConflicts };
+}

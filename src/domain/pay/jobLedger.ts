@@ -1,0 +1,127 @@
+import { memoizeByKey } from '@/lib/memoize';
+import { countLeadingItems } from '@/lib/sorting';
+
+import type { Conflict } from '../conflicts';
+import { getYearRange, toDayNumber, type DayNumber, type DayRange } from '../dates';
+import type { Records } from '../records';
+import type { Schedule } from '../schedule/schedule';
+import { buildHistory, findInterval } from '../timeline';
+import {
+  findCheckPeriod,
+  getPaydayRange,
+  listCheckPeriods,
+  type CalendarInterval,
+} from './checkPeriods';
+import { buildDeductionRules, chargeDeductions, type DeductionBalance } from './deductions';
+import { calculateEarnings } from './earnings';
+import { toCents } from './money';
+import { createPaycheck, settleCheck, type Paycheck } from './paycheck';
+import { createIncomeTaxRule, getTaxTable } from './taxes';
+import { buildTermsTimeline } from './terms';
+
+export type JobPayRecords = Pick<
+  Records,
+  'payTerms' | 'deductions' | 'withholdings' | 'extraPay' | 'stubs'
+>;
+export type JobLedger = ReturnType<typeof createJobLedger>;
+
+const NO_CHECK_REASON = 'No check of its job covers this date.';
+
+function indexByDay<Item>(items: Item[], getDate: (item: Item) => string) {
+  return items
+    .map((record) => ({ record, day: toDayNumber(getDate(record)) }))
+    .sort((left, right) => left.day - right.day);
+}
+
+/** `entries` must be in order of `day`. */
+function sliceByRange<Entry extends { day: DayNumber }>(entries: Entry[], range: DayRange) {
+  return entries.slice(
+    countLeadingItems(entries, ({ day }) => day < range.from),
+    countLeadingItems(entries, ({ day }) => day <= range.to),
+  );
+}
+
+/**
+ * Computes one job's checks on demand. Of the years before a requested one, it keeps only the
+ * balances. `calendars` must be empty if `records` has no terms.
+ */
+export function createJobLedger(
+  calendars: CalendarInterval[],
+  records: JobPayRecords,
+  schedule: Schedule,
+) {
+  const paydayRange = getPaydayRange(calendars);
+  const termsTimeline = buildTermsTimeline(records.payTerms);
+  const deductionRules = buildDeductionRules(records.deductions);
+  const withholdings = buildHistory(records.withholdings);
+  const getIncomeTaxRule = memoizeByKey(createIncomeTaxRule);
+  const extras = indexByDay(records.extraPay, ({ date }) => date);
+  const stubs = indexByDay(records.stubs, ({ periodEnd }) => periodEnd);
+
+  function listExtraLines(period: DayRange) {
+    return sliceByRange(extras, period).map(({ day, record: { id, label, taxed, amount } }) => ({
+      id,
+      label,
+      taxed,
+      day,
+      amount: toCents(amount),
+    }));
+  }
+
+  function settleYear(year: number) {
+    const taxTable = getTaxTable(year);
+    let balances = getOpeningBalances(year);
+    let earlierWages = 0;
+    return listCheckPeriods(calendars, getYearRange(year)).map((period) => {
+      const { payday } = period;
+      const earnings = calculateEarnings(period, schedule, termsTimeline, listExtraLines(period));
+      const deductionLines = chargeDeductions(deductionRules, balances, earnings.gross, payday);
+      const withholding = findInterval(withholdings, payday)?.item;
+      const incomeTaxRule = withholding && getIncomeTaxRule(withholding);
+      const check = { period, earnings, deductionLines, incomeTaxRule, taxTable, earlierWages };
+      const settlement = settleCheck(check);
+      balances = deductionLines;
+      earlierWages += settlement.wages;
+      return { check, settlement };
+    });
+  }
+
+  const getOpeningBalances = memoizeByKey((year: number): DeductionBalance[] => {
+    if (deductionRules.length === 0 || getYearRange(year).from <= paydayRange.from) return [];
+    const closingLines = settleYear(year - 1).at(-1)?.check.deductionLines;
+    if (!closingLines) return getOpeningBalances(year - 1);
+    return closingLines.map(({ carriedOut }) => ({ carriedOut, chargedThisYear: 0 }));
+  });
+
+  function listChecksOfYear(year: number): Paycheck[] {
+    const { from, to } = getYearRange(year);
+    if (to < paydayRange.from || from > paydayRange.to) return [];
+    return settleYear(year).map(({ check, settlement }) =>
+      createPaycheck(check, settlement, sliceByRange(stubs, check.period).at(-1)?.record ?? null),
+    );
+  }
+
+  function findStubConflict(day: DayNumber, nextStubDay = Infinity): string | null {
+    const period = findCheckPeriod(calendars, day);
+    if (!period) return NO_CHECK_REASON;
+    return nextStubDay <= period.to ? 'Its check has a later stub, which counts instead.' : null;
+  }
+
+  function listConflicts(): Conflict[] {
+    const conflicts: Conflict[] = extras
+      .filter(({ day }) => !findInterval(calendars, day))
+      .map(({ record, day }) => ({
+        key: 'extraPay',
+        record,
+        days: [day],
+        reason: NO_CHECK_REASON,
+      }));
+    stubs.forEach(({ record, day }, index) => {
+      const reason = findStubConflict(day, stubs[index + 1]?.day);
+      if (reason) conflicts.push({ key: 'stubs', record, days: [day], reason });
+    });
+    return conflicts;
+  }
+
+  return { listChecksOfYear, listConflicts };
+}

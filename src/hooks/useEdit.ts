@@ -1,0 +1,77 @@
+import { useConfirmation, type ConfirmationRequest } from '@/components/ui/ConfirmationProvider';
+import { showErrorToast, showToast, type ToastAction } from '@/components/ui/Toast';
+import { describePastChanges, movesPast } from '@/domain/editing/pastChanges';
+import { formatCount } from '@/domain/formatting';
+import type { RecordsAction } from '@/store/actions/action';
+import { useAppStore } from '@/store/AppProvider';
+import type { AppStore } from '@/store/appStore';
+import { selectFormatters } from '@/store/selectors';
+
+import { useDispatch } from './useDispatch';
+import { useErrorMessage } from './useErrorMessage';
+
+export interface EditOptions {
+  /** The toast that offers Undo. */
+  message?: string;
+  /** True if the action logs what happened, which needs only its preview even if it is in the past. */
+  isLog?: boolean;
+  /** A question to ask in any case. What the action moves in the past is added to its message. */
+  confirmation?: ConfirmationRequest | null;
+}
+
+const CORRECTION_CONFIRMATION: ConfirmationRequest = {
+  title: 'Change the past?',
+  message: '',
+  confirmLabel: 'Change',
+};
+
+function buildConfirmation(store: AppStore, action: RecordsAction, options: EditOptions) {
+  if (options.isLog && !options.confirmation) return null;
+  const impact = store.previewAction(action);
+  const request = options.confirmation ?? (movesPast(impact) ? CORRECTION_CONFIRMATION : null);
+  if (!request) return null;
+  const phrases = describePastChanges(impact, selectFormatters(store.getState()));
+  const conflictCount = impact.newConflicts.length;
+  const sentences = [
+    request.message,
+    phrases.length > 0 && `This changes ${phrases.join('; ')}.`,
+    conflictCount > 0 && `${formatCount(conflictCount, 'record')} will need review.`,
+  ];
+  return { ...request, message: sentences.filter(Boolean).join(' ') };
+}
+
+/** The one path of every change to a record: it confirms what moves in the past, and offers Undo. */
+export function useEdit() {
+  const store = useAppStore();
+  const requestConfirmation = useConfirmation();
+  const tryDispatch = useDispatch();
+  const explainError = useErrorMessage();
+
+  /** Resolves to the Undo button, or to null if the user declines. Rejects if the save fails. */
+  async function commitEdit(
+    action: RecordsAction,
+    options: EditOptions = {},
+  ): Promise<ToastAction | null> {
+    const records = store.readStoredRecords();
+    const request = buildConfirmation(store, action, options);
+    if (request) {
+      if (!(await requestConfirmation(request))) return null;
+      // The answer applies only to the records that the question described.
+      if (store.readStoredRecords() !== records) return commitEdit(action, options);
+    }
+    const undoAction = store.dispatch(action);
+    const undoButton = { label: 'Undo', onPress: () => tryDispatch(undoAction) };
+    showToast({ message: options.message ?? 'Saved.', actions: [undoButton] });
+    return undoButton;
+  }
+
+  /** Like `commitEdit`, but shows a failure as a toast and resolves to null. */
+  function tryEdit(action: RecordsAction, options?: EditOptions): Promise<ToastAction | null> {
+    return commitEdit(action, options).catch((error: unknown) => {
+      showErrorToast(explainError(error));
+      return null;
+    });
+  }
+
+  return { commitEdit, tryEdit };
+}

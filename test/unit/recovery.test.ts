@@ -1,0 +1,120 @@
+import { summarizeRestore } from '@/domain/editing/restoreSummary';
+import { COLLECTION_KEYS, COLLECTIONS } from '@/domain/records';
+import { saveCredential } from '@/store/actions/credentials';
+import { setDayNote } from '@/store/actions/notes';
+import { createAppStore } from '@/store/appStore';
+import { parseRestoreFile, parseRestorePoint } from '@/store/storage/restoreFile';
+
+import backupV2 from '../fixtures/backup-v2.json';
+import storedV1 from '../fixtures/stored-v1.json';
+import storedV2 from '../fixtures/stored-v2.json';
+import { buildBackup, buildCredential, buildRecords, US_FORMATTERS } from '../support/builders';
+import {
+  createServicesWithStorage,
+  createTestStore,
+  injectWriteFailures,
+} from '../support/testServices';
+
+const RECORDS = buildRecords(backupV2);
+
+function launchWith(entries) {
+  const services = createServicesWithStorage({ ...storedV2, ...entries });
+  return { services, store: createAppStore(services) };
+}
+
+function readRestorePoint(services) {
+  return parseRestorePoint(createAppStore(services).getState().restorePoint).records;
+}
+
+test('restoring an older backup is summarized by the renewal that it would undo', () => {
+  const backup = buildBackup({ credentials: [buildCredential()] });
+  const { store } = createTestStore(backup);
+  store.dispatch(saveCredential(buildCredential({ expiryDate: '2032-09-01' })));
+  const { records } = parseRestoreFile(JSON.stringify(backup));
+  expect(summarizeRestore(store.getState().records, records, US_FORMATTERS)).toEqual({
+    lines: ['Replaces TWIC card, expires Sep 1, 2032 with TWIC card, expires Sep 1, 2027'],
+    isCurrentNewer: true,
+  });
+});
+
+describe('the restore point', () => {
+  test('holds the replaced records after a save and a restart', () => {
+    const { store, services } = launchWith();
+    store.restoreRecords(buildRecords());
+    store.dispatch(setDayNote('2027-01-20', 'Fog'));
+    expect(readRestorePoint(services)).toEqual(RECORDS);
+  });
+
+  test('is replaced by the next restore', () => {
+    const { store, services } = launchWith();
+    store.restoreRecords(buildRecords());
+    store.restoreRecords(RECORDS);
+    expect(readRestorePoint(services)).toEqual(buildRecords());
+  });
+
+  test('is erased by delete all', async () => {
+    const { store, services } = launchWith();
+    store.restoreRecords(buildRecords());
+    await store.deleteAllData();
+    expect(createAppStore(services).getState().restorePoint).toBeUndefined();
+  });
+
+  test('does not lock the records if it is damaged', () => {
+    const { store, services } = launchWith();
+    store.restoreRecords(buildRecords());
+    for (const repository of Object.values(services.repositories))
+      repository.put('restorePoint', '{');
+    expect(createAppStore(services).getState().storageStatus).toBe('ok');
+  });
+
+  test('holds what was intact in unreadable storage', () => {
+    const { store, services } = launchWith({ 'notes.v2': 'damaged-value' });
+    store.restoreRecords(buildRecords());
+    expect(readRestorePoint(services)).toEqual({ ...RECORDS, notes: [] });
+  });
+
+  test('holds the values of a newer format', () => {
+    const manifest = JSON.stringify({ version: 3, revision: 9, checksums: { 'voyages.v3': 1 } });
+    const { store } = launchWith({ manifest, 'voyages.v3': 'newer-value' });
+    store.restoreRecords(buildRecords());
+    expect(store.getState().restorePoint).toContain('newer-value');
+  });
+});
+
+describe('with the same key damaged in both repositories', () => {
+  test('an action writes nothing', () => {
+    const { store, services } = launchWith({ 'notes.v2': 'damaged-value' });
+    const counter = injectWriteFailures(services, () => false);
+    expect(() => store.dispatch(setDayNote('2027-01-20', 'Fog'))).toThrow('unreadable');
+    expect(counter.writeCount).toBe(0);
+  });
+
+  test.each(COLLECTION_KEYS)('the stored-data file restores every list but %s', (key) => {
+    const { store } = launchWith({ [`${key}.v2`]: 'damaged-value' });
+    expect(parseRestoreFile(store.dumpStoredData())).toMatchObject({
+      records: { ...RECORDS, [key]: expect.any(Array) },
+      lostNames: [`${COLLECTIONS[key].noun}s`],
+    });
+  });
+
+  test('every record is intact if that key is the manifest', () => {
+    expect(launchWith({ manifest: '{' }).store.readIntactRecords().records).toEqual(RECORDS);
+  });
+
+  test('a restore keeps the damaged value for export', () => {
+    const { store, services } = launchWith({ 'notes.v2': 'damaged-value' });
+    store.restoreRecords(buildRecords());
+    expect(createAppStore(services).dumpStoredData()).toContain('damaged-value');
+  });
+});
+
+test('a stored-data file of version 1 restores what is intact', () => {
+  const copy = { ...storedV1, overrides: 'damaged-value' };
+  const fileText = JSON.stringify({
+    format: 'hitchlight-raw-storage',
+    primary: copy,
+    mirror: copy,
+  });
+  const { records, lostNames } = parseRestoreFile(fileText);
+  expect([records.credentials.length, lostNames]).toEqual([3, ['logged days']]);
+});
