@@ -36,7 +36,11 @@ const config: ExpoConfig = {
   version,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.hitchlight', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'app.hitchlight',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: 'app.hitchlight',
     allowBackup: false,
@@ -51,6 +55,8 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withLocalOnlyData',
     './plugins/withoutPushEntitlement',
+    // Built with Xcode 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-localization',

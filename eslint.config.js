@@ -27,6 +27,11 @@ const ZOD_INDEX = {
   regex: '^zod$',
   message: 'Import zod/v3: the version 4 entry bundles and evaluates all of its locales at launch.',
 };
+const NATIVE_PRESSABLE = {
+  name: 'react-native',
+  importNames: ['Pressable'],
+  message: 'Use components/ui/Pressable, which guards against double taps.',
+};
 const SHIPPED_CODE_BANS = [ZOD_INDEX, DEVELOPMENT_CODE, ADAPTERS, PACKAGE_INDEXES];
 
 const HERMES_GAPS = [
@@ -39,7 +44,10 @@ const CLOCK_READS = [
 ].map((selector) => ({ selector, message: 'Read the time from the Clock service.' }));
 
 function restrictImports(files, patterns) {
-  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns, paths: [NATIVE_PRESSABLE] }] },
+  };
 }
 
 module.exports = defineConfig([

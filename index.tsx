@@ -7,10 +7,12 @@ import { createSentryReporter } from '@/services/crashReports/sentryAdapter';
 import { createDeviceServices } from '@/services/deviceServicesAdapter';
 import { createNotificationScheduler } from '@/services/notifications/notificationsAdapter';
 
-const services = {
-  crashReporter: createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
-  notifications: createNotificationScheduler(),
-  ...createDeviceServices(),
-};
+const crashReporter = createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
 
-registerRootComponent(() => <AppRoot services={services} />);
+function createServices() {
+  return { ...createDeviceServices(), notifications: createNotificationScheduler() };
+}
+
+registerRootComponent(() => (
+  <AppRoot crashReporter={crashReporter} createServices={createServices} />
+));

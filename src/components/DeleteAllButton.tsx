@@ -1,16 +1,18 @@
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useAppStore } from '@/store/AppProvider';
 
 import { Button } from './ui/Button';
-import { Dialog } from './ui/Sheet';
+import { Dialog } from './ui/Dialog';
 import { TextField } from './ui/TextField';
 
 const CONFIRMATION_WORD = 'DELETE';
 
 function DeleteAllDialog({ onDeleted, onClose }: { onDeleted?(): void; onClose(): void }) {
   const store = useAppStore();
+  const explainError = useErrorMessage();
   const [typedWord, setTypedWord] = useState('');
   const [error, setError] = useState<string>();
 
@@ -21,8 +23,8 @@ function DeleteAllDialog({ onDeleted, onClose }: { onDeleted?(): void; onClose()
     }
     try {
       await store.deleteAllData();
-    } catch {
-      setError('Not everything could be deleted. Try again.');
+    } catch (cause) {
+      setError(explainError(cause, 'Not everything could be deleted.'));
       return;
     }
     onClose();

@@ -3,8 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmationProvider } from '@/components/ui/ConfirmationProvider';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost } from '@/components/ui/Toast';
 import { useAppState } from '@/store/AppProvider';
@@ -35,12 +37,15 @@ export function AppShell({ children }: { children: ReactNode }) {
 
   if (!areFontsReady) return null;
   return (
-    <KeyboardProvider>
-      <ThemeProvider scheme={scheme}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <ConfirmationProvider>{children}</ConfirmationProvider>
-        <ToastHost />
-      </ThemeProvider>
-    </KeyboardProvider>
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider scheme={scheme}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <ConfirmationProvider>{children}</ConfirmationProvider>
+          <ToastHost />
+          <DoubleTapGuard />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -1,14 +1,16 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { useNavigationState } from 'expo-router/react-navigation';
 import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import HouseIcon from 'lucide-react-native/icons/house';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import WalletIcon from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PausedWhenBlurred } from '@/components/PausedWhenBlurred';
 import type { IconComponent } from '@/components/ui/Icon';
 import { ContentColumn } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { PausableUpdates } from '@/store/AppProvider';
 
 const TABS: { name: string; label: string; icon: IconComponent }[] = [
   { name: 'index', label: 'Home', icon: HouseIcon },
@@ -17,10 +19,10 @@ const TABS: { name: string; label: string; icon: IconComponent }[] = [
   { name: 'pay', label: 'Pay', icon: WalletIcon },
 ];
 
-/** The four labels fill the dock of a 320-point screen at this size. */
+/** The four labels fill the tab bar of a 320-point screen at this size. */
 const MAX_LABEL_FONT_SIZE = 16;
 
-function Dock({ state, navigation, insets }: BottomTabBarProps) {
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const segments = TABS.map(({ name, label, icon }) => ({
     label,
     icon,
@@ -31,18 +33,31 @@ function Dock({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="navigation" className="bg-canvas" style={{ paddingBottom: insets.bottom }}>
       <ContentColumn className="py-2">
-        <SegmentedControl label="Main" segments={segments} maxFontSize={MAX_LABEL_FONT_SIZE} />
+        <SegmentedControl
+          label="Main"
+          kind="tabs"
+          segments={segments}
+          maxFontSize={MAX_LABEL_FONT_SIZE}
+        />
       </ContentColumn>
     </View>
   );
 }
 
+/** Keeps a hidden tab from redrawing. `freezeOnBlur` can leave the wrong tab showing after two quick taps. */
+function TabContent({ routeKey, children }: { routeKey: string; children: ReactNode }) {
+  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
+  return <PausableUpdates isPaused={!isSelected}>{children}</PausableUpdates>;
+}
+
 export function TabsLayout() {
   return (
     <Tabs
-      tabBar={(props) => <Dock {...props} />}
-      screenLayout={({ children }) => <PausedWhenBlurred>{children}</PausedWhenBlurred>}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ route, children }) => (
+        <TabContent routeKey={route.key}>{children}</TabContent>
+      )}
+      screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

@@ -1,5 +1,5 @@
-import { createContext, use, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import type { Services } from '@/services';
 
@@ -21,6 +21,26 @@ function useAppContext(): AppContextValue {
   const value = use(AppContext);
   if (!value) throw new Error('useAppContext requires an AppProvider.');
   return value;
+}
+
+/** While `isPaused`, store changes do not re-render `children`. They catch up before the next frame after it. */
+export function PausableUpdates({
+  isPaused,
+  children,
+}: {
+  isPaused: boolean;
+  children: ReactNode;
+}) {
+  const { services, store } = useAppContext();
+  const [relay] = useState(() => createStore(store.getState));
+  const [value] = useState(() => ({ services, store: { ...store, subscribe: relay.subscribe } }));
+  useLayoutEffect(() => {
+    if (isPaused) return;
+    const forwardState = () => relay.setState(store.getState(), true);
+    forwardState();
+    return store.subscribe(forwardState);
+  }, [isPaused, relay, store]);
+  return <AppContext value={value}>{children}</AppContext>;
 }
 
 export function useServices(): Services {

@@ -15,7 +15,7 @@ export function usePalette(): Palette {
 /** Defines the color variables. A modal needs its own scope, because it renders outside the root. */
 export function ThemeScope({ children }: { children: ReactNode }) {
   return (
-    <View className="flex-1" style={CSS_VARIABLES[use(ColorSchemeContext)]}>
+    <View className="flex-1 overflow-hidden" style={CSS_VARIABLES[use(ColorSchemeContext)]}>
       {children}
     </View>
   );

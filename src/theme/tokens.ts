@@ -4,7 +4,7 @@ const DARK_PALETTE = {
   canvas: '#000000',
   surface: '#0F0F12',
   raised: '#1C1C21',
-  hairline: '#26262C',
+  divider: '#26262C',
   outline: '#70707B',
   primary: '#F6F6F7',
   secondary: '#A3A3AD',
@@ -19,6 +19,8 @@ const DARK_PALETTE = {
   info: '#7DB2FF',
   'info-soft': '#10264A',
   scrim: '#000000B3',
+  pressed: '#FFFFFF29',
+  thumb: '#FFFFFF',
 };
 
 export type ColorName = keyof typeof DARK_PALETTE;
@@ -29,7 +31,7 @@ const LIGHT_PALETTE: Palette = {
   canvas: '#FFFFFF',
   surface: '#F6F6F9',
   raised: '#EAEAEF',
-  hairline: '#E0E0E7',
+  divider: '#E0E0E7',
   outline: '#80808B',
   primary: '#0E0E11',
   secondary: '#55555E',
@@ -44,6 +46,8 @@ const LIGHT_PALETTE: Palette = {
   info: '#1A4FC4',
   'info-soft': '#DAE7FE',
   scrim: '#00000080',
+  pressed: '#0000001F',
+  thumb: '#FFFFFF',
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };

@@ -111,5 +111,5 @@ test('the month’s numerals grow with 200% text at width 360', async ({ app, pa
   await app.restoreBackup(backupV2);
   await page.goto('/calendar');
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
-  await expect(page.getByTestId('day-2027-01-28')).toHaveCSS('font-size', /^25/);
+  await expect(page.getByTestId('day-2027-01-28').getByText('28')).toHaveCSS('font-size', /^25/);
 });

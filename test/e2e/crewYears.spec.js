@@ -8,18 +8,16 @@ test('a 28/14 captain, paid twice a month, has a late relief and a raise', async
 
   await test.step('sets up pay from a stub', async () => {
     await app.pressControl('Set up your pay');
-    await app.submitForm(
-      {
-        'Day rate': '$850',
-        Payday: '1/20/27',
-        'Last day that check covers': '1/15/27',
-        'The payday after that': '2/5/27',
-        'Last day the second check covers': '1/31/27',
-      },
-      ['Twice a month'],
-    );
+    await app.chooseOption('Checks come', 'Twice a month');
+    await app.submitForm({
+      'Day rate': '$850',
+      Payday: '1/20/27',
+      'Last day that check covers': '1/15/27',
+      'The payday after that': '2/5/27',
+      'Last day the second check covers': '1/31/27',
+    });
     await app.pressControl('Add deduction');
-    await app.pressControl('Federal withholding', 'radio');
+    await app.chooseOption('Common deductions', 'Federal withholding');
     await app.pressControl('Work it out from a stub');
     await app.fillFields({ 'Gross on the stub': '12,750.00', 'Amount taken out': '2,295' });
     await app.pressControl('Use this percentage');
@@ -118,7 +116,8 @@ test('a salaried 14/14 engineer sends the schedule home and moves to a new phone
 
   await test.step('completes the checklist’s first two steps', async () => {
     await app.pressControl('Add a credential');
-    await app.submitForm({ 'Expiry date': '2/1/2028' }, ['TWIC']);
+    await app.chooseOption('Type', 'TWIC');
+    await app.submitForm({ 'Expiry date': '2/1/2028' });
     await app.pressControl('Set up your pay');
     await app.submitForm(
       {

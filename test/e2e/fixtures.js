@@ -8,6 +8,13 @@ function createDriver(page) {
 
     pressControl: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),
 
+    /** Opens the list of the ChoiceField `label`, picks `option` and waits for the sheet to close. */
+    async chooseOption(label, option) {
+      await page.getByRole('button', { name: `${label}:` }).click();
+      await driver.pressControl(option, 'radio');
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+    },
+
     async fillFields(textByLabel) {
       for (const [name, text] of Object.entries(textByLabel)) {
         await page.getByRole('textbox', { name, exact: true }).fill(text);

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { buildCredential, buildRecords } from '../support/builders';
 import {
+  chooseOption,
   fillFields,
   pressControl,
   readStoredRecords,
@@ -17,9 +18,9 @@ async function fillNewCredential(expiryDate, lead, notificationState = {}) {
   Object.assign(services.notifications, { permission: 'undetermined' }, notificationState);
   await renderApp('/credentials', services);
   await pressControl('Add your first credential');
-  await pressControl('Medical', 'radio');
+  await chooseOption('Type', 'Medical');
   await fillFields({ 'Expiry date': expiryDate });
-  await pressControl(lead, 'radio');
+  await chooseOption('Remind me', lead);
   return services;
 }
 
@@ -112,7 +113,7 @@ test('a renewal sets new dates and keeps the other fields', async () => {
 
 test('an endorsement takes the MMC’s expiry in one tap', async () => {
   await renderWithRecords('/credential/new', { credentials: [buildCredential({ type: 'mmc' })] });
-  await pressControl('Tankerman', 'radio');
+  await chooseOption('Type', 'Tankerman');
   await pressControl(/^Same as MMC/);
   expect(screen.getByLabelText('Expiry date')).toHaveDisplayValue('Sep 1, 2027');
 });

@@ -12,6 +12,7 @@ import {
 } from '../support/builders';
 import {
   fillFields,
+  getTab,
   pressControl,
   readStoredRecords,
   renderApp,
@@ -158,6 +159,6 @@ describe('after a rendering error', () => {
   test('trying again returns to the app', async () => {
     locale.languageTag = 'en-US';
     await pressControl('Try again');
-    expect(screen.getByRole('tab', { name: 'Pay' })).toBeOnTheScreen();
+    expect(getTab('Pay')).toBeOnTheScreen();
   });
 });

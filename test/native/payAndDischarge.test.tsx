@@ -2,7 +2,9 @@ import { screen, within } from 'expo-router/testing-library';
 
 import { buildEvent, buildPayFields, buildPayTerms, buildRecords } from '../support/builders';
 import {
+  chooseOption,
   fillFields,
+  pressTab,
   pressControl,
   readStoredRecords,
   renderApp,
@@ -24,7 +26,7 @@ test('a deduction that exceeds the gross carries over', async () => {
   });
   await pressControl('Save');
   await pressControl('Add deduction');
-  await pressControl('Child support', 'radio');
+  await chooseOption('Common deductions', 'Child support');
   await fillFields({ Amount: '3,000' });
   await pressControl('Save');
   await pressControl('See my checks');
@@ -37,7 +39,7 @@ test('a ride-over raises the gross by the amount that its preview shows', async 
   await pressControl('Log ride-over');
   expect(screen.getByText('Adds $150.00')).toBeOnTheScreen();
   await pressControl('Save');
-  await pressControl('Pay', 'tab');
+  await pressTab('Pay');
   expect(getCheckAmount('2027-02-19', 'gross')).toHaveTextContent('$150.00');
 });
 

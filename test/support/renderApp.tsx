@@ -1,5 +1,5 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { AppState, Platform } from 'react-native';
 
 import { AppProvider } from '@/store/AppProvider';
 import { createRecordStorage } from '@/store/storage/recordStorage';
@@ -29,6 +29,24 @@ export function renderWithRecords(url, recordFields) {
 export async function pressControl(name, role = 'button') {
   await act(async () => void fireEvent.press(screen.getByRole(role, { name })));
   await advanceTime();
+}
+
+export function getTab(name) {
+  return within(screen.getByLabelText('Main')).getByRole(Platform.OS === 'ios' ? 'button' : 'tab', {
+    name,
+  });
+}
+
+export async function pressTab(name) {
+  await act(async () => void fireEvent.press(getTab(name)));
+  await advanceTime();
+}
+
+/** Opens the list of the ChoiceField `label`, picks `option` and waits for the sheet to close. */
+export async function chooseOption(label, option) {
+  await pressControl(new RegExp(`^${label}:`));
+  await pressControl(option, 'radio');
+  await advanceTime(300);
 }
 
 export async function fillFields(textByLabel) {

@@ -1,3 +1,6 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./nativeModal'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -62,10 +62,20 @@ test('iOS has no entitlements', () => {
 
 test('iOS excludes the store from backup before React Native starts', () => {
   expect(readGeneratedFile('ios/Hitchlight/AppDelegate.swift')).toMatch(
-    /didFinishLaunchingWithOptions.*"mmkv".*isExcludedFromBackup = true.*startReactNative/s,
+    /didFinishLaunchingWithOptions.*"mmkv".*isExcludedFromBackup = true.*ExpoReactNativeFactory\(/s,
   );
 });
 
 test('iOS has no app group, which would move the store', () => {
   expect(readGeneratedFile('ios/Hitchlight/Info.plist')).not.toContain('AppGroupIdentifier');
+});
+
+test('iOS uses the scene life cycle', () => {
+  expect(readGeneratedFile('ios/Hitchlight/Info.plist')).toContain('UIApplicationSceneManifest');
+});
+
+test('iOS declares no non-exempt encryption', () => {
+  expect(readGeneratedFile('ios/Hitchlight/Info.plist')).toMatch(
+    /ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/,
+  );
 });

@@ -128,3 +128,48 @@ test.each([
 ])('rejects the %s %j', (kind, text, message) =>
   expect(parseField(kind, text).error).toContain(message),
 );
+
+describe('input as mariners type it', () => {
+  const fields = createFieldSchemas(US_LOCALE, toDayNumber('2027-01-10'));
+  const getMessage = (schema, text) => schema.safeParse(text).error?.issues[0].message;
+
+  test.each([
+    ['2400', '00:00'],
+    ['0600 hours', '06:00'],
+    ['12 noon', '12:00'],
+    ['12:00 midnight', '00:00'],
+  ])('reads the time %s', (text, expected) => {
+    expect(fields.time.parse(text)).toBe(expected);
+  });
+
+  test.each(['Weds Jan 6 2027', 'Jan 6 ‘27', '6-Jan-27', 'Jan-6-27', '010627'])(
+    'reads the date %s',
+    (text) => {
+      expect(fields.date.parse(text)).toBe('2027-01-06');
+    },
+  );
+
+  test.each([
+    ['Jan 5-19', 'range of days'],
+    ['5–19 Jan', 'range of days'],
+    ['112027', 'more than one date'],
+  ])('rejects the ambiguous date %s', (text, message) => {
+    expect(getMessage(fields.date, text)).toContain(message);
+  });
+
+  test.each([
+    ['12/30', '2026-12-30'],
+    ['Jan 3', '2027-01-03'],
+    ['Sun Jan 3', '2027-01-03'],
+  ])('reads %s as the end of a range from 2026-12-28', (text, expected) => {
+    expect(fields.createEndDate('2026-12-28').parse(text)).toBe(expected);
+  });
+
+  test.each(['325/day', '$325 a day', '325 per day'])('reads the day rate %s', (text) => {
+    expect(fields.amountPer.day.parse(text)).toBe('325.00');
+  });
+
+  test('rejects an hourly amount as a day rate', () => {
+    expect(getMessage(fields.amountPer.day, '27/hr')).toBe('Enter the amount for one day.');
+  });
+});

@@ -9,6 +9,7 @@ import { MONTH_NAMES } from '@/registry/calendarNames';
 import { useAppState } from '@/store/AppProvider';
 import { selectToday } from '@/store/selectors';
 
+import { CalendarPager } from './CalendarPager';
 import { CalendarStepper } from './CalendarStepper';
 import { MonthCalendar } from './MonthCalendar';
 
@@ -32,6 +33,7 @@ function MonthChooser({
       <ChipRow>
         {MONTH_NAMES.map((name, index) => (
           <Chip
+            isWide
             key={name}
             label={`${name.slice(0, 3)} ${selectedYear}`}
             onPress={() => onSelect(createDay(selectedYear, index + 1, 1))}
@@ -52,7 +54,7 @@ function MonthChooser({
       />
       <ChipRow>
         {years.map((year) => (
-          <Chip key={year} label={String(year)} onPress={() => setSelectedYear(year)} />
+          <Chip isWide key={year} label={String(year)} onPress={() => setSelectedYear(year)} />
         ))}
       </ChipRow>
     </>
@@ -67,7 +69,7 @@ interface DatePickerProps {
 /** The month grid of a Sheet, with the hitch colors and a jump to any year. */
 export function DatePicker({ selectedDay, onSelectDay }: DatePickerProps) {
   const today = useAppState(selectToday);
-  const { width } = useScreenLayout();
+  const width = Math.min(useScreenLayout().width, SHEET_MAX_WIDTH) - 2 * SCREEN_PADDING;
   const [monthDay, setMonthDay] = useState(selectedDay ?? today);
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 
@@ -86,12 +88,20 @@ export function DatePicker({ selectedDay, onSelectDay }: DatePickerProps) {
         onChange={setMonthDay}
         labelAction={{ name: 'choose a year', onPress: () => setIsChoosingMonth(true) }}
       />
-      <MonthCalendar
-        monthDay={monthDay}
-        width={Math.min(width, SHEET_MAX_WIDTH) - 2 * SCREEN_PADDING}
-        hasFixedHeight
-        highlightedDay={selectedDay}
-        onSelectDay={onSelectDay}
+      <CalendarPager
+        unit="month"
+        day={monthDay}
+        width={width}
+        onChange={setMonthDay}
+        renderPeriod={(firstDay) => (
+          <MonthCalendar
+            monthDay={firstDay}
+            width={width}
+            hasFixedHeight
+            highlightedDay={selectedDay}
+            onSelectDay={onSelectDay}
+          />
+        )}
       />
     </>
   );

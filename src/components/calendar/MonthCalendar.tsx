@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { Pressable } from '@/components/ui/Pressable';
 import { CappedText } from '@/components/ui/Text';
 import { DAYS_PER_WEEK, toIsoDate, type DayNumber } from '@/domain/dates';
 import type { DayMark } from '@/domain/dayMarks';
@@ -48,14 +49,8 @@ function getCellMetrics(width: number, fontScale: number): CellMetrics & { fontS
 
 function createCellStyles({ width, height, radius, fontSize }: ReturnType<typeof getCellMetrics>) {
   return StyleSheet.create({
-    cell: {
-      width,
-      height,
-      fontSize,
-      lineHeight: 2 * radius,
-      paddingTop: TOP_INSET,
-      paddingBottom: MARK_ROW_HEIGHT,
-    },
+    cell: { width, height, paddingTop: TOP_INSET },
+    numeral: { fontSize, lineHeight: 2 * radius },
   });
 }
 
@@ -90,7 +85,7 @@ interface MonthCalendarProps {
   onSelectDay(day: DayNumber): void;
 }
 
-/** One SVG draws the month's shapes. Each day is a single Text node, which keeps a month turn fast. */
+/** One SVG draws the month's shapes, under a button for each day. */
 export function MonthCalendar({
   monthDay,
   width,
@@ -120,18 +115,23 @@ export function MonthCalendar({
       ...marks.filter((mark) => mark.day === day).map((mark) => mark.label),
     ];
     return (
-      <Text
+      <Pressable
         key={dayIndex}
         role="button"
         testID={`day-${toIsoDate(day)}`}
         aria-label={labelParts.join(', ')}
-        allowFontScaling={false}
         onPress={() => onSelectDay(day)}
-        className={`text-center font-semibold active:opacity-40 web:select-none ${status === 'none' ? 'text-secondary' : 'text-primary'}`}
+        className="rounded-control active:bg-pressed"
         style={styles.cell}
       >
-        {dayIndex + 1}
-      </Text>
+        <Text
+          allowFontScaling={false}
+          className={`text-center font-semibold ${status === 'none' ? 'text-secondary' : 'text-primary'}`}
+          style={styles.numeral}
+        >
+          {dayIndex + 1}
+        </Text>
+      </Pressable>
     );
   });
 

@@ -13,32 +13,39 @@ import { selectFormatters, selectToday } from '@/store/selectors';
 
 const PLACEHOLDERS = { MDY: 'MM/DD/YYYY', DMY: 'DD/MM/YYYY', YMD: 'YYYY-MM-DD' };
 
-export function useParsedDate(text: string) {
+export function useParsedDate(text: string, rangeStart?: DayNumber) {
   return parseDate(
     text,
     useAppState((state) => state.locale.dateOrder),
     useAppState(selectToday),
+    rangeStart,
   );
 }
 
-/** A text field that shows the date that it understood in place of `hint`. */
-export function DateTextField(props: TextFieldProps & { value: string }) {
+interface DateTextFieldProps extends TextFieldProps {
+  value: string;
+  /** For the end of a range, which may leave out the year: the first day of that range. */
+  rangeStart?: DayNumber;
+}
+
+/** Shows the date that it understood in place of `hint`, if that differs from the typed text. */
+export function DateTextField({ rangeStart, ...props }: DateTextFieldProps) {
   const dateOrder = useAppState((state) => state.locale.dateOrder);
   const { formatDate } = useAppState(selectFormatters);
-  const parsed = useParsedDate(props.value);
+  const parsed = useParsedDate(props.value, rangeStart);
+  const isReworded = parsed.ok && formatDate(parsed.value) !== props.value;
   return (
     <TextField
       autoCorrect={false}
       placeholder={PLACEHOLDERS[dateOrder]}
       {...props}
-      hint={parsed.ok ? formatDate(parsed.value, 'full') : props.hint}
+      hint={isReworded ? formatDate(parsed.value, 'full') : props.hint}
     />
   );
 }
 
-interface DateFieldProps extends TextFieldProps {
-  value: string;
-  /** The day whose month the picker opens on while the field is empty. Defaults to today. */
+export interface DateFieldProps extends DateTextFieldProps {
+  /** The day whose month the picker opens on while the field is empty. Defaults to `rangeStart` or today. */
   initialDay?: DayNumber;
   onChangeText(text: string): void;
 }
@@ -47,16 +54,11 @@ interface DateFieldProps extends TextFieldProps {
 export function DateField({ initialDay, ...props }: DateFieldProps) {
   const { formatDate } = useAppState(selectFormatters);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const parsed = useParsedDate(props.value);
+  const parsed = useParsedDate(props.value, props.rangeStart);
 
   function openPicker() {
     Keyboard.dismiss();
     setIsPickerOpen(true);
-  }
-
-  function selectDay(day: DayNumber) {
-    props.onChangeText(formatDate(day));
-    setIsPickerOpen(false);
   }
 
   return (
@@ -69,7 +71,15 @@ export function DateField({ initialDay, ...props }: DateFieldProps) {
       />
       {isPickerOpen && (
         <Sheet title={props.label} onClose={() => setIsPickerOpen(false)}>
-          <DatePicker selectedDay={parsed.ok ? parsed.value : initialDay} onSelectDay={selectDay} />
+          {(closeSheet) => (
+            <DatePicker
+              selectedDay={parsed.ok ? parsed.value : (initialDay ?? props.rangeStart)}
+              onSelectDay={(day) => {
+                props.onChangeText(formatDate(day));
+                closeSheet();
+              }}
+            />
+          )}
         </Sheet>
       )}
     </>

@@ -4,12 +4,14 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ErrorRevealContext } from '@/components/ui/errorReveal';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useEdit } from '@/hooks/useEdit';
 import type { RecordsAction } from '@/store/actions/action';
 
 import { ImpactPreview } from './ImpactPreview';
+import { useErrorReveal } from './useErrorReveal';
 import type { RecordForm } from './useRecordForm';
 
 interface Deletion {
@@ -24,6 +26,8 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   form: RecordForm<Input, Output>;
   title: string;
   subtitle?: string;
+  picture?: ReactNode;
+  submitLabel?: string;
   deletion?: Deletion;
   hasBackButton?: boolean;
   /** True if `children` show `form.impact` themselves. */
@@ -31,16 +35,29 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
+/** Searches react-hook-form's errors, which are nested like the form's values. */
+function findFirstMessage(errors: unknown): string | undefined {
+  if (typeof errors !== 'object' || errors === null) return undefined;
+  if ('message' in errors && typeof errors.message === 'string') return errors.message;
+  return Object.values(errors).map(findFirstMessage).find(Boolean);
+}
+
 export function FormScreen<Input extends FieldValues, Output>({
   form,
   title,
   subtitle,
+  picture,
+  submitLabel = 'Save',
   deletion,
   hasBackButton = true,
   hasOwnPreview,
   children,
 }: FormScreenProps<Input, Output>) {
   const { tryEdit } = useEdit();
+  const { screenRef, errorReveal } = useErrorReveal(
+    form.failureCount,
+    findFirstMessage(form.errors),
+  );
 
   async function deleteRecord({ action, noun, message }: Deletion) {
     const confirmation = {
@@ -61,19 +78,21 @@ export function FormScreen<Input extends FieldValues, Output>({
           Check the marked fields.
         </Text>
       )}
-      <Button label="Save" variant="primary" onPress={form.submitForm} />
+      <Button label={submitLabel} variant="primary" onPress={form.submitForm} />
     </>
   );
 
   return (
     <Screen
+      ref={screenRef}
+      picture={picture}
       title={title}
       subtitle={subtitle}
       footer={footer}
       onBack={hasBackButton ? form.leaveForm : undefined}
     >
       <View className="gap-4">
-        {children}
+        <ErrorRevealContext value={errorReveal}>{children}</ErrorRevealContext>
         {!hasOwnPreview && form.impact && <ImpactPreview impact={form.impact} />}
         {deletion && (
           <Button

@@ -7,15 +7,16 @@ import {
   type PathValue,
 } from 'react-hook-form';
 
-import { ChoiceField, type ChoiceFieldProps } from '@/components/ui/Chip';
+import { ChoiceField, type ChoiceFieldProps } from '@/components/ui/ChoiceField';
 import { SwitchRow, type SwitchRowProps } from '@/components/ui/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { joinDetails } from '@/domain/formatting';
+import type { AmountUnit } from '@/domain/input/parseNumber';
 import { toCents } from '@/domain/pay/money';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
-import { DateField } from './DateField';
+import { DateField, type DateFieldProps } from './DateField';
 import { useFieldSchemas } from './useRecordForm';
 
 export const YES_NO_OPTIONS = [
@@ -60,19 +61,23 @@ export function FormTextField<Values extends FieldValues, Output>(
 
 export function FormDateField<Values extends FieldValues, Output>({
   initialDay,
+  rangeStart,
   ...props
-}: FormTextFieldProps<Values, Output> & { initialDay?: number }) {
-  return <DateField initialDay={initialDay} {...useTextBinding(props)} />;
+}: FormTextFieldProps<Values, Output> & Pick<DateFieldProps, 'initialDay' | 'rangeStart'>) {
+  return <DateField initialDay={initialDay} rangeStart={rangeStart} {...useTextBinding(props)} />;
 }
 
-/** Shows the amount that it understood in front of `hint`. */
-export function FormAmountField<Values extends FieldValues, Output>(
-  props: FormTextFieldProps<Values, Output>,
-) {
+/** Shows the amount that it understood in front of `hint`, unless the text is a plain number. */
+export function FormAmountField<Values extends FieldValues, Output>({
+  unit,
+  ...props
+}: FormTextFieldProps<Values, Output> & { unit?: AmountUnit }) {
   const binding = useTextBinding(props);
-  const { formatMoney } = useAppState(selectFormatters);
-  const amount = useFieldSchemas().amount.safeParse(binding.value).data;
-  const hint = joinDetails([amount && formatMoney(toCents(amount)), props.hint]);
+  const { formatMoney, formatDecimal } = useAppState(selectFormatters);
+  const fields = useFieldSchemas();
+  const amount = (unit ? fields.amountPer[unit] : fields.amount).safeParse(binding.value).data;
+  const isPlain = /^\d+$/.test(binding.value) || binding.value === formatDecimal(amount);
+  const hint = joinDetails([amount && !isPlain && formatMoney(toCents(amount)), props.hint]);
   return <TextField inputMode="decimal" {...binding} hint={hint} />;
 }
 

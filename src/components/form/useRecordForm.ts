@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import {
   useForm,
   useWatch,
@@ -13,7 +13,7 @@ import {
 import type { z } from 'zod/v3';
 
 import { useConfirmation, type ConfirmationRequest } from '@/components/ui/ConfirmationProvider';
-import { showErrorToast, type ToastAction } from '@/components/ui/Toast';
+import { hideErrorToast, showErrorToast, type ToastAction } from '@/components/ui/Toast';
 import { ValidationError } from '@/domain/errors';
 import { createFieldSchemas, type FieldSchemas } from '@/domain/input/fieldSchemas';
 import { goBack } from '@/hooks/navigation';
@@ -69,11 +69,25 @@ export function useRecordForm<Input extends FieldValues, Output>(
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: defaultValues as DefaultValues<Input>,
+    // The screen scrolls to the first error, which an opening keyboard could cover.
+    shouldFocusError: false,
   });
   // Every field has a default value, so the watched values are never partial.
   const values = useWatch({ control: form.control }) as Input;
-  const { isDirty, isSubmitted, errors } = form.formState;
+  const { isDirty, errors } = form.formState;
   const phase = useRef<'editing' | 'saving' | 'done'>('editing');
+
+  const [failureCount, setFailureCount] = useState(0);
+  const countFailure = () => setFailureCount((count) => count + 1);
+
+  // A change to one field can mend the error of another, so every field is validated again.
+  const clearMendedErrors = useEffectEvent(() => {
+    if (failureCount === 0) return;
+    hideErrorToast();
+    void form.trigger();
+  });
+  const valuesKey = JSON.stringify(values);
+  useEffect(() => clearMendedErrors(), [valuesKey]);
 
   function buildAction(output: Output): RecordsAction {
     return keepConcurrentEdits(openedRecords, options.buildAction(output));
@@ -108,9 +122,9 @@ export function useRecordForm<Input extends FieldValues, Output>(
   function showSaveError(error: unknown) {
     const field = error instanceof ValidationError ? error.field : undefined;
     const message = explainError(error);
-    if (field && field in defaultValues)
-      form.setError(field as Path<Input>, { message }, { shouldFocus: true });
+    if (field && field in defaultValues) form.setError(field as Path<Input>, { message });
     else showErrorToast(message);
+    countFailure();
   }
 
   async function commitValues(output: Output) {
@@ -137,14 +151,16 @@ export function useRecordForm<Input extends FieldValues, Output>(
     /** What saving would move. Null while the values are invalid or the action is refused. */
     impact,
     errors,
+    /** The count of refused submissions. */
+    failureCount,
     leaveForm,
-    submitForm: () => form.handleSubmit(saveValues)(),
+    submitForm: () => form.handleSubmit(saveValues, countFailure)(),
     /** Lets the next navigation leave without asking, as after the record is deleted. */
     allowLeaving() {
       phase.current = 'done';
     },
     setField<Name extends Path<Input>>(name: Name, value: PathValue<Input, Name>) {
-      form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
+      form.setValue(name, value, { shouldDirty: true });
     },
   };
 }

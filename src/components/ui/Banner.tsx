@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import InfoIcon from 'lucide-react-native/icons/info';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { TONES } from './tones';
 

@@ -1,11 +1,7 @@
 import { View } from 'react-native';
 
-import { useScreenLayout } from '@/hooks/useScreenLayout';
-
 import { Card } from './Card';
-import { CappedText, getFittingFontSize, Text } from './Text';
-
-const CARD_PADDING = 16;
+import { FittedText, Text } from './Text';
 
 export interface Bar {
   axisLabel: string;
@@ -21,7 +17,6 @@ interface BarChartProps {
 }
 
 export function BarChart({ title, bars, formatValue }: BarChartProps) {
-  const barWidth = (useScreenLayout().columnWidth - 2 * CARD_PADDING) / bars.length;
   const maxValue = Math.max(0, ...bars.map((bar) => bar.value));
   return (
     <Card
@@ -48,13 +43,9 @@ export function BarChart({ title, bars, formatValue }: BarChartProps) {
                 />
               )}
             </View>
-            <CappedText
-              size="caption"
-              color="secondary"
-              maxFontSize={getFittingFontSize(`${axisLabel} `, barWidth)}
-            >
+            <FittedText size="caption" color="secondary" className="text-center">
               {axisLabel}
-            </CappedText>
+            </FittedText>
           </View>
         ))}
       </View>

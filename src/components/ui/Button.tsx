@@ -1,19 +1,19 @@
 import { cva } from 'class-variance-authority';
-import { Pressable, type PressableProps } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
+import { Pressable, type PressableProps } from './Pressable';
 import { Text, type TextColor } from './Text';
 
 const getButtonClasses = cva(
-  'min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 active:opacity-60',
+  'min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-60',
   {
     variants: {
       variant: {
-        primary: 'border-accent bg-accent',
-        secondary: 'border-outline bg-surface',
-        selected: 'border-accent bg-positive-soft',
-        danger: 'border-danger bg-danger-soft',
-        plain: 'border-transparent',
+        primary: 'bg-accent',
+        secondary: 'bg-raised',
+        selected: 'bg-positive-soft',
+        danger: 'bg-danger-soft',
+        plain: '',
       },
     },
   },
@@ -48,23 +48,24 @@ interface IconButtonProps {
   label: string;
   icon: IconComponent;
   disabled?: boolean;
+  isRepeatable?: boolean;
   onPress(): void;
 }
 
 const getIconButtonClasses = cva(
-  'h-12 w-12 items-center justify-center rounded-full border border-hairline bg-raised active:opacity-60',
+  'h-12 w-12 items-center justify-center rounded-full bg-raised active:opacity-60',
   {
     variants: { disabled: { true: 'opacity-40' } },
   },
 );
 
-export function IconButton({ label, icon, disabled, onPress }: IconButtonProps) {
+export function IconButton({ label, icon, disabled, ...props }: IconButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      {...props}
       className={getIconButtonClasses({ disabled })}
     >
       <Icon icon={icon} />

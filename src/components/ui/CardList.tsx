@@ -2,15 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsAfterFirstPaint } from '@/hooks/useIsAfterFirstPaint';
-
 import { ContentColumn } from './Screen';
 
 /** These lists are re-sorted and replaced rather than prepended to, so the offset must stay put. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
-
-/** About half a screen of rows is kept ready beyond each edge. */
-const DRAW_DISTANCE = 500;
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -21,12 +16,9 @@ interface CardListProps<Item> {
 
 /** A virtualized list of cards, for a Screen with `isList`. */
 export function CardList<Item>({ items, header, getKey, renderItem }: CardListProps<Item>) {
-  // The first frame renders only the visible rows.
-  const isAfterFirstPaint = useIsAfterFirstPaint();
   return (
     <FlashList
       data={items}
-      drawDistance={isAfterFirstPaint ? DRAW_DISTANCE : 0}
       keyExtractor={getKey}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       renderItem={({ item }) => <ContentColumn className="pt-3">{renderItem(item)}</ContentColumn>}

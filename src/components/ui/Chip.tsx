@@ -1,19 +1,20 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Field, type FieldProps } from './Field';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface ChipProps {
   label: string;
-  /** Defined for an option of a ChoiceField; undefined for a shortcut button. */
+  /** Defined for a shortcut that shows whether the field holds its value. */
   isSelected?: boolean;
-  /** Fits two chips per row instead of three. */
+  /** Fits three chips in a row, whatever their labels. */
   isWide?: boolean;
   onPress(): void;
 }
 
+/** A shortcut that fills in a field. A question with fixed answers is a ChoiceField. */
 export function Chip({ label, isSelected, isWide, onPress }: ChipProps) {
   return (
     <Pressable
@@ -21,11 +22,9 @@ export function Chip({ label, isSelected, isWide, onPress }: ChipProps) {
       aria-checked={isSelected}
       onPress={onPress}
       className={clsx(
-        'min-h-12 max-w-full grow items-center justify-center rounded-control py-2 active:opacity-60',
-        isWide ? 'min-w-[48%]' : 'min-w-[31%]',
-        isSelected
-          ? 'border-2 border-accent bg-positive-soft px-[11px]'
-          : 'border border-outline bg-surface px-3',
+        'min-h-12 max-w-full grow items-center justify-center rounded-control px-1.5 py-2 active:opacity-60',
+        isWide ? 'min-w-[31%]' : 'min-w-12',
+        isSelected ? 'bg-positive-soft' : 'bg-raised',
       )}
     >
       <Text
@@ -46,38 +45,9 @@ export function ChipRow({ groupLabel, children }: { groupLabel?: string; childre
     <View
       role={groupLabel ? 'radiogroup' : undefined}
       aria-label={groupLabel}
-      className="flex-row flex-wrap gap-2"
+      className="flex-row flex-wrap gap-1.5"
     >
       {children}
     </View>
-  );
-}
-
-export interface ChoiceFieldProps<Value> extends FieldProps {
-  options: readonly { value: Value; label: string }[];
-  value: Value | undefined;
-  onChange(value: Value): void;
-}
-
-export function ChoiceField<Value>({
-  options,
-  value,
-  onChange,
-  ...fieldProps
-}: ChoiceFieldProps<Value>) {
-  return (
-    <Field {...fieldProps}>
-      <ChipRow groupLabel={fieldProps.label}>
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            label={option.label}
-            isSelected={option.value === value}
-            isWide={options.length === 2 || options.length === 4}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </ChipRow>
-    </Field>
   );
 }

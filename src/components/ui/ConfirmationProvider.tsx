@@ -4,7 +4,7 @@ import { createContext, use, useCallback, useState, type ReactNode } from 'react
 import { View } from 'react-native';
 
 import { Button } from './Button';
-import { Dialog } from './Sheet';
+import { Dialog } from './Dialog';
 import { Text } from './Text';
 
 export interface ConfirmationRequest {
@@ -23,7 +23,7 @@ type PendingRequest = ConfirmationRequest & { resolve(isConfirmed: boolean): voi
 
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);
 
-/** Do not call the result while a Sheet is open: iOS presents one modal at a time. */
+/** iOS presents one modal at a time, so the dialog appears only once any open Sheet has closed. */
 export function useConfirmation(): RequestConfirmation {
   const requestConfirmation = use(ConfirmationContext);
   if (!requestConfirmation) throw new Error('useConfirmation requires a ConfirmationProvider.');

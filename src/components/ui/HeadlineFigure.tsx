@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 
-import { useScreenLayout } from '@/hooks/useScreenLayout';
-
-import { CappedText, getFittingFontSize, Text } from './Text';
+import { FittedText, Text } from './Text';
 
 interface HeadlineFigureProps {
   label: string;
@@ -12,20 +10,14 @@ interface HeadlineFigureProps {
 }
 
 export function HeadlineFigure({ label, value, detail, testID }: HeadlineFigureProps) {
-  const { columnWidth } = useScreenLayout();
   return (
     <View accessible className="items-center py-2">
       <Text size="overline" color="secondary" className="text-center">
         {label}
       </Text>
-      <CappedText
-        testID={testID}
-        size="display"
-        isTabular
-        maxFontSize={getFittingFontSize(value, columnWidth)}
-      >
+      <FittedText testID={testID} size="display" isTabular className="text-center">
         {value}
-      </CappedText>
+      </FittedText>
       {!!detail && (
         <Text size="small" color="secondary" className="max-w-full text-center">
           {detail}

@@ -1,17 +1,18 @@
 import { clsx } from 'clsx';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { createContext, use, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 
 import { Badge, type BadgeProps } from './Badge';
 import { CARD_CLASSES } from './Card';
 import { Icon, IconTile, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
-const IsGroupedContext = createContext(false);
+export const IsGroupedContext = createContext(false);
 
 /** Joins its rows into one card, with a hairline between them. */
 export function RowGroup({ children }: { children: ReactNode }) {
@@ -29,7 +30,7 @@ export function RowGroup({ children }: { children: ReactNode }) {
 export function useRowClasses(): string {
   return clsx(
     'min-h-14 flex-row items-center gap-3 px-4 py-3',
-    use(IsGroupedContext) ? 'border-t border-hairline' : CARD_CLASSES,
+    use(IsGroupedContext) ? 'border-t border-divider' : CARD_CLASSES,
   );
 }
 

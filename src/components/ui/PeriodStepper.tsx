@@ -1,16 +1,17 @@
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { CappedText } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The longest month name fits between the arrows of a 320-point screen at this size. */
 const MAX_LABEL_FONT_SIZE = 22;
-const PILL_CLASSES =
-  'min-h-12 shrink flex-row items-center gap-1 rounded-full border border-hairline bg-surface px-4';
+const PILL_CLASSES = 'min-h-12 shrink flex-row items-center gap-1 rounded-full bg-raised px-4';
 
 interface PeriodStepperProps {
   label: string;
@@ -30,6 +31,7 @@ export function PeriodStepper({
   onStep,
   labelAction,
 }: PeriodStepperProps) {
+  useAnnouncement(label);
   const labelText = (
     <CappedText
       aria-live="polite"
@@ -43,6 +45,7 @@ export function PeriodStepper({
   return (
     <View className="flex-row items-center justify-between gap-2">
       <IconButton
+        isRepeatable
         label={`Previous ${unit}`}
         icon={ChevronLeftIcon}
         disabled={!canStepBack}
@@ -62,6 +65,7 @@ export function PeriodStepper({
         <View className={PILL_CLASSES}>{labelText}</View>
       )}
       <IconButton
+        isRepeatable
         label={`Next ${unit}`}
         icon={ChevronRightIcon}
         disabled={!canStepForward}

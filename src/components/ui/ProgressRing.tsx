@@ -1,14 +1,13 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useIsAfterFirstPaint } from '@/hooks/useIsAfterFirstPaint';
 import { usePalette } from '@/theme/ThemeProvider';
 
 const STROKE_WIDTH = 10;
-// Reanimated is the largest dependency of the first screen, so it loads after the figure is drawn.
-// A browser that goes offline in between still shows the figure, without the arc.
-const ProgressArc = lazy(() => import('./ProgressArc').catch(() => ({ default: () => <></> })));
+const TIMING = { duration: 700 };
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface ProgressRingProps {
   /** From 0 to 1. */
@@ -18,9 +17,9 @@ interface ProgressRingProps {
   children: ReactNode;
 }
 
+/** Its first frame is complete. A later change of `progress` is animated. */
 export function ProgressRing({ progress, diameter, label, children }: ProgressRingProps) {
   const palette = usePalette();
-  const isAfterFirstPaint = useIsAfterFirstPaint();
   const circle = {
     cx: diameter / 2,
     cy: diameter / 2,
@@ -28,6 +27,15 @@ export function ProgressRing({ progress, diameter, label, children }: ProgressRi
     strokeWidth: STROKE_WIDTH,
     fill: 'none',
   };
+  const circumference = 2 * Math.PI * circle.r;
+  const animatedProgress = useSharedValue(progress);
+  useEffect(() => {
+    animatedProgress.set(withTiming(progress, TIMING));
+  }, [animatedProgress, progress]);
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - animatedProgress.get()),
+  }));
+
   return (
     <View
       accessible
@@ -38,12 +46,14 @@ export function ProgressRing({ progress, diameter, label, children }: ProgressRi
     >
       <View className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
         <Svg width={diameter} height={diameter}>
-          <Circle {...circle} stroke={palette.hairline} />
-          <Suspense>
-            {isAfterFirstPaint && (
-              <ProgressArc {...circle} stroke={palette.accent} progress={progress} />
-            )}
-          </Suspense>
+          <Circle {...circle} stroke={palette.divider} />
+          <AnimatedCircle
+            {...circle}
+            stroke={palette.accent}
+            strokeLinecap="round"
+            strokeDasharray={circumference}
+            animatedProps={animatedProps}
+          />
         </Svg>
       </View>
       {children}

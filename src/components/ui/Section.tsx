@@ -1,11 +1,8 @@
-import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
-import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 
-import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
@@ -15,41 +12,6 @@ export function Section({ title, children }: { title: string; children: ReactNod
         {title}
       </Text>
       {children}
-    </View>
-  );
-}
-
-interface DisclosureProps {
-  label?: string;
-  /** Expands the content when it becomes true, as for a hidden field with a value or an error. */
-  shouldExpand?: boolean;
-  children: ReactNode;
-}
-
-export function Disclosure({
-  label = 'More options',
-  shouldExpand = false,
-  children,
-}: DisclosureProps) {
-  const [state, setState] = useState({ isExpanded: shouldExpand, shouldExpand });
-  if (state.shouldExpand !== shouldExpand) {
-    setState({ isExpanded: state.isExpanded || shouldExpand, shouldExpand });
-  }
-  const { isExpanded } = state;
-  return (
-    <View className="gap-4">
-      <Pressable
-        role="button"
-        aria-expanded={isExpanded}
-        onPress={() => setState({ isExpanded: !isExpanded, shouldExpand })}
-        className="min-h-12 flex-row items-center gap-2 active:opacity-60"
-      >
-        <Text weight="semibold" color="positive" className="shrink">
-          {label}
-        </Text>
-        <Icon icon={isExpanded ? ChevronUpIcon : ChevronDownIcon} color="positive" size={18} />
-      </Pressable>
-      {isExpanded && children}
     </View>
   );
 }

@@ -1,92 +1,85 @@
-import { clsx } from 'clsx';
 import XIcon from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { ThemeScope } from '@/theme/ThemeProvider';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from './Button';
-import { IconMessage, type IconMessageProps } from './IconMessage';
-import { KeyboardInsetView } from './keyboard';
+import { ModalLayer } from './ModalLayer';
+import { projectDrag, SLIDE_TIMING } from './motion';
 import { Text } from './Text';
 
 export const SHEET_MAX_WIDTH = 440;
+const DISMISS_DISTANCE = 96;
+const DRAG_START_DISTANCE = 8;
+const PANEL_STYLE = {
+  marginTop: 'auto',
+  width: '100%',
+  maxWidth: SHEET_MAX_WIDTH,
+  flexShrink: 1,
+} as const;
 
-interface OverlayProps {
+interface SheetProps {
   title: string;
+  /** Called once the sheet has slid away. It must unmount the sheet. */
   onClose(): void;
-  children: ReactNode;
+  /** As a function, it receives the function that slides the sheet away. */
+  children: ReactNode | ((closeSheet: () => void) => ReactNode);
 }
 
-function Overlay({ title, isCentered, onClose, children }: OverlayProps & { isCentered: boolean }) {
-  const insets = useSafeAreaInsets();
+/** A panel that slides up from the bottom edge and can be dragged shut by its header. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [isClosing, setIsClosing] = useState(false);
+  const offset = useSharedValue(height);
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const finishClosing = useEffectEvent(onClose);
+  const closeSheet = () => setIsClosing(true);
+
+  useEffect(() => {
+    offset.set(withTiming(isClosing ? height : 0, SLIDE_TIMING));
+    if (!isClosing) return;
+    const timeout = setTimeout(() => finishClosing(), SLIDE_TIMING.duration);
+    return () => clearTimeout(timeout);
+  }, [height, isClosing, offset]);
+
+  const drag = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .activeOffsetY(DRAG_START_DISTANCE)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (projectDrag(translationY, velocityY) > DISMISS_DISTANCE) scheduleOnRN(closeSheet);
+      else offset.set(withTiming(0, SLIDE_TIMING));
+    });
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <ThemeScope>
-        <KeyboardInsetView>
-          <View
-            className={clsx(
-              'flex-1 items-center',
-              isCentered ? 'justify-center px-4 pb-4' : 'justify-end',
-            )}
-            style={{ paddingTop: insets.top + 16 }}
-          >
-            {/* The scrim is not focusable: keyboards and screen readers use the panel's buttons. */}
-            <View
-              className="absolute inset-0 bg-scrim"
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={onClose}
-            />
-            <View
-              onAccessibilityEscape={onClose}
-              className={clsx(
-                'w-full shrink overflow-hidden border border-hairline bg-surface',
-                isCentered ? 'rounded-sheet' : 'rounded-t-sheet',
-              )}
-              style={{ maxWidth: SHEET_MAX_WIDTH, paddingBottom: isCentered ? 0 : insets.bottom }}
-            >
-              <ScrollView keyboardShouldPersistTaps="handled">
-                <View className="gap-3 p-4">{children}</View>
-              </ScrollView>
+    <ModalLayer title={title} onClose={closeSheet}>
+      <Animated.View style={[PANEL_STYLE, panelStyle]}>
+        <View
+          className="shrink overflow-hidden rounded-t-sheet border border-divider bg-surface"
+          style={{ paddingBottom: bottom, pointerEvents: isClosing ? 'none' : 'auto' }}
+        >
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} className="px-4 pt-2">
+              <View className="h-1 w-10 self-center rounded-full bg-outline" />
+              <View className="flex-row items-center gap-3">
+                <Text role="heading" aria-level={2} size="heading" className="flex-1 pl-1">
+                  {title}
+                </Text>
+                <IconButton label="Close" icon={XIcon} onPress={closeSheet} />
+              </View>
             </View>
-          </View>
-        </KeyboardInsetView>
-      </ThemeScope>
-    </Modal>
-  );
-}
-
-/** A panel at the bottom edge of a phone. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: OverlayProps) {
-  const { width } = useScreenLayout();
-  return (
-    <Overlay title={title} isCentered={width > SHEET_MAX_WIDTH + 32} onClose={onClose}>
-      <View className="flex-row items-center gap-3">
-        <Text role="heading" aria-level={2} size="heading" className="flex-1 pl-1">
-          {title}
-        </Text>
-        <IconButton label="Close" icon={XIcon} onPress={onClose} />
-      </View>
-      {children}
-    </Overlay>
-  );
-}
-
-/** A centered question or notice. It is open while it is mounted. */
-export function Dialog({ onClose, children, ...messageProps }: OverlayProps & IconMessageProps) {
-  return (
-    <Overlay title={messageProps.title} isCentered onClose={onClose}>
-      <IconMessage {...messageProps} />
-      {children}
-    </Overlay>
+          </GestureDetector>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-3 p-4 pt-3">
+              {typeof children === 'function' ? children(closeSheet) : children}
+            </View>
+          </ScrollView>
+        </View>
+      </Animated.View>
+    </ModalLayer>
   );
 }

@@ -1,14 +1,12 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
-
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { View } from 'react-native';
 
 import { CARD_CLASSES } from './Card';
 import { IconTile, type IconComponent } from './Icon';
-import { CappedText, getFittingFontSize, Text } from './Text';
+import { Pressable } from './Pressable';
+import { FittedText, Text } from './Text';
 import type { Tone } from './tones';
 
-const TILE_PADDING = 16;
 const TILE_CLASSES = clsx(CARD_CLASSES, 'grow gap-1 p-4');
 
 interface StatTileProps {
@@ -20,10 +18,8 @@ interface StatTileProps {
   onPress?(): void;
 }
 
-/** One of two tiles in an EqualRow. */
+/** One of two or three tiles in an EqualRow. */
 export function StatTile({ icon, tone, label, value, detail, onPress }: StatTileProps) {
-  const { columnWidth, isStacked } = useScreenLayout();
-  const textWidth = columnWidth / (isStacked ? 1 : 2) - 2 * TILE_PADDING;
   const content = (
     <>
       <View className="flex-row items-center gap-2 pb-1">
@@ -32,9 +28,9 @@ export function StatTile({ icon, tone, label, value, detail, onPress }: StatTile
           {label}
         </Text>
       </View>
-      <CappedText size="title" isTabular maxFontSize={getFittingFontSize(value, textWidth)}>
+      <FittedText size="title" isTabular>
         {value}
-      </CappedText>
+      </FittedText>
       {!!detail && (
         <Text size="caption" color="secondary">
           {detail}

@@ -1,7 +1,9 @@
-import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { Switch, View } from 'react-native';
+
+import { usePalette } from '@/theme/ThemeProvider';
 
 import { useRowClasses } from './ListRow';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export interface SwitchRowProps {
@@ -11,31 +13,35 @@ export interface SwitchRowProps {
   onChange(value: boolean): void;
 }
 
-/** The whole row is the switch, which gives it a full-width touch target. */
+/** The platform's switch. Its label toggles it too, which gives it a full-width touch target. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
+  const palette = usePalette();
+  // react-native-web takes the thumb color of a switch that is on from a prop of its own.
+  const thumbColors = { thumbColor: palette.thumb, activeThumbColor: palette.thumb };
   return (
-    <Pressable
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      className={clsx(useRowClasses(), 'active:opacity-60')}
-    >
-      <View className="flex-1 gap-0.5">
+    <View className={useRowClasses()}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        isRepeatable
+        onPress={() => onChange(!value)}
+        className="-my-3 flex-1 justify-center gap-0.5 self-stretch py-3 active:opacity-60"
+      >
         <Text weight="semibold">{label}</Text>
         {!!hint && (
           <Text size="small" color="secondary">
             {hint}
           </Text>
         )}
-      </View>
-      <View
-        className={clsx(
-          'h-7 w-12 justify-center rounded-full border px-1',
-          value ? 'items-end border-accent bg-accent' : 'border-outline bg-raised',
-        )}
-      >
-        <View className={clsx('h-5 w-5 rounded-full', value ? 'bg-on-accent' : 'bg-outline')} />
-      </View>
-    </Pressable>
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ false: palette.outline, true: palette.accent }}
+        ios_backgroundColor={palette.outline}
+        {...thumbColors}
+      />
+    </View>
   );
 }

@@ -3,10 +3,12 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
+  View,
 } from 'react-native';
 
-import { useFontScale } from '@/hooks/useFontScale';
 import { FONT_SIZES } from '@/theme/tokens';
+
+import { getCapProps, getFitProps } from './textScaling';
 
 const getTextClasses = cva('', {
   variants: {
@@ -84,29 +86,25 @@ export function Text({
   );
 }
 
-/** Text in a box of fixed width. It follows the system text size up to `maxFontSize`. */
+/** Text in a box of fixed size. It follows the system text size up to `maxFontSize`. */
 export function CappedText({
   size = 'body',
   maxFontSize,
   style,
   ...props
 }: TextProps & { maxFontSize: number }) {
-  const base = FONT_SIZES[size];
-  const scale = Math.min(useFontScale(), maxFontSize / base.size);
-  return (
-    <Text
-      size={size}
-      allowFontScaling={false}
-      style={[{ fontSize: base.size * scale, lineHeight: base.lineHeight * scale }, style]}
-      {...props}
-    />
-  );
+  const capProps = getCapProps(FONT_SIZES[size], maxFontSize);
+  return <Text size={size} {...capProps} style={[capProps.style, style]} {...props} />;
 }
 
-/** An upper estimate of the width of one character of Inter, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.66;
-
-/** Returns the largest font size at which `text` fits on one line of `width`. */
-export function getFittingFontSize(text: string, width: number): number {
-  return width / (text.length * CHARACTER_WIDTH);
+/** One line of text that shrinks to the width of its parent. */
+export function FittedText({
+  size = 'body',
+  ...props
+}: Omit<TextProps, 'style'> & { children: string }) {
+  return (
+    <View className="self-stretch web:[container-type:inline-size]">
+      <Text size={size} {...getFitProps(FONT_SIZES[size], props.children)} {...props} />
+    </View>
+  );
 }

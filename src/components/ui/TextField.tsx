@@ -22,6 +22,8 @@ export function TextField({ label, hint, error, accessory, ...inputProps }: Text
           aria-invalid={!!error}
           accessibilityHint={error ?? hint}
           autoComplete="off"
+          // Without this, an iOS number pad has no key that closes it.
+          returnKeyType={inputProps.multiline ? undefined : 'done'}
           selectionColor={palette.accent}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={clsx(

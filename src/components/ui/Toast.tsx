@@ -6,9 +6,10 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useKeyboardHeight } from './keyboard';
 import { Text } from './Text';
 
-/** Keeps the toast above the dock and above a form's Save button. */
+/** Keeps the toast above the tab bar and above a form's Save button. */
 const BOTTOM_CLEARANCE = 96;
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
@@ -53,13 +54,13 @@ function ToastCard({ message, isError, actions }: ToastContent) {
   return (
     <View
       role="alert"
-      className="min-h-14 w-11/12 max-w-[480px] flex-row items-center gap-3 rounded-card border border-outline bg-raised pl-4 pr-2"
+      className="min-h-14 w-11/12 max-w-[480px] flex-row flex-wrap items-center justify-end gap-x-3 rounded-card border border-outline bg-raised pl-4 pr-2"
     >
       <Icon
         icon={isError ? TriangleAlertIcon : CircleCheckIcon}
         color={isError ? 'danger' : 'positive'}
       />
-      <Text size="small" className="flex-1 py-3">
+      <Text size="small" className="min-w-[45%] flex-1 py-3">
         {message}
       </Text>
       {actions?.map((action) => (
@@ -82,13 +83,16 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` works only on iOS.
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="card"
       animationConfig={NO_ANIMATION}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_CLEARANCE}
+      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE}
+      avoidKeyboard={false}
     />
   );
 }

@@ -16,7 +16,7 @@ interface ValueLineProps {
 export function ValueLine({ label, detail, value, isTotal }: ValueLineProps) {
   const { isStacked } = useScreenLayout();
   return (
-    <View accessible className={clsx(isTotal && 'border-t border-hairline pt-3')}>
+    <View accessible className={clsx(isTotal && 'border-t border-divider pt-3')}>
       <View className={clsx(!isStacked && 'flex-row gap-3')}>
         <Text weight={isTotal ? 'bold' : 'regular'} className={clsx(!isStacked && 'flex-1')}>
           {label}

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,16 +14,25 @@ export { KeyboardProvider } from 'react-native-keyboard-controller';
 /** Leaves room under the caret for the rest of the field and its hint or error. */
 const FIELD_CLEARANCE = 56;
 
+export type KeyboardScrollViewRef = KeyboardAwareScrollViewRef;
+
+export function useKeyboardHeight(): number {
+  return useKeyboardState((state) => (state.isVisible ? state.height : 0));
+}
+
 /** Scrolls the focused field clear of the keyboard and of a footer of `footerHeight` above it. */
 export function KeyboardScrollView({
+  ref,
   footerHeight,
   children,
 }: {
+  ref: Ref<KeyboardScrollViewRef>;
   footerHeight: number;
   children: ReactNode;
 }) {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={footerHeight + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
     >

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 // A browser keeps the focused field clear of the keyboard by itself.
@@ -8,7 +8,21 @@ export {
   Fragment as KeyboardProvider,
 } from 'react';
 
+export function useKeyboardHeight(): number {
+  return 0;
+}
+
 /** Is focusable, so that a page without controls can be scrolled with the arrow keys. */
-export function KeyboardScrollView({ children }: { children: ReactNode }) {
-  return <ScrollView tabIndex={0}>{children}</ScrollView>;
+export function KeyboardScrollView({
+  ref,
+  children,
+}: {
+  ref: Ref<ScrollView>;
+  children: ReactNode;
+}) {
+  return (
+    <ScrollView ref={ref} tabIndex={0}>
+      {children}
+    </ScrollView>
+  );
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
-import { toIsoDate, type DayNumber, type IsoDate } from '../dates';
+import { toDayNumber, toIsoDate, type DayNumber, type IsoDate } from '../dates';
 import type { Locale } from '../locale';
 import { parseDate } from './parseDate';
-import { parseAmount, parseInteger, parsePercent } from './parseNumber';
+import { parseAmount, parseInteger, parsePercent, type AmountUnit } from './parseNumber';
 import type { ParseResult } from './parseResult';
 import { parseTime } from './parseTime';
 import { moneySchema, percentSchema, shortTextSchema } from '../records/primitives';
@@ -13,9 +13,13 @@ type TextSchema<Output> = z.ZodType<Output, z.ZodTypeDef, string>;
 
 export interface FieldSchemas {
   date: TextSchema<IsoDate>;
+  /** The end of a range that starts on `from`. It may leave out the year. */
+  createEndDate(from: IsoDate | undefined): TextSchema<IsoDate>;
   time: TextSchema<string>;
   integer: TextSchema<number>;
   amount: TextSchema<string>;
+  /** Like `amount`, but each accepts its own suffix, as in `325/day`. */
+  amountPer: Record<AmountUnit, TextSchema<string>>;
   percent: TextSchema<string>;
 }
 
@@ -40,11 +44,28 @@ export function allowBlank<Output>(schema: TextSchema<Output>): TextSchema<Outpu
 
 /** Returns schemas from typed text to record values. Pipe `integer` into the record's own schema. */
 export function createFieldSchemas(locale: Locale, today: DayNumber): FieldSchemas {
+  const createDateSchema = (from?: IsoDate) =>
+    createTextSchema((text) =>
+      parseDate(
+        text,
+        locale.dateOrder,
+        today,
+        typeof from === 'string' ? toDayNumber(from) : undefined,
+      ),
+    ).transform(toIsoDate);
+  const createAmountSchema = (unit?: AmountUnit) =>
+    createTextSchema((text) => parseAmount(text, locale, unit)).pipe(moneySchema);
   return {
-    date: createTextSchema((text) => parseDate(text, locale.dateOrder, today)).transform(toIsoDate),
+    date: createDateSchema(),
+    createEndDate: createDateSchema,
     time: createTextSchema(parseTime),
     integer: createTextSchema((text) => parseInteger(text, locale)),
-    amount: createTextSchema((text) => parseAmount(text, locale)).pipe(moneySchema),
+    amount: createAmountSchema(),
+    amountPer: {
+      day: createAmountSchema('day'),
+      year: createAmountSchema('year'),
+      check: createAmountSchema('check'),
+    },
     percent: createTextSchema(parsePercent).pipe(percentSchema),
   };
 }

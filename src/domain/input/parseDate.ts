@@ -15,8 +15,14 @@ import { acceptValue, normalizeInput, rejectInput, type ParseResult } from './pa
 
 type DateTokens = [year: string, month: string, dayOfMonth: string];
 
+/** Matches `jan 5-19` and `5-19 jan`, but neither `jan-5-19` nor `5-jan-19`. */
+const DAY_RANGE_PATTERN = /[a-z][.\s]*\d\d?\s*-\s*\d\d?$|^\d\d?\s*-\s*\d\d?\s*[a-z]/;
+
 const UNREADABLE = rejectInput('Enter a date such as Jan 5 2027.');
 const MISSING_YEAR = rejectInput('Enter the day, month and year, such as Jan 5 2027.');
+const AMBIGUOUS_RANGE = rejectInput(
+  'That could be a range of days or a date with its year. Enter one date, such as Jan 5 2027.',
+);
 const ORDER_NAMES: Record<DateOrder, string> = {
   MDY: 'month/day/year',
   DMY: 'day/month/year',
@@ -36,6 +42,12 @@ function splitCompactDate(digits: string): string[] {
 }
 
 function orderNumericDate(numbers: string[], order: DateOrder): ParseResult<DateTokens> {
+  // `112027` is either 11/20/27 or 1/1/2027.
+  if (/^\d\d(19[7-9]|20\d)\d$/.test(numbers.join(' '))) {
+    return rejectInput(
+      'Those digits could be more than one date. Add slashes, or spell the month.',
+    );
+  }
   const [first, second, third, ...rest] =
     numbers.length === 1 ? numbers.flatMap(splitCompactDate) : numbers;
   if (!first || !second || rest.length > 0) return UNREADABLE;
@@ -88,17 +100,14 @@ function buildDay(tokens: DateTokens, order: DateOrder): ParseResult<DayNumber> 
   return acceptValue(createDay(year, month, dayOfMonth));
 }
 
-/** Parses a typed date. `order` applies to all-numeric dates; `today` sets the upper limit. */
-export function parseDate(
-  text: string,
-  order: DateOrder,
-  today: DayNumber,
-): ParseResult<DayNumber> {
+function parseFullDate(text: string, order: DateOrder, today: DayNumber): ParseResult<DayNumber> {
   const input = normalizeInput(text)
     .toLowerCase()
-    .replace(/(\d)(st|nd|rd|th)\b( of\b)?/g, '$1');
+    .replace(/(\d)(st|nd|rd|th)\b( of\b)?/g, '$1')
+    .replace(/^weds\b/, 'wed');
   if (input === '') return rejectInput('Enter a date.');
-  if (/[^a-z\d\s.,/'’-]/.test(input)) return UNREADABLE;
+  if (/[^a-z\d\s.,/'‘’`-]/.test(input)) return UNREADABLE;
+  if (DAY_RANGE_PATTERN.test(input)) return AMBIGUOUS_RANGE;
 
   const numbers = input.match(/\d+/g) ?? [];
   const words: string[] = input.match(/[a-z]+/g) ?? [];
@@ -121,4 +130,28 @@ export function parseDate(
   }
   const limitError = findDateLimitError(day.value, today);
   return limitError ? rejectInput(limitError) : day;
+}
+
+/**
+ * Parses a typed date. `order` applies to all-numeric dates; `today` sets the upper limit. With
+ * `rangeStart`, a date without a year means the first such date on or after that day.
+ */
+export function parseDate(
+  text: string,
+  order: DateOrder,
+  today: DayNumber,
+  rangeStart?: DayNumber,
+): ParseResult<DayNumber> {
+  const result = parseFullDate(text, order, today);
+  if (result !== MISSING_YEAR || rangeStart === undefined) return result;
+  const { year } = getDateParts(rangeStart);
+  // A typed weekday must not select a later year, so it is checked only once the year is known.
+  const dayAndMonth = text.replace(/^\s*(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i, '');
+  for (const candidateYear of [year, year + 1]) {
+    const candidate = parseFullDate(`${dayAndMonth} ${candidateYear}`, order, today);
+    if (candidate.ok && candidate.value >= rangeStart) {
+      return parseFullDate(`${text} ${candidateYear}`, order, today);
+    }
+  }
+  return parseFullDate(`${text} ${year + 1}`, order, today);
 }

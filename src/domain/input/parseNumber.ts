@@ -8,15 +8,35 @@ const CURRENCY = '(?:(?:us|ca?|au?|nz|mx|r)?\\$|[€£¥₹₱]|usd|cad|eur|gbp|
 const CURRENCY_AFFIX = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, 'gi');
 /** Digits in groups of three (or the Indian groups of two), with one consistent separator. */
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,\s'’])(?:\d{3}\1)*\d{3}$|^[1-9]\d?,(?:\d\d,)+\d{3}$/;
+const UNIT_SUFFIX = /(?:\s?\/\s?|\s(?:per|an?)\s)([a-z]+)\.?$/i;
+const UNIT_WORDS = { day: ['day', 'd'], year: ['year', 'yr', 'y'], check: ['check', 'paycheck'] };
 const UNREADABLE_AMOUNT = rejectInput('That can’t be read as an amount. Use digits, such as 325.');
 
 function stripLeadingZeros(digits: string): string {
   return digits.replace(/^0+/, '') || '0';
 }
 
-/** Parses a typed amount into a decimal string with two decimal places. */
-export function parseAmount(text: string, separators: Separators): ParseResult<string> {
-  const input = normalizeInput(text).replace(CURRENCY_AFFIX, '');
+export type AmountUnit = keyof typeof UNIT_WORDS;
+
+/**
+ * Parses a typed amount into a decimal string with two decimal places. A suffix such as `/day` is
+ * accepted only if it names `unit`.
+ */
+export function parseAmount(
+  text: string,
+  separators: Separators,
+  unit?: AmountUnit,
+): ParseResult<string> {
+  const normalized = normalizeInput(text);
+  const unitWord = UNIT_SUFFIX.exec(normalized)?.[1]?.toLowerCase();
+  if (unitWord && !(unit && UNIT_WORDS[unit].includes(unitWord))) {
+    return rejectInput(
+      unit
+        ? `Enter the amount for one ${unit}.`
+        : `Enter one amount, not an amount per ${unitWord}.`,
+    );
+  }
+  const input = normalized.replace(UNIT_SUFFIX, '').replace(CURRENCY_AFFIX, '');
   if (input === '') return rejectInput('Enter an amount.');
   if (/^-|^\(.*\)$/.test(input)) return rejectInput('The amount can’t be negative.');
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { CalendarPager } from '@/components/calendar/CalendarPager';
 import { CalendarStepper } from '@/components/calendar/CalendarStepper';
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +27,6 @@ import {
 
 import { JumpToDateSheet } from './JumpToDateSheet';
 import { Legend } from './Legend';
-import { SwipeArea } from './SwipeArea';
 import { useCalendarPeriod } from './useCalendarPeriod';
 import { ViewToolbar } from './ViewToolbar';
 import { YearCalendar } from './YearCalendar';
@@ -43,7 +43,6 @@ export function CalendarPanel() {
 
   const { year } = getDateParts(day);
   const range = getUnitRange(view, day);
-  const marks = listCalendarMarks(records, ledger, showHolidays, range);
   const showMonth = (monthDay: DayNumber) => showPeriod({ view: 'month', day: monthDay });
   const jumpAction = { name: 'go to a date', onPress: () => setIsJumpOpen(true) };
 
@@ -59,6 +58,15 @@ export function CalendarPanel() {
     openDay(selectedDay);
   }
 
+  function renderPeriod(firstDay: DayNumber) {
+    const marks = listCalendarMarks(records, ledger, showHolidays, getUnitRange(view, firstDay));
+    return view === 'month' ? (
+      <MonthCalendar monthDay={firstDay} width={columnWidth} marks={marks} onSelectDay={openDay} />
+    ) : (
+      <YearCalendar year={getDateParts(firstDay).year} marks={marks} onSelectMonth={showMonth} />
+    );
+  }
+
   return (
     <>
       <ViewToolbar view={view} year={year} onChange={showPeriod} />
@@ -71,15 +79,13 @@ export function CalendarPanel() {
       <Text testID="calendar-totals" size="small" color="secondary" className="text-center">
         {formatLocationCounts(countDaysByLocation(schedule, range))}
       </Text>
-      <SwipeArea
-        onSwipe={(offset) => showPeriod({ view, day: getUnitRange(view, day, offset).from })}
-      >
-        {view === 'month' ? (
-          <MonthCalendar monthDay={day} width={columnWidth} marks={marks} onSelectDay={openDay} />
-        ) : (
-          <YearCalendar year={year} marks={marks} onSelectMonth={showMonth} />
-        )}
-      </SwipeArea>
+      <CalendarPager
+        unit={view}
+        day={day}
+        width={columnWidth}
+        renderPeriod={renderPeriod}
+        onChange={(nextDay) => showPeriod({ view, day: nextDay })}
+      />
       <Legend />
       {isJumpOpen && (
         <JumpToDateSheet onSelectDay={jumpToDay} onClose={() => setIsJumpOpen(false)} />

@@ -35,7 +35,12 @@ export const ViewToolbar = memo(function ViewToolbar({ view, year, onChange }: V
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <SegmentedControl label="View" segments={segments} maxFontSize={MAX_LABEL_FONT_SIZE} />
+        <SegmentedControl
+          label="View"
+          kind="tabs"
+          segments={segments}
+          maxFontSize={MAX_LABEL_FONT_SIZE}
+        />
       </View>
       <Button label="Today" onPress={() => onChange({ view, day: today })} />
     </View>

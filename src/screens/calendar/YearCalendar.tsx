@@ -4,6 +4,7 @@ import Svg, { Text as SvgText } from 'react-native-svg';
 import { CellOverlay } from '@/components/calendar/CellOverlay';
 import { buildMonthPaths } from '@/components/calendar/monthPaths';
 import { ShapeLayers } from '@/components/calendar/ShapeLayers';
+import { Pressable } from '@/components/ui/Pressable';
 import type { DayNumber } from '@/domain/dates';
 import type { DayMark } from '@/domain/dayMarks';
 import { formatLocationCounts } from '@/domain/schedule/labels';
@@ -31,7 +32,7 @@ interface YearCalendarProps {
   onSelectMonth(monthDay: DayNumber): void;
 }
 
-/** One SVG draws the whole year. Each month's title is a button that covers its grid. */
+/** One SVG draws the whole year. A button covers each month. */
 export function YearCalendar({ year, marks, onSelectMonth }: YearCalendarProps) {
   const schedule = useAppState(selectSchedule);
   const today = useAppState(selectToday);
@@ -46,13 +47,8 @@ export function YearCalendar({ year, marks, onSelectMonth }: YearCalendarProps) 
   const width = MONTH_SIZE.width * columnCount;
   const height = (MONTH_SIZE.height * months.length) / columnCount;
   const styles = StyleSheet.create({
-    month: {
-      width: monthWidth,
-      height: MONTH_SIZE.height * scale,
-      paddingBottom: (MONTH_SIZE.height - TITLE_HEIGHT) * scale - 1,
-      fontSize: TITLE_FONT_SIZE * scale,
-      lineHeight: TITLE_HEIGHT * scale,
-    },
+    month: { width: monthWidth, height: MONTH_SIZE.height * scale },
+    title: { fontSize: TITLE_FONT_SIZE * scale, lineHeight: TITLE_HEIGHT * scale },
   });
 
   return (
@@ -76,17 +72,22 @@ export function YearCalendar({ year, marks, onSelectMonth }: YearCalendarProps) 
       </Svg>
       <CellOverlay>
         {months.map(({ name, grid }) => (
-          <Text
+          <Pressable
             key={name}
             role="button"
             aria-label={`${name} ${year}, ${formatLocationCounts(countDaysByLocation(schedule, grid.range))}`}
-            allowFontScaling={false}
             onPress={() => onSelectMonth(grid.range.from)}
-            className="text-center font-semibold text-secondary active:opacity-40"
+            className="rounded-control active:bg-pressed"
             style={styles.month}
           >
-            {name.slice(0, 3)}
-          </Text>
+            <Text
+              allowFontScaling={false}
+              className="text-center font-semibold text-secondary"
+              style={styles.title}
+            >
+              {name.slice(0, 3)}
+            </Text>
+          </Pressable>
         ))}
       </CellOverlay>
     </View>

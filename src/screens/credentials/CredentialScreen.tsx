@@ -4,7 +4,7 @@ import { FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordRoute } from '@/components/form/RecordRoute';
 import { useRecordForm } from '@/components/form/useRecordForm';
-import { ChoiceField } from '@/components/ui/Chip';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import type { Credential } from '@/domain/records/credentials';
 import { goBack } from '@/hooks/navigation';
 import { CREDENTIAL_PRESETS, type CredentialPreset } from '@/registry/credentials';

@@ -5,7 +5,7 @@ import { FormTextField } from '@/components/form/fields';
 import { useFieldSchemas } from '@/components/form/useRecordForm';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Banner } from '@/components/ui/Banner';
-import { ChoiceField } from '@/components/ui/Chip';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { findUpcomingReminderDay, REMINDER_TIME } from '@/domain/reminders';
 import { MMC_REMINDER_DAYS, REMINDER_DAY_PRESETS } from '@/registry/credentials';
 import { useAppState, useServices } from '@/store/AppProvider';

@@ -9,7 +9,7 @@ import {
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordRoute } from '@/components/form/RecordRoute';
 import { useRecordForm } from '@/components/form/useRecordForm';
-import { Disclosure } from '@/components/ui/Section';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { answerSchema, optionalTextSchema, type FieldSchemas } from '@/domain/input/fieldSchemas';
 import { vesselSchema, type Assignment } from '@/domain/records/seaService';
 import { findVessel } from '@/domain/seaService/serviceLog';
@@ -47,6 +47,7 @@ function BoatForm({ record }: { record?: Assignment }) {
       route: record?.service.route ?? '',
     },
     parentPath: '/discharge',
+    isLog: !record,
     buildAction: ({ from, position, route, twelveHourDays, vesselName, ...particulars }) =>
       saveAssignment(
         { id: record?.id, from, service: { position, route, twelveHourDays } },

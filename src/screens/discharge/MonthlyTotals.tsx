@@ -2,7 +2,8 @@ import { View } from 'react-native';
 
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
-import { Disclosure, Section } from '@/components/ui/Section';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';
 import { formatCount } from '@/domain/formatting';
 import { groupMonthsByYear, type ServiceReport } from '@/domain/seaService/report';

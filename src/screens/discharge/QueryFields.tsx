@@ -34,7 +34,6 @@ export function QueryFields({ query }: { query: ServiceQueryState }) {
           <Chip
             key={range.label}
             label={range.label}
-            isWide
             isSelected={range === selectedRange}
             onPress={() => {
               setPressedLabel(range.label);

@@ -2,7 +2,7 @@ import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Sheet';
+import { Dialog } from '@/components/ui/Dialog';
 
 export function RecoveryNotice() {
   const [isDismissed, setIsDismissed] = useState(false);

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { STATUS_ICONS } from '@/components/dayPresentation';
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { CappedText, Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
@@ -82,7 +83,7 @@ function CrewChangeLink({
     <Pressable
       role="button"
       onPress={() => router.navigate(`/day/${toIsoDate(crewChangeDay)}`)}
-      className="flex-row items-center gap-3 border-t border-hairline p-5 active:opacity-60"
+      className="flex-row items-center gap-3 border-t border-divider p-5 active:opacity-60"
     >
       <View className="flex-1 gap-1">
         <Text size="overline" color="secondary">
@@ -114,7 +115,7 @@ export function HitchCard({ status }: { status: HitchStatus }) {
   const headings = { ...WAITING_HEADINGS, home: 'At home', aboard: DAY_STATUS_LABELS[dayStatus] };
 
   return (
-    <View className="rounded-hero border border-hairline bg-surface">
+    <View className="rounded-hero border border-divider bg-surface">
       <View className={clsx('gap-3 p-5', !isStacked && 'flex-row items-center')}>
         <View accessible className={clsx('gap-1', !isStacked && 'flex-1')}>
           <Text size="overline" color={TONES[STATUS_ICONS[dayStatus].tone].color}>

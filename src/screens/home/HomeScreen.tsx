@@ -10,7 +10,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Columns } from '@/components/ui/Section';
 import { hasUserRecords } from '@/domain/records';
 import { getHitchStatus } from '@/domain/schedule/hitchStatus';
-import { useIsAfterFirstPaint } from '@/hooks/useIsAfterFirstPaint';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
 
@@ -22,8 +21,6 @@ export function HomeScreen() {
   const hasRecords = useAppState((state) => hasUserRecords(state.records));
   const status = getHitchStatus(useAppState(selectSchedule), today);
   const { formatDate } = useAppState(selectFormatters);
-  // The next check depends on every earlier one, and the hitch figure must not wait for them.
-  const isAfterFirstPaint = useIsAfterFirstPaint();
   if (!hasRecords) return <Redirect href="/onboarding" />;
 
   const headerActions = (
@@ -65,7 +62,7 @@ export function HomeScreen() {
       headerActions={headerActions}
     >
       <ReviewBanner />
-      <Columns left={hitch} right={isAfterFirstPaint && <HomeRows />} />
+      <Columns left={hitch} right={<HomeRows />} />
     </Screen>
   );
 }

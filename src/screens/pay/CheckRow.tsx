@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { CARD_CLASSES } from '@/components/ui/Card';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { toIsoDate } from '@/domain/dates';
 import type { Paycheck } from '@/domain/pay/paycheck';

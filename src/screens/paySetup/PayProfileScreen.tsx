@@ -7,7 +7,7 @@ import {
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordRoute } from '@/components/form/RecordRoute';
 import { Card } from '@/components/ui/Card';
-import { Disclosure } from '@/components/ui/Section';
+import { Disclosure } from '@/components/ui/Disclosure';
 import type { PayTerms } from '@/domain/records/pay';
 import { removePayTerms } from '@/store/actions/payTerms';
 
@@ -33,7 +33,7 @@ const CREW_CHANGE_OPTIONS = [
 /** `onSaved` replaces the default of going back. */
 export function PayProfileForm({ record, onSaved }: { record?: PayTerms; onSaved?(): void }) {
   const { form, isRateChanged, calendar } = usePayProfileForm(record, onSaved);
-  const { control, values, errors } = form;
+  const { control, values } = form;
   const { basis } = values;
   const isSalary = basis === 'salary';
 
@@ -59,12 +59,19 @@ export function PayProfileForm({ record, onSaved }: { record?: PayTerms; onSaved
     >
       <FormChoiceField control={control} name="basis" label="I’m paid" options={BASIS_OPTIONS} />
       {isSalary ? (
-        <FormAmountField key="salary" control={control} name="annualSalary" label="Yearly salary" />
+        <FormAmountField
+          key="salary"
+          control={control}
+          name="annualSalary"
+          unit="year"
+          label="Yearly salary"
+        />
       ) : (
         <FormAmountField
           key="dayRate"
           control={control}
           name="dayRate"
+          unit="day"
           label="Day rate"
           onChangeText={syncRideOverRate}
         />
@@ -72,6 +79,7 @@ export function PayProfileForm({ record, onSaved }: { record?: PayTerms; onSaved
       <FormAmountField
         control={control}
         name="rideOverRate"
+        unit="day"
         label="Ride-over rate"
         hint={
           isSalary
@@ -84,6 +92,7 @@ export function PayProfileForm({ record, onSaved }: { record?: PayTerms; onSaved
         <FormAmountField
           control={control}
           name="sickRate"
+          unit="day"
           label="Sick-day rate"
           hint={isSalary ? 'Gives back up to what a missed day is docked.' : undefined}
         />
@@ -103,7 +112,7 @@ export function PayProfileForm({ record, onSaved }: { record?: PayTerms; onSaved
         </Card>
       )}
       <PaydayFields form={form} calendar={calendar} />
-      <Disclosure shouldExpand={!!errors.dockRate || values.crewChangePay !== 'boardingDay'}>
+      <Disclosure shouldExpand={values.crewChangePay !== 'boardingDay'}>
         {isSalary ? (
           <FormAmountField
             control={control}

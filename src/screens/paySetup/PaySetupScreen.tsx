@@ -4,10 +4,10 @@ import TrendingUpIcon from 'lucide-react-native/icons/trending-up';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 
 import { Button } from '@/components/ui/Button';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { ListRow } from '@/components/ui/ListRow';
 import { RecordGroup } from '@/components/ui/RecordGroup';
 import { Screen } from '@/components/ui/Screen';
-import { Disclosure } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/Toast';
 import { describeRecord } from '@/domain/editing/recordDescriptions';
 import { toCents } from '@/domain/pay/money';

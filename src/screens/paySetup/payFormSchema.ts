@@ -79,16 +79,21 @@ export function createRatesSchema(fields: FieldSchemas) {
       const readField = createFieldReader(values, context);
       const { basis, sickPaid, crewChangePay } = values;
       const common = {
-        rideOverRate: readField('rideOverRate', fields.amount),
-        sickRate: sickPaid ? readField('sickRate', fields.amount) : null,
+        rideOverRate: readField('rideOverRate', fields.amountPer.day),
+        sickRate: sickPaid ? readField('sickRate', fields.amountPer.day) : null,
         inactiveSickRate: sickPaid ? null : (fields.amount.safeParse(values.sickRate).data ?? null),
       };
       if (basis === 'dayRate') {
         return {
-          rates: { ...common, basis, crewChangePay, dayRate: readField('dayRate', fields.amount) },
+          rates: {
+            ...common,
+            basis,
+            crewChangePay,
+            dayRate: readField('dayRate', fields.amountPer.day),
+          },
         };
       }
-      const annualSalary = readField('annualSalary', fields.amount);
+      const annualSalary = readField('annualSalary', fields.amountPer.year);
       const absenceRate = readField('dockRate', allowBlank(fields.amount)) ?? ZERO_AMOUNT;
       return { rates: { ...common, basis, annualSalary, absenceRate } };
     });

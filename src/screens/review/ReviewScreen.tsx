@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 
-import { PausedWhenBlurred } from '@/components/PausedWhenBlurred';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
@@ -44,27 +43,25 @@ export function ReviewScreen() {
   const conflicts = useAppState(selectConflicts);
   return (
     <Screen title="Needs review" isList onBack={() => goBack('/')}>
-      <PausedWhenBlurred>
-        <CardList
-          items={conflicts}
-          getKey={({ key, record }) => `${key} ${record.id}`}
-          renderItem={(conflict) => <ConflictCard conflict={conflict} />}
-          header={
-            conflicts.length > 0 ? (
-              <Text color="secondary">
-                These days no longer fit. They count for nothing now, and count again if they fit
-                again.
-              </Text>
-            ) : (
-              <EmptyState
-                icon={CircleCheckIcon}
-                title="Nothing to review"
-                message="Every day you logged fits your schedule."
-              />
-            )
-          }
-        />
-      </PausedWhenBlurred>
+      <CardList
+        items={conflicts}
+        getKey={({ key, record }) => `${key} ${record.id}`}
+        renderItem={(conflict) => <ConflictCard conflict={conflict} />}
+        header={
+          conflicts.length > 0 ? (
+            <Text color="secondary">
+              These days no longer fit. They count for nothing now, and count again if they fit
+              again.
+            </Text>
+          ) : (
+            <EmptyState
+              icon={CircleCheckIcon}
+              title="Nothing to review"
+              message="Every day you logged fits your schedule."
+            />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import UploadIcon from 'lucide-react-native/icons/upload';
 
 import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { hasUserRecords } from '@/domain/records';
 import { resetToHome } from '@/hooks/navigation';
@@ -23,6 +24,7 @@ export function OnboardingScreen() {
         <Button
           label="Restore from backup"
           icon={UploadIcon}
+          variant="plain"
           onPress={() => restoreBackup(openHome)}
         />
         <Text size="small" color="secondary" className="text-center">
@@ -36,6 +38,7 @@ export function OnboardingScreen() {
     <RotationForm
       title="Welcome to Hitchlight"
       subtitle="Set your rotation to see when relief comes."
+      picture={!hasRecords && <Logo />}
       hasBackButton={hasRecords}
       onSaved={resetToHome}
       renderExtra={renderRestoreOption}

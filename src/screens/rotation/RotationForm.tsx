@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { FormDateField, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useRecordForm } from '@/components/form/useRecordForm';
-import { ChoiceField } from '@/components/ui/Chip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { EqualRow } from '@/components/ui/EqualRow';
-import { Disclosure } from '@/components/ui/Section';
 import type { Rotation } from '@/domain/records/schedule';
 import { getInitialEffectiveDate, type RotationFields } from '@/domain/schedule/rotationChanges';
 import { ROTATION_PRESETS } from '@/registry/rotations';
@@ -17,16 +17,12 @@ import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors
 import { createRotationFormSchema, type RotationFormOutput } from './rotationFormSchema';
 import { RotationPreview } from './RotationPreview';
 
-const PRESET_OPTIONS = ROTATION_PRESETS.map((preset) => ({
-  value: preset,
-  label: `${preset.daysOn}/${preset.daysOff}`,
-}));
-
 interface RotationFormProps {
   /** The rotation to correct. Without one, the form adds a rotation. */
   record?: Rotation;
   title: string;
   subtitle: string;
+  picture?: ReactNode;
   hasBackButton?: boolean;
   onSaved?(): void;
   /** Renders content under the fields. `allowLeaving` skips the question about unsaved changes. */
@@ -68,7 +64,7 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
     buildAction,
     onSaved,
   });
-  const { control, values, errors, parsedValues: parsed, impact } = form;
+  const { control, values, parsedValues: parsed, impact } = form;
   const deletion =
     record && cycles.length > 1
       ? ({
@@ -87,17 +83,19 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
       hasOwnPreview={cycles.length === 0}
       {...screenProps}
     >
-      <ChoiceField
-        label="Your rotation"
-        options={PRESET_OPTIONS}
-        value={ROTATION_PRESETS.find(
-          ({ daysOn, daysOff }) => `${daysOn}` === values.daysOn && `${daysOff}` === values.daysOff,
-        )}
-        onChange={({ daysOn, daysOff }) => {
-          form.setField('daysOn', String(daysOn));
-          form.setField('daysOff', String(daysOff));
-        }}
-      />
+      <ChipRow groupLabel="Common rotations">
+        {ROTATION_PRESETS.map(({ daysOn, daysOff }) => (
+          <Chip
+            key={`${daysOn}/${daysOff}`}
+            label={`${daysOn}/${daysOff}`}
+            isSelected={`${daysOn}` === values.daysOn && `${daysOff}` === values.daysOff}
+            onPress={() => {
+              form.setField('daysOn', String(daysOn));
+              form.setField('daysOff', String(daysOff));
+            }}
+          />
+        ))}
+      </ChipRow>
       <EqualRow>
         <FormTextField control={control} name="daysOn" label="Days on" inputMode="numeric" />
         <FormTextField control={control} name="daysOff" label="Days off" inputMode="numeric" />
@@ -122,7 +120,7 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
         autoCorrect={false}
         hint={parsed?.crewChangeTime ? formatTime(parsed.crewChangeTime) : 'Such as 0600 or 6 PM.'}
       />
-      <Disclosure shouldExpand={!!values.effectiveFrom || !!errors.effectiveFrom}>
+      <Disclosure shouldExpand={!!values.effectiveFrom}>
         <FormDateField
           control={control}
           name="effectiveFrom"

@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 import { FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useRecordForm } from '@/components/form/useRecordForm';
-import { ChoiceField } from '@/components/ui/Chip';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { updateSettings } from '@/store/actions/settings';
 import { useAppState } from '@/store/AppProvider';
 import { selectCurrency } from '@/store/selectors';

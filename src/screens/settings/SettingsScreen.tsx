@@ -6,7 +6,7 @@ import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { DeleteAllButton } from '@/components/DeleteAllButton';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Card } from '@/components/ui/Card';
-import { ChoiceField } from '@/components/ui/Chip';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';

@@ -1,6 +1,6 @@
 export interface Clock {
   /** Returns epoch milliseconds. */
   getNow(): number;
-  /** Returns the IANA name of the device's current time zone. */
+  /** Returns the device's current time zone: an IANA name, or a fixed offset such as `GMT-06:00`. */
   getTimeZone(): string;
 }

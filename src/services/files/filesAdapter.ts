@@ -66,6 +66,8 @@ export const deviceFiles: FileExchange = {
     const { uri } = await printToFileAsync({
       html: content.markup,
       margins: PAGE_MARGINS,
+      // Android would otherwise apply the system's text size to the page.
+      textZoom: 100,
       ...PAPER_SIZES[paperSize],
     });
     const file = getExportFile(`${baseName}.pdf`);

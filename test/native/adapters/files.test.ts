@@ -36,6 +36,12 @@ test('a PDF is shared under its own name', async () => {
   expect(await getSharedFile().text()).toBe('%PDF');
 });
 
+test('a PDF ignores the system’s text size', async () => {
+  printToFileAsync.mockResolvedValue({ uri: writeCacheFile('Print', 'random.pdf', '%PDF').uri });
+  await deviceFiles.sharePdf({ baseName: 'record', content: html`<p>Record</p>`, paperSize: 'a4' });
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 test('a backup typed as octet-stream can be picked', async () => {
   const { uri } = writeCacheFile('DocumentPicker', 'backup', '{}');
   getDocumentAsync.mockResolvedValue({ assets: [{ uri, mimeType: 'application/octet-stream' }] });

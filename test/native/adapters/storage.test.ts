@@ -22,7 +22,9 @@ test('the two repositories are separate MMKV files', () => {
 test('each record type is JSON under its own key', () => {
   const { repositories, primaryStore } = createAdapter();
   createRecordStorage(repositories).saveRecords(buildRecords());
-  expect(JSON.parse(primaryStore.getString('rotations'))).toMatchObject([{ daysOn: 28 }]);
+  expect(JSON.parse(primaryStore.getString('rotations.v2'))).toMatchObject([
+    { startDate: '2027-01-01' },
+  ]);
 });
 
 test('a removal that MMKV reports as failed throws', () => {
