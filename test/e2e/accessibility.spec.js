@@ -3,30 +3,15 @@ const { AxeBuilder } = require('@axe-core/playwright');
 const { test, expect } = require('./fixtures');
 const backupV2 = require('../fixtures/backup-v2.json');
 const { backup: newUserBackup } = require('../fixtures/cases/v1/rotation-change.json');
-const { SCREEN_PATHS } = require('../support/screenPaths');
+const { AREAS } = require('../support/screenStates');
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** Each state is a URL, followed by the buttons that lead from it to a dialog or an error. */
 const STATE_GROUPS = [
-  { name: 'screens', backup: backupV2, states: SCREEN_PATHS.map((path) => [path]) },
-  {
-    name: 'dialogs and errors',
-    backup: backupV2,
-    states: [
-      ['/calendar', 'Share schedule'],
-      ['/calendar', 'January 2027, go to a date', 'Go'],
-      ['/goal/new', 'Pick from calendar', 'January 2027, choose a year', '2028'],
-      ['/day/2027-01-29', 'Log ride-over'],
-      ['/day/2027-01-20', 'Sick day', 'Back'],
-      ['/day/2027-01-20', 'Go home early', 'Save'],
-      ['/credential/mmc', 'Delete credential'],
-      ['/pay-setup', 'Reorder'],
-      ['/deduction/new', 'Work it out from a stub', 'Use this percentage'],
-      ['/boat/new', 'Save'],
-      ['/settings', 'Delete all data', 'Delete everything'],
-    ],
-  },
+  ...Object.entries(AREAS).flatMap(([area, { paths, states }]) => [
+    { name: `${area} screens`, backup: backupV2, states: paths.map((path) => [path]) },
+    { name: `${area} dialogs and errors`, backup: backupV2, states },
+  ]),
   {
     name: 'empty states',
     backup: newUserBackup,

@@ -9,7 +9,7 @@ import { FONT_FAMILIES, PALETTES } from '@/theme/tokens';
 
 import backupV2 from '../fixtures/backup-v2.json';
 import { pressControl, renderWithRecords } from '../support/renderApp';
-import { SCREEN_PATHS } from '../support/screenPaths';
+import { SCREEN_PATHS } from '../support/screenStates';
 
 const nativeCss = execFileSync(
   process.execPath,

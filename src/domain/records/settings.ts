@@ -11,6 +11,7 @@ export const settingsSchema = z.object({
   followUpReminders: z.boolean().default(false),
   crewChangeReminders: z.boolean().default(false),
   checklistDismissed: z.boolean().default(false),
+  taxOfferDismissed: z.boolean().default(false),
   lastChangeAt: allowMissing(timestampSchema),
   lastExportAt: allowMissing(timestampSchema),
   /** The time of the oldest change that no export contains. */

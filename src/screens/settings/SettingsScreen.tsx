@@ -4,7 +4,6 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 
 import { DeleteAllButton } from '@/components/DeleteAllButton';
-import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
@@ -17,17 +16,17 @@ import { goBack, resetToHome } from '@/hooks/navigation';
 import { useDispatch } from '@/hooks/useDispatch';
 import { APP_VERSION } from '@/lib/version';
 import { updateSettings } from '@/store/actions/settings';
-import { useAppState, useAppStore } from '@/store/AppProvider';
+import { useAppState } from '@/store/AppProvider';
 import {
   selectCurrency,
   selectFirstWeekday,
-  selectHasReminders,
   selectSchedule,
   selectShowHolidays,
   selectToday,
 } from '@/store/selectors';
 
 import { BackupSection } from './BackupSection';
+import { ReminderSection } from './ReminderSection';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -42,23 +41,13 @@ const WEEK_START_OPTIONS = [
 ];
 
 export function SettingsScreen() {
-  const store = useAppStore();
   const settings = useAppState((state) => state.records.settings);
   const { cycles } = useAppState(selectSchedule);
   const cycle = findInterval(cycles, useAppState(selectToday)) ?? cycles[0];
   const currency = useAppState(selectCurrency);
   const firstWeekday = useAppState(selectFirstWeekday);
   const showHolidays = useAppState(selectShowHolidays);
-  const hasReminders = useAppState(selectHasReminders);
   const tryDispatch = useDispatch();
-
-  function setReminderOption(
-    name: 'followUpReminders' | 'crewChangeReminders',
-    isEnabled: boolean,
-  ) {
-    const isSaved = tryDispatch(updateSettings({ [name]: isEnabled }));
-    if (isSaved && isEnabled) void store.requestReminderPermission();
-  }
 
   return (
     <Screen title="Settings" onBack={() => goBack('/')}>
@@ -77,23 +66,7 @@ export function SettingsScreen() {
         />
       </RowGroup>
       <BackupSection />
-      <Section title="Reminders">
-        <ReminderStatusBanner offersPrompt={hasReminders} />
-        <RowGroup>
-          <SwitchRow
-            label="Expiry follow-ups"
-            hint="30 and 7 days before a credential expires"
-            value={settings.followUpReminders}
-            onChange={(value) => setReminderOption('followUpReminders', value)}
-          />
-          <SwitchRow
-            label="Crew change"
-            hint="The day before each one"
-            value={settings.crewChangeReminders}
-            onChange={(value) => setReminderOption('crewChangeReminders', value)}
-          />
-        </RowGroup>
-      </Section>
+      <ReminderSection />
       <Section title="Display">
         <Card>
           <ChoiceField

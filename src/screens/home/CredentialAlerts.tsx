@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+
+import { CredentialRow } from '@/components/CredentialRow';
+import { Button } from '@/components/ui/Button';
+import { listUrgentCredentials } from '@/domain/credentials';
+import { useAppState } from '@/store/AppProvider';
+import { selectToday } from '@/store/selectors';
+
+/** More rows would push the payday off the first screen. */
+const MAX_EXPIRED_ROWS = 3;
+
+export function CredentialAlerts() {
+  const credentials = useAppState((state) => state.records.credentials);
+  const { expired, nextDue } = listUrgentCredentials(credentials, useAppState(selectToday));
+  const hiddenCount = expired.length - MAX_EXPIRED_ROWS;
+  return (
+    <>
+      {expired.slice(-MAX_EXPIRED_ROWS).map((credential) => (
+        <CredentialRow key={credential.id} credential={credential} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={`See ${hiddenCount} more expired`}
+          variant="plain"
+          onPress={() => router.navigate('/credentials')}
+        />
+      )}
+      {nextDue && <CredentialRow credential={nextDue} />}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+exports.paths = ['/personal-date/anniversary'];
+
+exports.states = [['/calendar', 'Share schedule']];
