@@ -3,22 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { findDateLimitError, toDayNumber, type DayNumber } from '@/domain/dates';
 import { isoDateSchema } from '@/domain/records/primitives';
 
-type RecordRoute =
-  | 'credential'
-  | 'deduction'
-  | 'raise'
-  | 'extra-pay'
-  | 'adjustment'
-  | 'boat'
-  | 'goal'
-  | 'personal-date'
-  | 'rotation';
-
 export const NEW_RECORD_ID = 'new';
 
-/** Opens the form of record `id`, or an empty form. */
+/** Opens `/<route>/<id>`: the form of record `id`, or an empty form. */
 export function openRecord(
-  route: RecordRoute,
+  route: string,
   id = NEW_RECORD_ID,
   params?: Record<string, string>,
 ): void {
