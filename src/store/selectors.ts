@@ -1,10 +1,20 @@
 import { createFormatters } from '@/domain/formatting';
+import type { Records } from '@/domain/records';
 import { findCurrentJob } from '@/domain/schedule/jobs';
+import { findNearestGoal } from '@/domain/seaService/progress';
+import { listRecentServices } from '@/domain/seaService/serviceHistory';
+import { buildVesselLabels, sortVessels } from '@/domain/seaService/vessels';
 import { memoizeLast } from '@/lib/memoize';
 
 import type { AppState } from './appStore';
 
 const getFormatters = memoizeLast(createFormatters);
+const getNearestGoal = memoizeLast(findNearestGoal);
+const getRecentServices = memoizeLast(listRecentServices);
+const getVesselOptions = memoizeLast((vessels: Records['vessels']) => {
+  const labels = buildVesselLabels(vessels);
+  return sortVessels(vessels).map(({ id }) => ({ value: id, label: labels.get(id)! }));
+});
 
 export function selectToday(state: AppState) {
   return state.today;
@@ -20,6 +30,19 @@ export function selectPayLedger(state: AppState) {
 
 export function selectServiceLog(state: AppState) {
   return state.figures.serviceLog;
+}
+
+export function selectNearestGoal({ figures, records, today }: AppState) {
+  return records.goals.length > 0 ? getNearestGoal(figures.serviceLog, records.goals, today) : null;
+}
+
+export function selectRecentServices({ records }: AppState) {
+  return getRecentServices(records);
+}
+
+/** Returns the id and label of each saved vessel, in order of name. */
+export function selectVesselOptions({ records }: AppState) {
+  return getVesselOptions(records.vessels);
 }
 
 export function selectConflicts(state: AppState) {

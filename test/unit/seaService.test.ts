@@ -105,7 +105,8 @@ test.each([
   [' belle riviere ', 28],
   ['MV BELLE RIVIERE', 28],
   ['Second', 17],
-  ['An unassigned boat', 45],
+  ['Belle', 28],
+  ['An unassigned boat', 0],
 ])('the vessel %j counts %d days', (vesselName, expected) => {
   const log = buildLog(
     buildVesselFields(['2027-01-01', 'M/V Belle Rivière'], ['2027-02-12', 'M/V Second']),

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { usePalette } from '@/theme/ThemeProvider';
 
-const STROKE_WIDTH = 10;
+const DEFAULT_STROKE_WIDTH = 10;
 const TIMING = { duration: 700 };
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -13,18 +13,25 @@ interface ProgressRingProps {
   /** From 0 to 1. */
   progress: number;
   diameter: number;
+  strokeWidth?: number;
   label: string;
   children: ReactNode;
 }
 
 /** Its first frame is complete. A later change of `progress` is animated. */
-export function ProgressRing({ progress, diameter, label, children }: ProgressRingProps) {
+export function ProgressRing({
+  progress,
+  diameter,
+  strokeWidth = DEFAULT_STROKE_WIDTH,
+  label,
+  children,
+}: ProgressRingProps) {
   const palette = usePalette();
   const circle = {
     cx: diameter / 2,
     cy: diameter / 2,
-    r: (diameter - STROKE_WIDTH) / 2,
-    strokeWidth: STROKE_WIDTH,
+    r: (diameter - strokeWidth) / 2,
+    strokeWidth,
     fill: 'none',
   };
   const circumference = 2 * Math.PI * circle.r;

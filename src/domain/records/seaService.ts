@@ -47,6 +47,9 @@ export const letterFieldsSchema = z.object({
   id: idSchema,
   /** Shared by the rows of one document. */
   groupId: allowMissing(idSchema),
+  /** The dates of the whole document, which may be wider than those of its rows. */
+  groupFrom: allowMissing(isoDateSchema),
+  groupTo: allowMissing(isoDateSchema),
   company: createNameSchema('Enter the company’s name.'),
   from: isoDateSchema,
   to: isoDateSchema,

@@ -1,9 +1,13 @@
-import { countDays, intersectRanges, isInRange, type DayRange } from '../dates';
-import { listUnscheduledRanges, spreadLetterDays } from './letters';
+import { countDays, isInRange, type DayRange } from '../dates';
+import { listCountedRanges } from './coverage';
+import { spreadLetterDays } from './letters';
 import { findService, type ServiceLog } from './serviceLog';
 import type { Service } from '../records/service';
 import { isServed } from '../schedule/dayKinds';
 import { resolveDays } from '../schedule/schedule';
+
+/** Returns how much one day of `service` counts. */
+export type ServiceWeight = (service: Service | null) => number;
 
 /**
  * Returns, for each day of `range`, its days served times `getWeight` of their service. Index 0 is
@@ -12,7 +16,7 @@ import { resolveDays } from '../schedule/schedule';
 export function listDailyService(
   log: ServiceLog,
   range: DayRange,
-  getWeight: (service: Service | null) => number,
+  getWeight: ServiceWeight,
 ): Float64Array {
   const values = new Float64Array(Math.max(0, countDays(range)));
   resolveDays(log.schedule, range).forEach((resolved, index) => {
@@ -26,9 +30,8 @@ export function listDailyService(
     }
   }
   for (const interval of log.letters) {
-    const overlap = intersectRanges(interval, range);
     const weight = getWeight(interval.letter.service);
-    for (const gap of overlap ? listUnscheduledRanges(log.schedule, overlap) : []) {
+    for (const gap of listCountedRanges(log, interval, range)) {
       for (let day = gap.from; day <= gap.to; day++) {
         values[day - range.from]! += spreadLetterDays(interval, { from: day, to: day }) * weight;
       }

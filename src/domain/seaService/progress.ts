@@ -1,78 +1,167 @@
-import { addMonths, getAllowedRange, toDayNumber, type DayNumber } from '../dates';
-import { listDailyService } from './dailyService';
+import { memoizeByKey } from '@/lib/memoize';
+
+import { addMonths, getAllowedRange, toDayNumber, type DayNumber, type DayRange } from '../dates';
+import { cutsThroughLetter, listUnknownRanges } from './coverage';
+import { listDailyService, type ServiceWeight } from './dailyService';
 import { getTrailingMonths } from './quickRanges';
+import { getServiceTextKey } from './serviceHistory';
 import { getDayCredit, type ServiceLog } from './serviceLog';
 import type { Goal } from '../records/seaService';
 
 /** One year of service (360 days) in the last five is one way to renew: 46 CFR 10.227(e). */
 const RENEWAL_TARGET_DAYS = 360;
 const RENEWAL_WINDOW_MONTHS = 60;
+/** A search resolves this many days at a time, so that it ends soon after its target. */
+const SEARCH_CHUNK_DAYS = 366;
+/** A goal can be the nearest one for this long after it is reached. */
+const RECENTLY_REACHED_DAYS = 30;
 
 export interface Progress {
   /** The days counted up to today. */
   dayCount: number;
   targetDays: number;
+  /** The day since which the count has met the target. Null for a rolling window. */
+  reachedDay: DayNumber | null;
   /** The future day on which the count reaches the target. Null if it has, or never will. */
   projectedDay: DayNumber | null;
+  /** True if `dayCount` includes only a part of a letter. */
+  isApproximate: boolean;
+  /** The counted dates, up to today, that have no schedule and no letter. */
+  unknownRanges: DayRange[];
 }
 
-interface ProgressRule {
-  targetDays: number;
-  countsCredit: boolean;
-  /** Returns the first day that still counts on `day`. */
-  getWindowStart(day: DayNumber): DayNumber;
-  /** The last day of the projection. */
-  horizon: DayNumber;
+type GoalRule = Omit<Goal, 'id' | 'name'>;
+
+function createGoalWeight({ countsCredit, position, route }: GoalRule): ServiceWeight {
+  const isMatch = (required: string | null, actual: string | null | undefined) =>
+    !required || getServiceTextKey(required) === getServiceTextKey(actual);
+  return memoizeByKey((service) => {
+    if (!isMatch(position, service?.position) || !isMatch(route, service?.route)) return 0;
+    return countsCredit ? getDayCredit(service) : 1;
+  });
 }
 
-function measureProgress(log: ServiceLog, rule: ProgressRule, today: DayNumber): Progress {
-  const { targetDays } = rule;
-  const firstDay = rule.getWindowStart(today);
-  const values = listDailyService(log, { from: firstDay, to: rule.horizon }, (service) =>
-    rule.countsCredit ? getDayCredit(service) : 1,
-  );
-  const getDayValue = (day: DayNumber) => values[day - firstDay]!;
+function measureCoverage(log: ServiceLog, range: DayRange, getWeight: ServiceWeight) {
+  const rows = log.letters.filter(({ letter }) => getWeight(letter.service) > 0);
+  return {
+    isApproximate: cutsThroughLetter(log, rows, range),
+    unknownRanges: listUnknownRanges(log, range),
+  };
+}
 
-  let windowStart = firstDay;
+/** Returns the first day of `range` by which its service adds up to `targetDays`, or null. */
+function findTargetDay(
+  log: ServiceLog,
+  range: DayRange,
+  getWeight: ServiceWeight,
+  targetDays: number,
+): DayNumber | null {
   let dayCount = 0;
-  for (let day = windowStart; day <= today; day++) dayCount += getDayValue(day);
-  if (dayCount >= targetDays) return { dayCount, targetDays, projectedDay: null };
-
-  let projectedCount = dayCount;
-  for (let day = Math.max(today + 1, windowStart); day <= rule.horizon; day++) {
-    projectedCount += getDayValue(day);
-    const nextWindowStart = rule.getWindowStart(day);
-    for (; windowStart < nextWindowStart; windowStart++) projectedCount -= getDayValue(windowStart);
-    if (projectedCount >= targetDays) return { dayCount, targetDays, projectedDay: day };
+  for (let from = range.from; from <= range.to; from += SEARCH_CHUNK_DAYS) {
+    const to = Math.min(from + SEARCH_CHUNK_DAYS - 1, range.to);
+    const values = listDailyService(log, { from, to }, getWeight);
+    for (let day = from; day <= to; day++) {
+      dayCount += values[day - from]!;
+      if (dayCount >= targetDays) return day;
+    }
   }
-  return { dayCount, targetDays, projectedDay: null };
+  return null;
 }
 
-export function measureGoal(log: ServiceLog, goal: Goal, today: DayNumber): Progress {
-  const startDay = toDayNumber(goal.startDate);
-  const { targetDays, countsCredit } = goal;
-  return measureProgress(
-    log,
-    {
-      targetDays,
-      countsCredit,
-      getWindowStart: () => startDay,
-      horizon: getAllowedRange(today).to,
-    },
-    today,
+/**
+ * Returns the last day of a projection. If the last rotation ends, or the last assignment does not
+ * count, that is a year after the last change to either.
+ */
+function getHorizon(log: ServiceLog, getWeight: ServiceWeight, today: DayNumber): DayNumber {
+  const cycle = log.schedule.cycles.at(-1);
+  const interval = log.assignments.at(-1);
+  const finalService = interval?.to === Infinity ? interval.assignment.service : null;
+  if (cycle?.to === Infinity && getWeight(finalService) > 0) return getAllowedRange(today).to;
+  const changeDays = [cycle, interval].flatMap((range) => (range ? [range.from, range.to] : []));
+  return addMonths(Math.max(today, ...changeDays.filter(Number.isFinite)), 12);
+}
+
+export function measureGoal(log: ServiceLog, goal: GoalRule, today: DayNumber): Progress {
+  const { targetDays } = goal;
+  const getWeight = createGoalWeight(goal);
+  const pastRange = { from: toDayNumber(goal.startDate), to: today };
+
+  let dayCount = 0;
+  let reachedDay: DayNumber | null = null;
+  listDailyService(log, pastRange, getWeight).forEach((value, index) => {
+    dayCount += value;
+    // A negative adjustment can take the count below the target again.
+    reachedDay = dayCount >= targetDays ? (reachedDay ?? pastRange.from + index) : null;
+  });
+
+  const futureRange = {
+    from: Math.max(today + 1, pastRange.from),
+    to: getHorizon(log, getWeight, today),
+  };
+  const projectedDay =
+    dayCount < targetDays
+      ? findTargetDay(log, futureRange, getWeight, targetDays - dayCount)
+      : null;
+  const coverage = measureCoverage(log, pastRange, getWeight);
+  return { dayCount, targetDays, reachedDay, projectedDay, ...coverage };
+}
+
+/** Returns whether `goal` was reached by `day` with more to spare than adjustments ever take off. */
+function isPermanentlyReached(log: ServiceLog, goal: Goal, day: DayNumber): boolean {
+  const getWeight = createGoalWeight(goal);
+  const margin = log.adjustments.reduce(
+    (sum, { adjustment }) => sum + Math.max(0, -adjustment.days) * getWeight(adjustment.service),
+    0,
   );
+  const range = { from: toDayNumber(goal.startDate), to: day };
+  return findTargetDay(log, range, getWeight, goal.targetDays + margin) !== null;
+}
+
+/** Returns the goal that is reached next, else the most complete one that was not reached long ago. */
+export function findNearestGoal(log: ServiceLog, goals: readonly Goal[], today: DayNumber) {
+  const cutoffDay = today - RECENTLY_REACHED_DAYS;
+  const getDueDay = ({ projectedDay }: Progress) => projectedDay ?? Number.MAX_SAFE_INTEGER;
+  const [nearest] = goals
+    .filter((goal) => !isPermanentlyReached(log, goal, cutoffDay))
+    .map((goal) => ({ goal, progress: measureGoal(log, goal, today) }))
+    .filter(({ progress }) => (progress.reachedDay ?? today) > cutoffDay)
+    .sort(
+      ({ progress: left }, { progress: right }) =>
+        getDueDay(left) - getDueDay(right) || getCompletion(right) - getCompletion(left),
+    );
+  return nearest ?? null;
+}
+
+/** Returns a fraction from 0 to 1. */
+export function getCompletion({ dayCount, targetDays }: Progress): number {
+  return Math.min(1, Math.max(0, dayCount / targetDays));
 }
 
 /** Measures a rolling five-year window, from which old days drop as new ones are served. */
 export function measureRenewal(log: ServiceLog, today: DayNumber, countsCredit: boolean): Progress {
-  return measureProgress(
-    log,
-    {
-      targetDays: RENEWAL_TARGET_DAYS,
-      countsCredit,
-      getWindowStart: (day) => getTrailingMonths(day, RENEWAL_WINDOW_MONTHS).from,
-      horizon: addMonths(today, RENEWAL_WINDOW_MONTHS),
-    },
-    today,
-  );
+  const targetDays = RENEWAL_TARGET_DAYS;
+  const getWeight = countsCredit ? getDayCredit : () => 1;
+  const window = getTrailingMonths(today, RENEWAL_WINDOW_MONTHS);
+  const pastValues = listDailyService(log, window, getWeight);
+  const dayCount = pastValues.reduce((sum, value) => sum + value, 0);
+
+  function projectTargetDay(): DayNumber | null {
+    const future = { from: today + 1, to: addMonths(today, RENEWAL_WINDOW_MONTHS) };
+    const futureValues = listDailyService(log, future, getWeight);
+    let windowStart = window.from;
+    let projectedCount = dayCount;
+    for (let day = future.from; day <= future.to; day++) {
+      projectedCount += futureValues[day - future.from]!;
+      const nextStart = getTrailingMonths(day, RENEWAL_WINDOW_MONTHS).from;
+      for (; windowStart < nextStart; windowStart++) {
+        projectedCount -= pastValues[windowStart - window.from]!;
+      }
+      if (projectedCount >= targetDays) return day;
+    }
+    return null;
+  }
+
+  const projectedDay = dayCount < targetDays ? projectTargetDay() : null;
+  const coverage = measureCoverage(log, window, getWeight);
+  return { dayCount, targetDays, reachedDay: null, projectedDay, ...coverage };
 }

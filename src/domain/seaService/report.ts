@@ -1,23 +1,22 @@
-import {
-  getDateParts,
-  getMonthRange,
-  intersectRanges,
-  isInRange,
-  type DayNumber,
-  type DayRange,
-} from '../dates';
-import type { Adjustment, Letter } from '../records/seaService';
+import { groupItems } from '@/lib/grouping';
+
+import { getDateParts, getMonthRange, isInRange, type DayNumber, type DayRange } from '../dates';
+import type { Adjustment } from '../records/seaService';
 import type { Service } from '../records/service';
 import { isServed } from '../schedule/dayKinds';
 import { resolveDays, type ResolvedDay } from '../schedule/schedule';
 import { findInterval } from '../timeline';
-import { listUnscheduledRanges, spreadLetterDays } from './letters';
-import { findService, getDayCredit, listVesselsNamed, type ServiceLog } from './serviceLog';
+import { cutsThroughLetter, listCountedRanges, listUnknownRanges } from './coverage';
+import { spreadLetterDays, type LetterInterval } from './letters';
+import { findService, getDayCredit, type ServiceLog } from './serviceLog';
+import { searchVessels } from './vessels';
 
 export interface ServiceQuery {
   range: DayRange;
-  /** Filters the report if it names a vessel. */
+  /** Selects the saved vessels that match it. If no vessel is saved, it only labels the record. */
   vesselName: string;
+  /** Selects one vessel, in place of `vesselName`. */
+  vesselId?: string | null;
   today: DayNumber;
 }
 
@@ -35,12 +34,16 @@ export interface ServiceReport {
   /** The part of `total` that is dated after today. */
   stillScheduled: number;
   credit: number;
-  /** Every calendar month that overlaps the range. */
-  months: (DayRange & { dayCount: number })[];
+  /** True if `total` includes only a part of a letter. */
+  isApproximate: boolean;
+  /** The parts of the range with no schedule and no letter. */
+  unknownRanges: DayRange[];
+  /** Every calendar month that overlaps the range. It is unknown if nothing is recorded for it. */
+  months: (DayRange & { dayCount: number; isUnknown: boolean })[];
   intervals: ServiceInterval[];
   adjustments: { day: DayNumber; adjustment: Adjustment }[];
   /** The letter rows that count in the range, with the days that each adds. */
-  letters: { letter: Letter; dayCount: number }[];
+  letters: (LetterInterval & { dayCount: number })[];
 }
 
 const SUM_TERM_LABELS = {
@@ -59,7 +62,7 @@ function listMonths(range: DayRange): ServiceReport['months'] {
   const months: ServiceReport['months'] = [];
   for (let day = range.from; day <= range.to;) {
     const month = getMonthRange(day);
-    months.push({ ...month, dayCount: 0 });
+    months.push({ ...month, dayCount: 0, isUnknown: false });
     day = month.to + 1;
   }
   return months;
@@ -75,13 +78,16 @@ function addDayToTerms(terms: SumTerms, { status, scheduledStatus, absence }: Re
   else if (status === 'sick' || status === 'paidAshore') terms[status]--;
 }
 
-export function buildServiceReport(
-  log: ServiceLog,
-  { range, vesselName, today }: ServiceQuery,
-): ServiceReport {
-  const vesselIds = listVesselsNamed(log, vesselName).map(({ id }) => id);
-  const isIncluded = (service: Service | null) =>
-    vesselIds.length === 0 || vesselIds.includes(service?.vesselId ?? '');
+function createVesselFilter({ vessels }: ServiceLog, { vesselId, vesselName }: ServiceQuery) {
+  if (!vesselId && (vessels.length === 0 || vesselName.trim() === '')) return () => true;
+  const ids = vesselId ? [vesselId] : searchVessels(vessels, vesselName).map(({ id }) => id);
+  return (service: Service | null) => ids.includes(service?.vesselId ?? '');
+}
+
+export function buildServiceReport(log: ServiceLog, query: ServiceQuery): ServiceReport {
+  const { range, today } = query;
+  const isIncluded = createVesselFilter(log, query);
+  const letterRows = log.letters.filter(({ letter }) => isIncluded(letter.service));
   const report: ServiceReport = {
     terms: {
       on: 0,
@@ -96,6 +102,8 @@ export function buildServiceReport(
     total: 0,
     stillScheduled: 0,
     credit: 0,
+    isApproximate: cutsThroughLetter(log, letterRows, range),
+    unknownRanges: listUnknownRanges(log, range),
     months: listMonths(range),
     intervals: [],
     adjustments: [],
@@ -129,18 +137,23 @@ export function buildServiceReport(
     addToTotals(day, adjustment.days, adjustment.service);
   }
 
-  for (const interval of log.letters) {
+  for (const interval of letterRows) {
     const { letter } = interval;
-    const overlap = isIncluded(letter.service) && intersectRanges(interval, range);
     const totalBefore = report.total;
-    for (const gap of overlap ? listUnscheduledRanges(log.schedule, overlap) : []) {
+    for (const gap of listCountedRanges(log, interval, range)) {
       for (let day = gap.from; day <= gap.to; day++) {
         addToTotals(day, spreadLetterDays(interval, { from: day, to: day }), letter.service);
       }
     }
     const dayCount = report.total - totalBefore;
     report.terms.letters += dayCount;
-    if (dayCount > 0) report.letters.push({ letter, dayCount });
+    if (dayCount > 0) report.letters.push({ ...interval, dayCount });
+  }
+
+  for (const month of report.months) {
+    const unknown = findInterval(report.unknownRanges, Math.max(month.from, range.from));
+    month.isUnknown =
+      month.dayCount === 0 && !!unknown && unknown.to >= Math.min(month.to, range.to);
   }
   return report;
 }
@@ -152,14 +165,12 @@ export function listSumTerms({ terms }: ServiceReport) {
     .map((name) => ({ name, label: SUM_TERM_LABELS[name], dayCount: terms[name] }));
 }
 
-export function groupMonthsByYear(months: ServiceReport['months']) {
-  const years: { year: number; months: ServiceReport['months']; dayCount: number }[] = [];
-  for (const month of months) {
-    const { year } = getDateParts(month.from);
-    if (years.at(-1)?.year !== year) years.push({ year, months: [], dayCount: 0 });
-    const group = years.at(-1)!;
-    group.months.push(month);
-    group.dayCount += month.dayCount;
-  }
-  return years;
+export function groupMonthsByYear(allMonths: ServiceReport['months']) {
+  const monthsByYear = groupItems(allMonths, ({ from }) => getDateParts(from).year);
+  return [...monthsByYear].map(([year, months]) => ({
+    year,
+    months,
+    dayCount: months.reduce((sum, { dayCount }) => sum + dayCount, 0),
+    isUnknown: months.every(({ isUnknown }) => isUnknown),
+  }));
 }

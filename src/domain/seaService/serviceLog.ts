@@ -1,7 +1,8 @@
-import { toDayNumber, toDayRange, type DayNumber } from '../dates';
-import { normalizeInput } from '../input/parseResult';
+import { toDayNumber, type DayNumber } from '../dates';
+import { groupLetters, toLetterInterval, type LetterGroup, type LetterInterval } from './letters';
+import { buildVesselLabels } from './vessels';
 import type { Records } from '../records';
-import type { Adjustment, Assignment, Letter, Vessel } from '../records/seaService';
+import type { Adjustment, Assignment, Vessel } from '../records/seaService';
 import type { Service } from '../records/service';
 import { resolveDay, type Schedule } from '../schedule/schedule';
 import { buildTimeline, findInterval, type Interval } from '../timeline';
@@ -13,18 +14,23 @@ export type ServiceRecords = Pick<Records, 'vessels' | 'assignments' | 'adjustme
 /** The inputs of every sea-service figure, indexed by day number. */
 export interface ServiceLog {
   schedule: Schedule;
+  vessels: Vessel[];
   vesselsById: Map<string, Vessel>;
+  vesselLabels: Map<string, string>;
   assignments: Interval<{ assignment: Assignment }>[];
   /** In date order. */
   adjustments: { day: DayNumber; adjustment: Adjustment }[];
   /** In order of their first day. They may overlap. */
-  letters: Interval<{ letter: Letter }>[];
+  letters: LetterInterval[];
+  letterGroups: LetterGroup[];
 }
 
 export function buildServiceLog(schedule: Schedule, records: ServiceRecords): ServiceLog {
   const findJobEnd = (day: DayNumber) => schedule.jobs.find(({ to }) => to >= day)?.to ?? Infinity;
   return {
     schedule,
+    vessels: records.vessels,
+    vesselLabels: buildVesselLabels(records.vessels),
     vesselsById: new Map(records.vessels.map((vessel) => [vessel.id, vessel])),
     assignments: buildTimeline(
       records.assignments.map((assignment) => ({ from: toDayNumber(assignment.from), assignment })),
@@ -32,9 +38,8 @@ export function buildServiceLog(schedule: Schedule, records: ServiceRecords): Se
     adjustments: records.adjustments
       .map((adjustment) => ({ day: toDayNumber(adjustment.date), adjustment }))
       .sort((left, right) => left.day - right.day),
-    letters: records.letters
-      .map((letter) => ({ letter, ...toDayRange(letter.from, letter.to) }))
-      .sort((left, right) => left.from - right.from),
+    letters: records.letters.map(toLetterInterval).sort((left, right) => left.from - right.from),
+    letterGroups: groupLetters(records.letters),
   };
 }
 
@@ -60,17 +65,7 @@ export function getDayCredit(service: Service | null): number {
   return service?.twelveHourDays ? TWELVE_HOUR_DAY_CREDIT : 1;
 }
 
-/** Returns a comparison key that ignores case, accents, spacing, periods and an "M/V" prefix. */
-export function getVesselKey(name: string): string {
-  return normalizeInput(name)
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/^m\s?[/.]?\s?v\b\.?(?=\s*\S)/, '')
-    .replace(/[\u0300-\u036f\s.'’]/g, '');
-}
-
-/** Returns the vessels that `vesselName` names. */
-export function listVesselsNamed(log: ServiceLog, vesselName: string): Vessel[] {
-  const key = getVesselKey(vesselName);
-  return [...log.vesselsById.values()].filter(({ name }) => key && getVesselKey(name) === key);
+/** Returns the user-facing name of the service's vessel, which is unique among the vessels. */
+export function findVesselLabel(log: ServiceLog, service: Service | null): string | null {
+  return (service?.vesselId && log.vesselLabels.get(service.vesselId)) || null;
 }

@@ -4,7 +4,7 @@ import { DateField } from '@/components/form/DateField';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
 import { listQuickRanges } from '@/domain/seaService/quickRanges';
-import { getVesselKey } from '@/domain/seaService/serviceLog';
+import { searchVessels } from '@/domain/seaService/vessels';
 import { useAppState } from '@/store/AppProvider';
 import { selectServiceLog, selectToday } from '@/store/selectors';
 
@@ -22,10 +22,8 @@ export function QueryFields({ query }: { query: ServiceQueryState }) {
   );
   const selectedRange =
     matchingRanges.find(({ label }) => label === pressedLabel) ?? matchingRanges.at(-1);
-  const vesselNamesByKey = new Map(
-    [...log.vesselsById.values()].map(({ name }) => [getVesselKey(name), name]),
-  );
-  const selectedVessel = vesselNamesByKey.get(getVesselKey(query.vesselName));
+  const vesselNamesByKey = new Map([...log.vesselsById.values()].map(({ name }) => [name, name]));
+  const selectedVessel = searchVessels(log.vessels, query.vesselName)[0]?.name;
 
   return (
     <>

@@ -1,8 +1,48 @@
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
-import type { Adjustment, Assignment, Goal, Vessel } from '@/domain/records/seaService';
+import {
+  vesselSchema,
+  type Adjustment,
+  type Assignment,
+  type Goal,
+  type Vessel,
+} from '@/domain/records/seaService';
 import type { Service } from '@/domain/records/service';
+import type { ServiceDraft } from '@/domain/seaService/serviceInput';
+import { listVesselsNamed } from '@/domain/seaService/vessels';
 
 import { combineActions, saveItem, type Draft, type RecordsAction } from './action';
+
+/** Returns the service of `draft`, and `vessels` with the new vessel that it names, if any. */
+function resolveService(
+  { newVessel, ...service }: ServiceDraft,
+  vessels: Vessel[],
+  createId: () => string,
+): { service: Service; vessels: Vessel[] } {
+  if (!newVessel) return { service, vessels };
+  const [saved, duplicate] = newVessel.isDistinct ? [] : listVesselsNamed(vessels, newVessel.name);
+  if (duplicate) {
+    throw new ValidationError(
+      `More than one boat is named ${newVessel.name}. Pick one from the list.`,
+    );
+  }
+  const vessel = saved ?? vesselSchema.parse({ id: createId(), name: newVessel.name });
+  return {
+    service: { ...service, vesselId: vessel.id },
+    vessels: saved ? vessels : [...vessels, vessel],
+  };
+}
+
+/** Runs the action that `createAction` returns for the service of `draft`, after adding its new vessel. */
+export function runWithService(
+  draft: ServiceDraft | null,
+  createAction: (service: Service | null) => RecordsAction,
+): RecordsAction {
+  if (!draft) return createAction(null);
+  return (records, context) => {
+    const { service, vessels } = resolveService(draft, records.vessels, context.createId);
+    return combineActions(() => ({ vessels }), createAction(service))(records, context);
+  };
+}
 
 export function saveAdjustment(draft: Draft<Adjustment>): RecordsAction {
   return (records, context) => {
