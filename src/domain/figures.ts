@@ -1,6 +1,7 @@
 import { memoizeLast } from '@/lib/memoize';
 
 import type { Conflict } from './conflicts';
+import { findFirstPayChange, findFirstScheduleChange } from './firstChange';
 import { createPayLedger, type PayLedger } from './pay/ledger';
 import type { CollectionKey, Records } from './records';
 import { buildSchedule } from './schedule/buildSchedule';
@@ -18,9 +19,8 @@ export interface Figures {
 }
 
 const SCHEDULE_KEYS = ['jobs', 'rotations', 'shifts', 'events'] as const;
-export const SERVICE_KEYS = ['jobs', 'vessels', 'assignments', 'adjustments', 'letters'] as const;
-export const PAY_KEYS = [
-  'jobs',
+const SERVICE_KEYS = ['vessels', 'assignments', 'adjustments', 'letters'] as const;
+const PAY_KEYS = [
   'payCalendars',
   'payTerms',
   'deductions',
@@ -29,8 +29,18 @@ export const PAY_KEYS = [
   'stubs',
 ] as const;
 
-export function hasSameCollections(left: Records, right: Records, keys: readonly CollectionKey[]) {
+function hasSameCollections(left: Records, right: Records, keys: readonly CollectionKey[]) {
   return keys.every((key) => left[key] === right[key]);
+}
+
+/** Starts from the balances of `base` that precede the first change, instead of from the first check. */
+function rebuildLedger(records: Records, schedule: Schedule, base?: Figures): PayLedger {
+  if (!base) return createPayLedger(records, schedule);
+  const firstChange = Math.min(
+    findFirstScheduleChange(base, { records, schedule }),
+    findFirstPayChange(base.records, records),
+  );
+  return createPayLedger(records, schedule, base.ledger.copyBalancesBefore(firstChange));
 }
 
 /** Derives the figures of `records`, reusing each part of `base` whose inputs are identical. */
@@ -38,7 +48,7 @@ export function deriveFigures(records: Records, base?: Figures): Figures {
   const findReusable = (keys: readonly CollectionKey[]) =>
     base && hasSameCollections(records, base.records, [...SCHEDULE_KEYS, ...keys]) ? base : null;
   const schedule = findReusable([])?.schedule ?? buildSchedule(records);
-  const ledger = findReusable(PAY_KEYS)?.ledger ?? createPayLedger(records, schedule);
+  const ledger = findReusable(PAY_KEYS)?.ledger ?? rebuildLedger(records, schedule, base);
   const serviceLog = findReusable(SERVICE_KEYS)?.serviceLog ?? buildServiceLog(schedule, records);
   return createFigures({ records, schedule, ledger, serviceLog });
 }

@@ -14,6 +14,7 @@ import {
   buildDeduction,
   buildPayFields,
   buildRange,
+  buildRotation,
   buildWithholding,
   US_FORMATTERS,
 } from '../support/builders';
@@ -41,9 +42,15 @@ const historyArbitrary = fc.array(stepArbitrary, { maxLength: 25, size: 'max' })
 function createStore(records) {
   const { store, services } = createTestStore(
     records ?? {
-      ...buildPayFields({ dayRate: '300.00', crewChangePay: 'half' }),
+      ...buildPayFields({
+        dayRate: '300.00',
+        crewChangePay: 'half',
+        periodAnchor: '2026-11-20',
+        firstPayday: '2026-12-11',
+      }),
       deductions: [buildDeduction(1, '180.00')],
       withholdings: [buildWithholding()],
+      rotations: [buildRotation({ startDate: '2026-11-06' })],
     },
   );
   services.clock.now = Date.parse('2027-07-06T18:00:00Z');
@@ -197,6 +204,16 @@ describe('the preview is the result', () => {
         second.credit - first.credit,
       ]);
     });
+  });
+});
+
+test('figures that reuse the previous state’s equal those computed from the records', () => {
+  assertForAnyEdit(({ before, after, action }) => {
+    const store = createStore(before);
+    store.getState().figures.ledger.listChecksOfYear(2029);
+    const listNets = ({ ledger }) =>
+      ledger.listChecksOfYear(2029).map(({ net, carriedOut }) => [net, carriedOut]);
+    expect(listNets(store.previewAction(action).after)).toEqual(listNets(deriveFigures(after)));
   });
 });
 

@@ -1,23 +1,18 @@
 import type { Conflict } from '../conflicts';
+import { getNextTwelveMonths, intersectRanges, type DayNumber, type DayRange } from '../dates';
+import type { Figures } from '../figures';
 import {
-  getAllowedRange,
-  getNextTwelveMonths,
-  intersectRanges,
-  type DayNumber,
-  type DayRange,
-} from '../dates';
-import { hasSameCollections, PAY_KEYS, SERVICE_KEYS, type Figures } from '../figures';
-import { MAX_PAYDAY_MOVE } from '../pay/businessDays';
+  findFirstPayChange,
+  findFirstScheduleChange,
+  findFirstServiceChange,
+} from '../firstChange';
+import { getEarliestPayday } from '../pay/ledger';
 import type { Cents } from '../pay/money';
 import type { Paycheck } from '../pay/paycheck';
-import type { CollectionKey } from '../records';
-import { getCrewChangeDay } from '../schedule/cycles';
 import type { DayStatus } from '../schedule/dayKinds';
 import { getFirstScheduledDay, resolveDays, type Schedule } from '../schedule/schedule';
 import { listDailyService } from '../seaService/dailyService';
 import { getDayCredit, type ServiceLog } from '../seaService/serviceLog';
-
-const MAX_PERIOD_LENGTH = 31;
 
 export interface DayChange {
   day: DayNumber;
@@ -45,36 +40,6 @@ export interface Impact {
   creditDifference: number;
   /** The records that count less than before. */
   newConflicts: Conflict[];
-}
-
-/** Returns the first day that resolves differently, or Infinity. It may err on the early side. */
-function findFirstTouchedDay(before: Schedule, after: Schedule): DayNumber {
-  if (before === after) return Infinity;
-  let firstDay = Infinity;
-  const touchDay = (day = Infinity) => (firstDay = Math.min(firstDay, day));
-
-  for (const [left, right] of [
-    [before, after],
-    [after, before],
-  ] as const) {
-    if (left.jobs.some(({ job }, index) => job !== right.jobs[index]?.job)) {
-      touchDay(getFirstScheduledDay(left) ?? undefined);
-      touchDay(getFirstScheduledDay(right) ?? undefined);
-    }
-    left.cycles.forEach((cycle, index) => {
-      const other = right.cycles[index];
-      if (cycle.rotation !== other?.rotation) return touchDay(cycle.from);
-      const moved = cycle.shifts.find(
-        ({ shift }, position) => shift !== other.shifts[position]?.shift,
-      );
-      if (moved) touchDay(Math.max(cycle.from, getCrewChangeDay(cycle, moved.index - 1)));
-    });
-    left.changedDays.forEach(({ event, absence }, day) => {
-      const other = right.changedDays.get(day);
-      if (event !== other?.event || absence !== other.absence) touchDay(day);
-    });
-  }
-  return firstDay;
 }
 
 function compareDays(before: Schedule, after: Schedule, range: DayRange): DayChange[] {
@@ -115,14 +80,6 @@ function compareChecks(before: Figures, after: Figures, paydayRange: DayRange): 
     .sort((left, right) => left.payday - right.payday);
 }
 
-function getFirstServiceDay({ schedule, adjustments, letters }: ServiceLog): DayNumber {
-  return Math.min(
-    getFirstScheduledDay(schedule) ?? Infinity,
-    adjustments[0]?.day ?? Infinity,
-    letters[0]?.from ?? Infinity,
-  );
-}
-
 function compareService(before: ServiceLog, after: ServiceLog, range: DayRange) {
   function getDifference(getWeight: typeof getDayCredit): number {
     if (range.from > range.to) return 0;
@@ -146,27 +103,26 @@ function listNewConflicts(before: Figures, after: Figures): Conflict[] {
 
 /** Compares the days, checks and totals of two states. Previews and confirmations both show it. */
 export function measureImpact(before: Figures, after: Figures, today: DayNumber): Impact {
-  const firstTouchedDay = findFirstTouchedDay(before.schedule, after.schedule);
+  const firstScheduledDay = Math.min(
+    ...[before, after].map(({ schedule }) => getFirstScheduledDay(schedule) ?? Infinity),
+  );
+  const scheduleChange = Math.max(findFirstScheduleChange(before, after), firstScheduledDay);
+  const payChange = Math.min(scheduleChange, findFirstPayChange(before.records, after.records));
+  const serviceChange = Math.min(
+    scheduleChange,
+    findFirstServiceChange(before.records, after.records),
+  );
   const lastDay = getNextTwelveMonths(
-    firstTouchedDay > today && firstTouchedDay < Infinity ? firstTouchedDay : today,
+    payChange > today && payChange < Infinity ? payChange : today,
   ).to;
-  const hasSame = (keys: readonly CollectionKey[]) =>
-    hasSameCollections(before.records, after.records, keys);
-  // A check can come on the first day of its period, or a few days earlier.
-  const firstPayday = hasSame(PAY_KEYS)
-    ? firstTouchedDay - MAX_PERIOD_LENGTH - MAX_PAYDAY_MOVE
-    : getAllowedRange(today).from;
-  const firstServiceDay = hasSame(SERVICE_KEYS)
-    ? firstTouchedDay
-    : Math.min(getFirstServiceDay(before.serviceLog), getFirstServiceDay(after.serviceLog));
 
   return {
     before,
     after,
     today,
-    days: compareDays(before.schedule, after.schedule, { from: firstTouchedDay, to: lastDay }),
-    checks: compareChecks(before, after, { from: firstPayday, to: lastDay }),
-    ...compareService(before.serviceLog, after.serviceLog, { from: firstServiceDay, to: today }),
+    days: compareDays(before.schedule, after.schedule, { from: scheduleChange, to: lastDay }),
+    checks: compareChecks(before, after, { from: getEarliestPayday(payChange), to: lastDay }),
+    ...compareService(before.serviceLog, after.serviceLog, { from: serviceChange, to: today }),
     newConflicts: listNewConflicts(before, after),
   };
 }

@@ -1,7 +1,8 @@
 import { countDays, intersectRanges, isInRange, type DayNumber, type DayRange } from '../dates';
+import type { Records } from '../records';
 import type { PayCalendar } from '../records/pay';
 import type { Job } from '../records/schedule';
-import { getJobRange } from '../schedule/jobs';
+import { filterByJob, getJobRange } from '../schedule/jobs';
 import { buildTimeline, findInterval, type Interval } from '../timeline';
 import { MAX_PAYDAY_MOVE, moveToBusinessDay } from './businessDays';
 import {
@@ -33,6 +34,21 @@ export function buildCalendarTimeline(job: Job, calendars: PayCalendar[]): Calen
     const range = intersectRanges(interval, getJobRange(job));
     return range ? [{ calendar: interval.calendar, ...range }] : [];
   });
+}
+
+/** Returns the calendars of `job` that have checks, which is none until the job has terms. */
+export function buildJobCalendars(
+  job: Job,
+  { payCalendars, payTerms }: Pick<Records, 'payCalendars' | 'payTerms'>,
+): CalendarInterval[] {
+  const hasTerms = payTerms.some(({ jobId }) => jobId === job.id);
+  return hasTerms ? buildCalendarTimeline(job, filterByJob(payCalendars, job.id)) : [];
+}
+
+/** Returns the counted days of the check that holds `day`, or null. */
+export function findCountedDays(timeline: CalendarInterval[], day: DayNumber): DayRange | null {
+  const interval = findInterval(timeline, day);
+  return interval ? intersectRanges(interval, findPayPeriod(interval.calendar, day)) : null;
 }
 
 /** Returns null if `interval` counts no day of `period`. */

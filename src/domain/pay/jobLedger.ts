@@ -1,20 +1,14 @@
 import { memoizeByKey } from '@/lib/memoize';
 import { countLeadingItems } from '@/lib/sorting';
 
-import type { Conflict } from '../conflicts';
 import { getYearRange, toDayNumber, type DayNumber, type DayRange } from '../dates';
 import type { Records } from '../records';
 import type { Schedule } from '../schedule/schedule';
 import { buildHistory, findInterval } from '../timeline';
-import {
-  findCheckPeriod,
-  getPaydayRange,
-  listCheckPeriods,
-  type CalendarInterval,
-} from './checkPeriods';
+import { getPaydayRange, listCheckPeriods, type CalendarInterval } from './checkPeriods';
 import { buildDeductionRules, chargeDeductions, type DeductionBalance } from './deductions';
 import { calculateEarnings } from './earnings';
-import { toCents } from './money';
+import { toCents, type Cents } from './money';
 import { createPaycheck, settleCheck, type Paycheck } from './paycheck';
 import { createIncomeTaxRule, getTaxTable } from './taxes';
 import { buildTermsTimeline } from './terms';
@@ -23,9 +17,11 @@ export type JobPayRecords = Pick<
   Records,
   'payTerms' | 'deductions' | 'withholdings' | 'extraPay' | 'stubs'
 >;
-export type JobLedger = ReturnType<typeof createJobLedger>;
 
-const NO_CHECK_REASON = 'No check of its job covers this date.';
+/** By deduction id. */
+type CarriedAmounts = Map<string, Cents>;
+/** What a job carries into each year, by year. */
+export type OpeningBalances = Map<number, CarriedAmounts>;
 
 function indexByDay<Item>(items: Item[], getDate: (item: Item) => string) {
   return items
@@ -43,12 +39,13 @@ function sliceByRange<Entry extends { day: DayNumber }>(entries: Entry[], range:
 
 /**
  * Computes one job's checks on demand. Of the years before a requested one, it keeps only the
- * balances. `calendars` must be empty if `records` has no terms.
+ * balances, in `openingBalances`. `calendars` must be empty if `records` has no terms.
  */
 export function createJobLedger(
   calendars: CalendarInterval[],
   records: JobPayRecords,
   schedule: Schedule,
+  openingBalances: OpeningBalances,
 ) {
   const paydayRange = getPaydayRange(calendars);
   const termsTimeline = buildTermsTimeline(records.payTerms);
@@ -70,7 +67,11 @@ export function createJobLedger(
 
   function settleYear(year: number) {
     const taxTable = getTaxTable(year);
-    let balances = getOpeningBalances(year);
+    const carried = getOpeningBalances(year);
+    let balances: DeductionBalance[] = deductionRules.map(({ deduction }) => ({
+      carriedOut: carried.get(deduction.id) ?? 0,
+      chargedThisYear: 0,
+    }));
     let earlierWages = 0;
     return listCheckPeriods(calendars, getYearRange(year)).map((period) => {
       const { payday } = period;
@@ -86,12 +87,19 @@ export function createJobLedger(
     });
   }
 
-  const getOpeningBalances = memoizeByKey((year: number): DeductionBalance[] => {
-    if (deductionRules.length === 0 || getYearRange(year).from <= paydayRange.from) return [];
-    const closingLines = settleYear(year - 1).at(-1)?.check.deductionLines;
-    if (!closingLines) return getOpeningBalances(year - 1);
-    return closingLines.map(({ carriedOut }) => ({ carriedOut, chargedThisYear: 0 }));
-  });
+  function getOpeningBalances(year: number): CarriedAmounts {
+    if (deductionRules.length === 0 || getYearRange(year).from <= paydayRange.from)
+      return new Map();
+    let balances = openingBalances.get(year);
+    if (!balances) {
+      const closingLines = settleYear(year - 1).at(-1)?.check.deductionLines;
+      balances = closingLines
+        ? new Map(closingLines.map(({ deduction, carriedOut }) => [deduction.id, carriedOut]))
+        : getOpeningBalances(year - 1);
+      openingBalances.set(year, balances);
+    }
+    return balances;
+  }
 
   function listChecksOfYear(year: number): Paycheck[] {
     const { from, to } = getYearRange(year);
@@ -101,27 +109,5 @@ export function createJobLedger(
     );
   }
 
-  function findStubConflict(day: DayNumber, nextStubDay = Infinity): string | null {
-    const period = findCheckPeriod(calendars, day);
-    if (!period) return NO_CHECK_REASON;
-    return nextStubDay <= period.to ? 'Its check has a later stub, which counts instead.' : null;
-  }
-
-  function listConflicts(): Conflict[] {
-    const conflicts: Conflict[] = extras
-      .filter(({ day }) => !findInterval(calendars, day))
-      .map(({ record, day }) => ({
-        key: 'extraPay',
-        record,
-        days: [day],
-        reason: NO_CHECK_REASON,
-      }));
-    stubs.forEach(({ record, day }, index) => {
-      const reason = findStubConflict(day, stubs[index + 1]?.day);
-      if (reason) conflicts.push({ key: 'stubs', record, days: [day], reason });
-    });
-    return conflicts;
-  }
-
-  return { listChecksOfYear, listConflicts };
+  return { listChecksOfYear };
 }

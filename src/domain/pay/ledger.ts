@@ -1,28 +1,41 @@
-import { memoizeByKey, memoizeLast } from '@/lib/memoize';
+import { memoizeByKey } from '@/lib/memoize';
 
-import { getDateParts, isInRange, type DayNumber, type DayRange } from '../dates';
+import { MAX_PAYDAY_MOVE } from './businessDays';
+import { listPayConflicts } from './payConflicts';
+import { getDateParts, getYearRange, isInRange, type DayNumber, type DayRange } from '../dates';
 import type { Records } from '../records';
 import {
-  buildCalendarTimeline,
+  buildJobCalendars,
   compareByPayday,
   findCheckPeriod,
   getPaydayRange,
   listCheckPeriods,
   type CheckPeriod,
 } from './checkPeriods';
-import { createJobLedger, type JobPayRecords } from './jobLedger';
+import { createJobLedger, type JobPayRecords, type OpeningBalances } from './jobLedger';
 import type { Paycheck } from './paycheck';
 import { filterByJob } from '../schedule/jobs';
 import type { Schedule } from '../schedule/schedule';
 
-export type PayRecords = JobPayRecords & Pick<Records, 'payCalendars'>;
+export type PayRecords = JobPayRecords & Pick<Records, 'jobs' | 'payCalendars'>;
 export type PayLedger = ReturnType<typeof createPayLedger>;
 
 /** Within one calendar, consecutive paydays are never further apart than this. */
 const MAX_PAYDAY_GAP = 40;
 
-/** Computes the checks of every job on demand. A job has checks once it has a calendar and terms. */
-export function createPayLedger(records: PayRecords, schedule: Schedule) {
+const MAX_PERIOD_LENGTH = 31;
+
+/** Returns the earliest payday of a check that counts `day`: one can come as its period starts. */
+export function getEarliestPayday(day: DayNumber): DayNumber {
+  return day - MAX_PERIOD_LENGTH - MAX_PAYDAY_MOVE;
+}
+
+/** Computes the checks of every job on demand. `knownBalances` is by job id. */
+export function createPayLedger(
+  records: PayRecords,
+  schedule: Schedule,
+  knownBalances = new Map<string, OpeningBalances>(),
+) {
   const jobs = schedule.jobs.map(({ job }) => {
     const jobRecords: JobPayRecords = {
       payTerms: filterByJob(records.payTerms, job.id),
@@ -31,11 +44,10 @@ export function createPayLedger(records: PayRecords, schedule: Schedule) {
       extraPay: filterByJob(records.extraPay, job.id),
       stubs: filterByJob(records.stubs, job.id),
     };
-    const calendars =
-      jobRecords.payTerms.length > 0
-        ? buildCalendarTimeline(job, filterByJob(records.payCalendars, job.id))
-        : [];
-    return { id: job.id, calendars, ledger: createJobLedger(calendars, jobRecords, schedule) };
+    const calendars = buildJobCalendars(job, records);
+    const openingBalances: OpeningBalances = knownBalances.get(job.id) ?? new Map();
+    const ledger = createJobLedger(calendars, jobRecords, schedule, openingBalances);
+    return { id: job.id, calendars, openingBalances, ledger };
   });
   const allCalendars = jobs.flatMap((job) => job.calendars);
 
@@ -71,6 +83,23 @@ export function createPayLedger(records: PayRecords, schedule: Schedule) {
     listPeriods: (range: DayRange): CheckPeriod[] => listCheckPeriods(allCalendars, range),
     /** Returns the period whose counted days hold `day`, or null. */
     findPeriod: (day: DayNumber) => findCheckPeriod(allCalendars, day),
-    listConflicts: memoizeLast(() => jobs.flatMap(({ ledger }) => ledger.listConflicts())),
+    listConflicts: () =>
+      listPayConflicts(
+        records.jobs,
+        records.payCalendars,
+        records.payTerms,
+        records.extraPay,
+        records.stubs,
+      ),
+    /** Returns the balances computed so far that no change from `day` on can affect. */
+    copyBalancesBefore(day: DayNumber): Map<string, OpeningBalances> {
+      const isUnaffected = (year: number) => getYearRange(year).from <= getEarliestPayday(day);
+      return new Map(
+        jobs.map(({ id, openingBalances }) => [
+          id,
+          new Map([...openingBalances].filter(([year]) => isUnaffected(year))),
+        ]),
+      );
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { DATE_TOO_EARLY_MESSAGE, MIN_YEAR } from '../dates';
+import { DATE_TOO_EARLY_MESSAGE } from '../dates';
 
 export const MAX_NOTE_LENGTH = 2000;
 const MAX_NAME_LENGTH = 60;
@@ -12,12 +12,14 @@ export const idSchema = z.string().min(1).max(100);
 export const isoDateSchema = z
   .string()
   .date('That date doesn’t exist or isn’t written as YYYY-MM-DD.')
-  .refine((date) => date >= `${MIN_YEAR}-01-01`, DATE_TOO_EARLY_MESSAGE)
-  .refine((date) => date <= `${MAX_STORED_YEAR}-12-31`, 'That date is too far in the future.');
+  // These patterns say `MIN_YEAR` to `MAX_STORED_YEAR`. A refinement is several times slower.
+  .regex(/^(19[7-9]|[2-9])/, DATE_TOO_EARLY_MESSAGE)
+  .regex(/^([01]|2[01])/, 'That date is too far in the future.');
 
 export const timestampSchema = z
   .string()
-  .datetime({ offset: true, message: 'It must be written like 2027-01-05T12:00:00Z.' });
+  // `.datetime()` would compile this same pattern again for every value.
+  .regex(z.datetimeRegex({ offset: true }), 'It must be written like 2027-01-05T12:00:00Z.');
 
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'That time doesn’t exist.');
 

@@ -2,7 +2,13 @@ import type { Conflict } from '../conflicts';
 import type { DayNumber, DayRange } from '../dates';
 import type { DayEvent, Job, Shift } from '../records/schedule';
 import { findInterval, type Interval } from '../timeline';
-import { findCrewChangeIndex, getDestination, getPhaseRange, type Cycle } from './cycles';
+import {
+  findCrewChangeIndex,
+  getCrewChangeDay,
+  getDestination,
+  getPhaseRange,
+  type Cycle,
+} from './cycles';
 import { isAboard, type DayStatus, type ScheduledStatus } from './dayKinds';
 
 /** What one day is. Home, Calendar, Pay and Discharge all read it through this module. */
@@ -43,19 +49,29 @@ export function getFirstScheduledDay(schedule: Schedule): DayNumber | null {
   return schedule.cycles[0]?.from ?? null;
 }
 
-function getPlainDay(schedule: Schedule, day: DayNumber): ResolvedDay {
+/** Returns what `day` is without events, and the last of the days after it that are the same. */
+function findPlainRun(
+  schedule: Schedule,
+  day: DayNumber,
+): { plainDay: ResolvedDay; to: DayNumber } {
   const cycle = findInterval(schedule.cycles, day);
   if (cycle) {
-    const isOn = getDestination(findCrewChangeIndex(cycle, day)) === 'aboard';
-    return isOn ? PLAIN_DAYS.on : PLAIN_DAYS.off;
+    const index = findCrewChangeIndex(cycle, day);
+    return {
+      plainDay: getDestination(index) === 'aboard' ? PLAIN_DAYS.on : PLAIN_DAYS.off,
+      to: Math.min(getCrewChangeDay(cycle, index + 1) - 1, cycle.to),
+    };
   }
-  const isBetweenJobs =
-    day > (getFirstScheduledDay(schedule) ?? Infinity) && !findInterval(schedule.jobs, day);
-  return isBetweenJobs ? PLAIN_DAYS.betweenJobs : PLAIN_DAYS.none;
+  const firstDay = getFirstScheduledDay(schedule) ?? Infinity;
+  if (day < firstDay) return { plainDay: PLAIN_DAYS.none, to: firstDay - 1 };
+  return {
+    plainDay: findInterval(schedule.jobs, day) ? PLAIN_DAYS.none : PLAIN_DAYS.betweenJobs,
+    to: day,
+  };
 }
 
 export function resolveDay(schedule: Schedule, day: DayNumber): ResolvedDay {
-  return schedule.changedDays.get(day) ?? getPlainDay(schedule, day);
+  return schedule.changedDays.get(day) ?? findPlainRun(schedule, day).plainDay;
 }
 
 /** Resolves each day of the finite `range`; index 0 is `range.from`. */
@@ -63,11 +79,10 @@ export function resolveDays(schedule: Schedule, range: DayRange): ResolvedDay[] 
   const days: ResolvedDay[] = [];
   let day = range.from;
   while (day <= range.to) {
-    // The plain day is the same for a whole hitch or time off, so it is looked up once for each.
-    const plainDay = getPlainDay(schedule, day);
-    const cycle = findInterval(schedule.cycles, day);
-    const lastDay = cycle ? Math.min(getPhaseRange(cycle, day).to, cycle.to, range.to) : day;
-    for (; day <= lastDay; day++) days.push(schedule.changedDays.get(day) ?? plainDay);
+    const { plainDay, to } = findPlainRun(schedule, day);
+    for (const lastDay = Math.min(to, range.to); day <= lastDay; day++) {
+      days.push(schedule.changedDays.get(day) ?? plainDay);
+    }
   }
   return days;
 }
