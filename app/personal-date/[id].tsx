@@ -1,1 +1,1 @@
-export { PersonalDateScreen as default } from '@/screens/day/PersonalDateScreen';
+export { PersonalDateScreen as default } from '@/screens/personalDates/PersonalDateScreen';

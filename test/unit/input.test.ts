@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { toDayNumber, toIsoDate } from '@/domain/dates';
 import { createFormatters } from '@/domain/formatting';
 import { createFieldSchemas } from '@/domain/input/fieldSchemas';
+import { parseYearlyDate } from '@/domain/input/parseDate';
 
 import { dayArbitrary } from '../support/arbitraries';
 import { US_LOCALE } from '../support/builders';
@@ -171,5 +172,39 @@ describe('input as mariners type it', () => {
 
   test('rejects an hourly amount as a day rate', () => {
     expect(getMessage(fields.amountPer.day, '27/hr')).toBe('Enter the amount for one day.');
+  });
+});
+
+describe('yearly dates', () => {
+  test.each([
+    ['3/14/1958', 'MDY', 1958],
+    ['3/14/58', 'MDY', 1958],
+    ['3/14/45', 'MDY', 1945],
+    ['3/14/15', 'MDY', 2015],
+    ['3/14/29', 'MDY', 2029],
+    ['3/14/2060', 'MDY', 2060],
+    ['March 14', 'MDY', null],
+    ['Sunday, March 14th', 'MDY', null],
+    ['3/14', 'MDY', null],
+    ['14.3.', 'DMY', null],
+    ['14.3.58', 'DMY', 1958],
+    ['03-14', 'YMD', null],
+    ['1958-03-14', 'YMD', 1958],
+  ])('%s in the order %s is March 14 with the first year %s', (text, order, firstYear) => {
+    expect(parseYearlyDate(text, order, TODAY).value).toEqual({
+      year: null,
+      firstYear,
+      month: 3,
+      dayOfMonth: 14,
+    });
+  });
+
+  test.each([
+    ['April 31', 'doesn’t exist'],
+    ['2/29/1958', 'February 1958 has 28 days'],
+    ['3/14/195', 'four digits'],
+    ['March', 'Enter a date such as'],
+  ])('%s is refused with its cause', (text, expected) => {
+    expect(parseYearlyDate(text, 'MDY', TODAY).error).toContain(expected);
   });
 });

@@ -3,7 +3,6 @@ import { MONTH_NAMES, WEEKDAY_NAMES } from '@/registry/calendarNames';
 import {
   countDays,
   createDay,
-  DATE_TOO_EARLY_MESSAGE,
   findDateLimitError,
   getDateParts,
   getMonthRange,
@@ -12,11 +11,16 @@ import {
 } from '../dates';
 import type { DateOrder } from '../locale';
 import { acceptValue, normalizeInput, rejectInput, type ParseResult } from './parseResult';
+import { LEAP_YEAR, MIN_FIRST_YEAR, type PersonalDateFields } from '../records/personalDates';
 
 type DateTokens = [year: string, month: string, dayOfMonth: string];
 
 /** Matches `jan 5-19` and `5-19 jan`, but neither `jan-5-19` nor `5-jan-19`. */
 const DAY_RANGE_PATTERN = /[a-z][.\s]*\d\d?\s*-\s*\d\d?$|^\d\d?\s*-\s*\d\d?\s*[a-z]/;
+
+const LEADING_WEEKDAY_PATTERN = /^\s*(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
+/** In a yearly date, a two-digit year that is further ahead than this is a birth year. */
+const MAX_TWO_DIGIT_YEARS_AHEAD = 5;
 
 const UNREADABLE = rejectInput('Enter a date such as Jan 5 2027.');
 const MISSING_YEAR = rejectInput('Enter the day, month and year, such as Jan 5 2027.');
@@ -76,18 +80,20 @@ function orderNamedMonthDate(monthWord: string, numbers: string[]): ParseResult<
   );
 }
 
-function expandYear(token: string): number {
-  const year = Number(token);
-  if (token.length === 4) return year;
-  return 1900 + year >= MIN_YEAR ? 1900 + year : 2000 + year;
+/** A two-digit `token` is a year in the century that starts with `baseYear`. */
+function expandYear(token: string, baseYear: number): number {
+  if (token.length !== 2) return Number(token);
+  const year = baseYear - (baseYear % 100) + Number(token);
+  return year >= baseYear ? year : year + 100;
 }
 
-function buildDay(tokens: DateTokens, order: DateOrder): ParseResult<DayNumber> {
-  if (![2, 4].includes(tokens[0].length)) return rejectInput('Enter the year with four digits.');
-  const year = expandYear(tokens[0]);
+function buildDay(tokens: DateTokens, order: DateOrder, baseYear: number): ParseResult<DayNumber> {
+  const year = expandYear(tokens[0], baseYear);
   const month = Number(tokens[1]);
   const dayOfMonth = Number(tokens[2]);
-  if (year < MIN_YEAR) return rejectInput(DATE_TOO_EARLY_MESSAGE);
+  if (tokens[0].length > 4 || year < MIN_FIRST_YEAR) {
+    return rejectInput('Enter the year with four digits.');
+  }
   if (month < 1 || month > 12) {
     return rejectInput(`There is no month ${month}. This date is read as ${ORDER_NAMES[order]}.`);
   }
@@ -100,7 +106,8 @@ function buildDay(tokens: DateTokens, order: DateOrder): ParseResult<DayNumber> 
   return acceptValue(createDay(year, month, dayOfMonth));
 }
 
-function parseFullDate(text: string, order: DateOrder, today: DayNumber): ParseResult<DayNumber> {
+/** Parses a day, month and year without applying the date limits. */
+function parseAnyDate(text: string, order: DateOrder, baseYear: number): ParseResult<DayNumber> {
   const input = normalizeInput(text)
     .toLowerCase()
     .replace(/(\d)(st|nd|rd|th)\b( of\b)?/g, '$1')
@@ -119,7 +126,7 @@ function parseFullDate(text: string, order: DateOrder, today: DayNumber): ParseR
     ? orderNamedMonthDate(monthWord, numbers)
     : orderNumericDate(numbers, order);
   if (!tokens.ok) return tokens;
-  const day = buildDay(tokens.value, numbers[0]?.length === 4 ? 'YMD' : order);
+  const day = buildDay(tokens.value, numbers[0]?.length === 4 ? 'YMD' : order, baseYear);
   if (!day.ok) return day;
 
   const { weekday } = getDateParts(day.value);
@@ -128,6 +135,12 @@ function parseFullDate(text: string, order: DateOrder, today: DayNumber): ParseR
       `That date is a ${WEEKDAY_NAMES[weekday]}, not a ${WEEKDAY_NAMES[typedWeekday]}.`,
     );
   }
+  return day;
+}
+
+function parseFullDate(text: string, order: DateOrder, today: DayNumber): ParseResult<DayNumber> {
+  const day = parseAnyDate(text, order, MIN_YEAR);
+  if (!day.ok) return day;
   const limitError = findDateLimitError(day.value, today);
   return limitError ? rejectInput(limitError) : day;
 }
@@ -146,7 +159,7 @@ export function parseDate(
   if (result !== MISSING_YEAR || rangeStart === undefined) return result;
   const { year } = getDateParts(rangeStart);
   // A typed weekday must not select a later year, so it is checked only once the year is known.
-  const dayAndMonth = text.replace(/^\s*(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i, '');
+  const dayAndMonth = text.replace(LEADING_WEEKDAY_PATTERN, '');
   for (const candidateYear of [year, year + 1]) {
     const candidate = parseFullDate(`${dayAndMonth} ${candidateYear}`, order, today);
     if (candidate.ok && candidate.value >= rangeStart) {
@@ -154,4 +167,23 @@ export function parseDate(
     }
   }
   return parseFullDate(`${text} ${year + 1}`, order, today);
+}
+
+/** Parses a date that repeats every year. It may have any year or none. */
+export function parseYearlyDate(
+  text: string,
+  order: DateOrder,
+  today: DayNumber,
+): ParseResult<PersonalDateFields> {
+  const baseYear = getDateParts(today).year + MAX_TWO_DIGIT_YEARS_AHEAD - 99;
+  let day = parseAnyDate(text, order, baseYear);
+  const hasYear = day !== MISSING_YEAR;
+  if (!hasYear) {
+    const leapYearText = `${text.replace(LEADING_WEEKDAY_PATTERN, '')} ${LEAP_YEAR}`;
+    day = parseAnyDate(leapYearText, order === 'DMY' ? 'DMY' : 'MDY', baseYear);
+    if (!day.ok) return rejectInput('That date doesn’t exist. Enter one such as March 14.');
+  }
+  if (!day.ok) return day;
+  const { year, month, dayOfMonth } = getDateParts(day.value);
+  return acceptValue({ year: null, firstYear: hasYear ? year : null, month, dayOfMonth });
 }

@@ -1,7 +1,5 @@
 import {
-  createDay,
   getDateParts,
-  getMonthRange,
   getNextTwelveMonths,
   isInRange,
   type DayNumber,
@@ -9,6 +7,7 @@ import {
 } from '../dates';
 import type { DayMark } from '../dayMarks';
 import { listHolidays } from './holidays';
+import { getOccurrenceDay, occursInYear, sortPersonalDates } from './personalDates';
 import type { PersonalDate } from '../records/personalDates';
 import type { CrewLocation } from '../records/schedule';
 import { getLocation } from '../schedule/dayKinds';
@@ -21,19 +20,6 @@ export interface OccasionSources {
 
 export type DayLocation = CrewLocation | 'crewChange' | 'none';
 
-/** A yearly February 29 falls on February 28 in a common year. */
-function getOccurrenceDay({ month, dayOfMonth }: PersonalDate, year: number): DayNumber {
-  return Math.min(createDay(year, month, dayOfMonth), getMonthRange(createDay(year, month, 1)).to);
-}
-
-/** Returns a one-time date itself, or a yearly date's first unclamped occurrence from `firstYear`. */
-export function findExactOccurrence(personalDate: PersonalDate, firstYear: number): DayNumber {
-  for (let year = personalDate.year ?? firstYear; ; year++) {
-    const day = getOccurrenceDay(personalDate, year);
-    if (getDateParts(day).dayOfMonth === personalDate.dayOfMonth) return day;
-  }
-}
-
 /** Returns the holidays and personal dates in `range`, in date order. */
 export function listOccasions(
   { personalDates, showHolidays }: OccasionSources,
@@ -43,7 +29,7 @@ export function listOccasions(
   for (let year = getDateParts(range.from).year; year <= getDateParts(range.to).year; year++) {
     if (showHolidays) occasions.push(...listHolidays(year));
     for (const personalDate of personalDates) {
-      if (personalDate.year !== null && personalDate.year !== year) continue;
+      if (!occursInYear(personalDate, year)) continue;
       const day = getOccurrenceDay(personalDate, year);
       occasions.push({
         day,
@@ -60,18 +46,8 @@ export function listOccasions(
 
 /** Returns the first occurrence of any personal date on or after `today`. */
 export function findNextPersonalDate(personalDates: readonly PersonalDate[], today: DayNumber) {
-  const { year } = getDateParts(today);
-  return personalDates
-    .flatMap((personalDate) =>
-      (personalDate.year === null ? [year, year + 1] : [personalDate.year]).map(
-        (candidateYear) => ({
-          name: personalDate.name,
-          day: getOccurrenceDay(personalDate, candidateYear),
-        }),
-      ),
-    )
-    .filter(({ day }) => day >= today)
-    .sort((left, right) => left.day - right.day)[0];
+  const [next] = sortPersonalDates(personalDates, today);
+  return next && next.day >= today ? { name: next.personalDate.name, day: next.day } : undefined;
 }
 
 export function getDayLocation(schedule: Schedule, day: DayNumber): DayLocation {

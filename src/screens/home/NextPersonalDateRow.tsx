@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { MARK_ICONS, LOCATION_BADGES } from '@/components/dayPresentation';
 import { ListRow } from '@/components/ui/ListRow';
-import { toIsoDate } from '@/domain/dates';
 import { findNextPersonalDate, getDayLocation } from '@/domain/planning/occasions';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
@@ -19,7 +18,7 @@ export function NextPersonalDateRow() {
       title={next.name}
       badge={LOCATION_BADGES[getDayLocation(schedule, next.day)]}
       subtitle={formatNearDate(next.day)}
-      onPress={() => router.navigate(`/day/${toIsoDate(next.day)}`)}
+      onPress={() => router.navigate('/personal-dates')}
     />
   );
 }

@@ -1,26 +1,16 @@
-import { getDateParts, toDayNumber, type IsoDate } from '@/domain/dates';
+import { createDay, toIsoDate } from '@/domain/dates';
 import { assertDateAllowed } from '@/domain/errors';
+import type { PersonalDate } from '@/domain/records/personalDates';
 
-import { upsertItem, type RecordsAction } from './action';
+import { saveItem, type Draft, type RecordsAction } from './action';
 
-interface PersonalDateDraft {
-  id?: string;
-  name: string;
-  date: IsoDate;
-  isYearly: boolean;
-}
-
-export function savePersonalDate({ id, name, date, isYearly }: PersonalDateDraft): RecordsAction {
-  return ({ personalDates }, { today, createId }) => {
-    assertDateAllowed(date, today, 'date');
-    const { year, month, dayOfMonth } = getDateParts(toDayNumber(date));
-    const personalDate = {
-      id: id ?? createId(),
-      name,
-      year: isYearly ? null : year,
-      month,
-      dayOfMonth,
-    };
-    return { personalDates: upsertItem(personalDates, personalDate) };
+/** The date limits apply only to a one-time date. */
+export function savePersonalDate(draft: Draft<PersonalDate>): RecordsAction {
+  return (records, context) => {
+    const { year, month, dayOfMonth } = draft;
+    if (year !== null) {
+      assertDateAllowed(toIsoDate(createDay(year, month, dayOfMonth)), context.today, 'date');
+    }
+    return saveItem('personalDates', draft)(records, context);
   };
 }

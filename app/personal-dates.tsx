@@ -1,0 +1,1 @@
+export { PersonalDatesScreen as default } from '@/screens/personalDates/PersonalDatesScreen';
