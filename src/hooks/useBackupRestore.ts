@@ -5,6 +5,7 @@ import { describeRecordCounts } from '@/domain/editing/recordDescriptions';
 import { summarizeRestore } from '@/domain/editing/restoreSummary';
 import type { Salvage } from '@/domain/migrations/salvage';
 import { hasUserRecords } from '@/domain/records';
+import { mergeSentEvents } from '@/domain/sharing/sentEvents';
 import { getLocalDay } from '@/domain/timeZones';
 import { useAppStore } from '@/store/AppProvider';
 import type { AppState } from '@/store/appStore';
@@ -69,7 +70,12 @@ export function useBackupRestore() {
     if (!(await requestConfirmation({ title, ...describeRestore(source, store.getState()) }))) {
       return false;
     }
-    store.restoreRecords(source.records);
+    // A restore cannot take back a calendar file, so the events sent from this device stay known.
+    const sentEvents = mergeSentEvents(
+      source.records.sentEvents,
+      store.readStoredRecords().sentEvents,
+    );
+    store.restoreRecords({ ...source.records, sentEvents });
     showToast({ message: source.exportedAt ? 'Backup restored.' : 'Records restored.' });
     return true;
   }

@@ -2,13 +2,17 @@ import { useConfirmation, type ConfirmationRequest } from '@/components/ui/Confi
 import { showErrorToast, showToast, type ToastAction } from '@/components/ui/Toast';
 import { describePastChanges, movesPast } from '@/domain/editing/pastChanges';
 import { formatCount } from '@/domain/formatting';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { buildChangeMessage } from '@/domain/sharing/changeMessage';
 import type { RecordsAction } from '@/store/actions/action';
 import { useAppStore } from '@/store/AppProvider';
 import type { AppStore } from '@/store/appStore';
-import { selectFormatters } from '@/store/selectors';
+import { selectFormatters, selectSchedule } from '@/store/selectors';
 
+import { shareMessage } from './shareMessage';
 import { useDispatch } from './useDispatch';
 import { useErrorMessage } from './useErrorMessage';
+import { useFileTask } from './useFileTask';
 
 export interface EditOptions {
   /** The toast that offers Undo. */
@@ -40,12 +44,29 @@ function buildConfirmation(store: AppStore, action: RecordsAction, options: Edit
   return { ...request, message: sentences.filter(Boolean).join(' ') };
 }
 
-/** The one path of every change to a record: it confirms what moves in the past, and offers Undo. */
+/**
+ * The one path of every change to a record: it confirms what moves in the past, and offers Undo
+ * and, if a coming crew change moved, a message that says so.
+ */
 export function useEdit() {
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
   const tryDispatch = useDispatch();
   const explainError = useErrorMessage();
+  const runFileTask = useFileTask();
+
+  /** Returns null unless a coming crew change has moved since the schedule was `before`. */
+  function buildTellHomeButton(before: Schedule): ToastAction | null {
+    const state = store.getState();
+    const text = buildChangeMessage(
+      before,
+      selectSchedule(state),
+      state.today,
+      selectFormatters(state),
+    );
+    if (!text) return null;
+    return { label: 'Tell home', onPress: () => runFileTask((files) => shareMessage(files, text)) };
+  }
 
   /** Resolves to the Undo button, or to null if the user declines. Rejects if the save fails. */
   async function commitEdit(
@@ -59,9 +80,12 @@ export function useEdit() {
       // The answer applies only to the records that the question described.
       if (store.readStoredRecords() !== records) return commitEdit(action, options);
     }
+    const previousSchedule = selectSchedule(store.getState());
     const undoAction = store.dispatch(action);
     const undoButton = { label: 'Undo', onPress: () => tryDispatch(undoAction) };
-    showToast({ message: options.message ?? 'Saved.', actions: [undoButton] });
+    const tellHomeButton = buildTellHomeButton(previousSchedule);
+    const actions = tellHomeButton ? [undoButton, tellHomeButton] : [undoButton];
+    showToast({ message: options.message ?? 'Saved.', actions });
     return undoButton;
   }
 

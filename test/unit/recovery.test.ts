@@ -1,7 +1,9 @@
+import { describeRecordCounts } from '@/domain/editing/recordDescriptions';
 import { summarizeRestore } from '@/domain/editing/restoreSummary';
-import { COLLECTION_KEYS, COLLECTIONS } from '@/domain/records';
+import { COLLECTIONS, hasUserRecords, USER_COLLECTION_KEYS } from '@/domain/records';
 import { saveCredential } from '@/store/actions/credentials';
 import { setDayNote } from '@/store/actions/notes';
+import { recordSentEvents } from '@/store/actions/sentEvents';
 import { createAppStore } from '@/store/appStore';
 import { parseRestoreFile, parseRestorePoint } from '@/store/storage/restoreFile';
 
@@ -89,7 +91,7 @@ describe('with the same key damaged in both repositories', () => {
     expect(counter.writeCount).toBe(0);
   });
 
-  test.each(COLLECTION_KEYS)('the stored-data file restores every list but %s', (key) => {
+  test.each(USER_COLLECTION_KEYS)('the stored-data file restores every list but %s', (key) => {
     const { store } = launchWith({ [`${key}.v2`]: 'damaged-value' });
     expect(parseRestoreFile(store.dumpStoredData())).toMatchObject({
       records: { ...RECORDS, [key]: expect.any(Array) },
@@ -117,4 +119,59 @@ test('a stored-data file of version 1 restores what is intact', () => {
   });
   const { records, lostNames } = parseRestoreFile(fileText);
   expect([records.credentials.length, lostNames]).toEqual([3, ['logged days']]);
+});
+
+describe('sent calendar events', () => {
+  const sentEvents = [
+    {
+      id: 'uid',
+      location: 'aboard',
+      from: '2027-01-01',
+      to: '2027-01-28',
+      sequence: 1,
+      isCancelled: false,
+    },
+  ];
+
+  test('come back from a backup', () => {
+    const fileText = JSON.stringify(buildBackup({ sentEvents }));
+    expect(parseRestoreFile(fileText).records.sentEvents).toEqual(sentEvents);
+  });
+
+  test('are not in the summary of a restore', () => {
+    expect(
+      summarizeRestore(buildRecords({ sentEvents }), buildRecords(), US_FORMATTERS).lines,
+    ).toEqual([]);
+  });
+
+  test('are not in the counts of a backup', () => {
+    expect(describeRecordCounts(buildRecords({ sentEvents }))).toBe('1 rotation');
+  });
+
+  test('are not user records', () => {
+    expect(hasUserRecords(buildRecords({ jobs: [], rotations: [], sentEvents }))).toBe(false);
+  });
+
+  test('are not a change that needs a backup', () => {
+    const { store } = createTestStore();
+    store.dispatch(recordSentEvents(sentEvents));
+    expect(store.getState().records.settings).toMatchObject({
+      lastChangeAt: null,
+      unexportedSince: null,
+    });
+  });
+
+  test('stay when an earlier edit is undone', () => {
+    const { store } = createTestStore();
+    const undoAction = store.dispatch(setDayNote('2027-01-20', 'Fog'));
+    store.dispatch(recordSentEvents(sentEvents));
+    store.dispatch(undoAction);
+    expect(store.getState().records).toMatchObject({ notes: [], sentEvents });
+  });
+
+  test('are removed with all data', async () => {
+    const { store } = createTestStore({ sentEvents });
+    await store.deleteAllData();
+    expect(store.getState().records.sentEvents).toEqual([]);
+  });
 });

@@ -1,103 +1,148 @@
-import { sync as independentParser } from 'node-ical';
-
 import { toDayNumber } from '@/domain/dates';
 import { buildSchedule } from '@/domain/schedule/buildSchedule';
-import { buildServiceLog } from '@/domain/seaService/serviceLog';
-import { buildCalendarFile } from '@/domain/sharing/calendarFile';
+import { buildChangeMessage } from '@/domain/sharing/changeMessage';
 import { buildScheduleText } from '@/domain/sharing/scheduleText';
 import { buildYearDocument } from '@/domain/sharing/yearDocument';
 
 import {
-  buildVesselFields,
   buildEvent,
   buildRecords,
   buildRotation,
-  TIMESTAMP,
+  buildShift,
+  JOB_ID,
   US_FORMATTERS as formatters,
 } from '../support/builders';
 
-function buildShares(recordFields, date = '2027-01-10') {
-  const records = buildRecords(recordFields);
-  const schedule = buildSchedule(records);
-  const today = toDayNumber(date);
-  const log = buildServiceLog(schedule, records);
-  return {
-    calendarFile: buildCalendarFile({ log, formatters, today, now: Date.parse(TIMESTAMP) }),
-    text: buildScheduleText(schedule, today, formatters),
-    page: buildYearDocument({ schedule, firstDay: today, firstWeekday: 0, formatters }).markup,
-  };
+const today = toDayNumber('2027-01-10');
+const LATE_RELIEF = { shifts: [buildShift('2027-01-29', '2027-02-01')] };
+const SICK_DAY = { events: [buildEvent('2027-01-15', 'sick')] };
+
+function createSchedule(recordFields) {
+  return buildSchedule(buildRecords(recordFields));
 }
 
-function parseEvents(...args) {
-  return Object.values(independentParser.parseICS(buildShares(...args).calendarFile))
-    .filter(({ type }) => type === 'VEVENT')
-    .map((event) => ({
-      ...event,
-      start: event.start.toLocaleDateString('sv-SE'),
-      end: event.end.toLocaleDateString('sv-SE'),
-    }));
+function buildText(recordFields) {
+  return buildScheduleText(createSchedule(recordFields), today, formatters);
 }
 
-function listUids(...args) {
-  return parseEvents(...args).map(({ uid }) => uid);
+function buildPage(recordFields, year = 2027) {
+  const schedule = createSchedule(recordFields);
+  return buildYearDocument({ schedule, year, today, firstWeekday: 0, formatters }).markup;
 }
 
-test('a hitch is an all-day event that ends on the day after its last day', () => {
-  expect(parseEvents()[0]).toMatchObject({
-    datetype: 'date',
-    start: '2027-01-01',
-    end: '2027-01-29',
-  });
-});
+function buildMessage(before, after, date = '2027-01-10') {
+  return buildChangeMessage(
+    createSchedule(before),
+    createSchedule(after),
+    toDayNumber(date),
+    formatters,
+  );
+}
 
-test('the file holds every hitch of the next 12 months', () => {
-  expect(
-    parseEvents()
-      .map(({ start }) => start.slice(5))
-      .join(' '),
-  ).toBe('01-01 02-12 03-26 05-07 06-18 07-30 09-10 10-22 12-03');
-});
-
-test('a later export keeps the ids of the same hitches', () => {
-  expect(listUids({}, '2027-02-20').slice(0, 8)).toEqual(listUids().slice(1));
-});
-
-test('a late relief moves the end of the same event', () => {
-  expect(parseEvents({ events: [buildEvent('2027-01-29', 'rideOver')] })[0]).toMatchObject({
-    uid: listUids()[0],
-    end: '2027-01-30',
-  });
-});
-
-test('two installs share no ids', () => {
-  const otherUids = listUids({ rotations: [buildRotation({ id: 'other-install' })] });
-  expect(listUids().filter((uid) => otherUids.includes(uid))).toEqual([]);
-});
-
-test('commas, semicolons, accents and line breaks survive an independent parser', () => {
-  const vesselName = 'Rivière, Émeraude; éééééééééééééééééééééééééééééééééé';
-  expect(parseEvents(buildVesselFields(['2027-01-01', vesselName]))[0]).toMatchObject({
-    summary: `Aboard ${vesselName}`,
-    description: 'Aboard: Fri, Jan 1, 2027\nRelief: Fri, Jan 29, 2027',
-  });
-});
-
-test('a line break in a vessel name cannot add a property', () => {
-  const [event] = parseEvents(buildVesselFields(['2027-01-01', 'A\r\nLOCATION:B']));
-  expect(event.summary).toBe('Aboard A LOCATION:B');
-});
-
-test('no format reveals a sick day or a note', () => {
-  expect(
-    buildShares({
-      events: [buildEvent('2027-01-15', 'sick')],
-      notes: [{ id: 'note', date: '2027-01-15', text: 'Flu' }],
-    }),
-  ).toEqual(buildShares());
+test.each([
+  ['text', buildText],
+  ['year page', buildPage],
+])('the %s reveals no sick day', (_name, buildContent) => {
+  expect(buildContent(SICK_DAY)).toEqual(buildContent());
 });
 
 test('the text lists the next crew changes in one ASCII SMS segment', () => {
-  const { text } = buildShares({ rotations: [buildRotation({ crewChangeTime: '06:00' })] });
+  const text = buildText({ rotations: [buildRotation({ crewChangeTime: '06:00' })] });
   expect(text).toContain('Home Fri, Jan 29 6:00 AM\nAboard Fri, Feb 12 6:00 AM');
   expect(text).toMatch(/^[\n -~]{1,160}$/);
+});
+
+describe('the year page', () => {
+  test('runs from January to December of the given year', () => {
+    const headings = buildPage({}, 2028).match(/(?<=<h2>)[^<]+/g);
+    expect([headings.length, headings[0], headings.at(-1)]).toEqual([
+      12,
+      'January 2028',
+      'December 2028',
+    ]);
+  });
+
+  test('states the date on which it was made', () => {
+    expect(buildPage({}, 2028)).toContain('Made Jan 10, 2027');
+  });
+});
+
+describe('the change message', () => {
+  test.each([
+    ['a shifted relief', LATE_RELIEF, 'Now home Mon Feb 1 (was Fri Jan 29). Back Feb 15.'],
+    [
+      'a ride-over',
+      { events: [buildEvent('2027-01-29', 'rideOver', { to: '2027-01-31' })] },
+      'Now home Mon Feb 1 (was Fri Jan 29). Back Feb 12.',
+    ],
+    [
+      'going home early',
+      { events: [buildEvent('2027-01-20', 'homeEarly')] },
+      'Now home Wed Jan 20 (was Fri Jan 29). Back Feb 12.',
+    ],
+    [
+      'a shifted return',
+      { shifts: [buildShift('2027-02-12', '2027-02-10', 'aboard')] },
+      'Now back aboard Wed Feb 10 (was Fri Feb 12). Home Mar 10.',
+    ],
+    [
+      'a shift of a later hitch',
+      { shifts: [buildShift('2027-03-12', '2027-03-13')] },
+      'Now home Sat Mar 13 (was Fri Mar 12). Back Mar 27.',
+    ],
+    [
+      'days off inside a hitch',
+      { events: [buildEvent('2027-01-15', 'tradeOff', { to: '2027-01-17' })] },
+      'Now home Fri Jan 15. Back Jan 18.',
+    ],
+    [
+      'a ride-over through the time off',
+      { events: [buildEvent('2027-01-29', 'rideOver', { to: '2027-02-11' })] },
+      'Now home Fri Mar 12 (was Fri Jan 29). Back Mar 26.',
+    ],
+    [
+      'a job that ends aboard',
+      { jobs: [{ id: JOB_ID, lastDay: '2027-01-19' }] },
+      'Now home Wed Jan 20 (was Fri Jan 29).',
+    ],
+    [
+      'a job that ends at home',
+      { jobs: [{ id: JOB_ID, lastDay: '2027-02-05' }] },
+      'No longer back aboard Fri Feb 12. No new date yet.',
+    ],
+  ])('describes %s', (_name, after, expected) => {
+    expect(buildMessage({}, after)).toBe(expected);
+  });
+
+  test.each(['2027-01-29', '2027-01-31', '2027-02-01'])(
+    'names the missed relief date on %s',
+    (date) => {
+      expect(buildMessage({}, LATE_RELIEF, date)).toBe(
+        'Now home Mon Feb 1 (was Fri Jan 29). Back Feb 15.',
+      );
+    },
+  );
+
+  test('describes the removal of a shift', () => {
+    expect(buildMessage(LATE_RELIEF, {})).toBe('Now home Fri Jan 29 (was Mon Feb 1). Back Feb 12.');
+  });
+
+  test('describes the coming crew change that a past shift moves', () => {
+    expect(buildMessage({}, LATE_RELIEF, '2027-02-05')).toBe(
+      'Now back aboard Mon Feb 15 (was Fri Feb 12). Home Mar 15.',
+    );
+  });
+
+  test.each([
+    ['a sick day', {}, SICK_DAY, '2027-01-10'],
+    [
+      'a ride-over that has passed',
+      {},
+      { events: [buildEvent('2027-01-29', 'rideOver')] },
+      '2027-02-02',
+    ],
+    ['the first rotation', { rotations: [] }, {}, '2027-01-10'],
+  ])('is absent for %s', (_name, before, after, date) => {
+    expect(buildMessage(before, after, date)).toBeNull();
+  });
 });

@@ -63,14 +63,16 @@ function ToastCard({ message, isError, actions }: ToastContent) {
       <Text size="small" className="min-w-[45%] flex-1 py-3">
         {message}
       </Text>
-      {actions?.map((action) => (
-        <Button
-          key={action.label}
-          label={action.label}
-          variant="plain"
-          onPress={() => runAction(action)}
-        />
-      ))}
+      <View className="max-w-full flex-row flex-wrap justify-end">
+        {actions?.map((action) => (
+          <Button
+            key={action.label}
+            label={action.label}
+            variant="plain"
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { toDayRange } from '../dates';
 import { formatCount, type Formatters } from '../formatting';
 import { toCents } from '../pay/money';
 import {
-  COLLECTION_KEYS,
   COLLECTIONS,
+  USER_COLLECTION_KEYS,
   type CollectionItem,
   type CollectionKey,
   type Records,
@@ -49,6 +49,7 @@ const DESCRIBERS: Describers = {
   goals: ({ name }) => `Goal “${name}”`,
   notes: ({ date }, { formatIsoDate }) => `Note on ${formatIsoDate(date)}`,
   personalDates: ({ name }) => name,
+  sentEvents: ({ from }, formatters) => appendStart('Sent calendar event', from, formatters),
 };
 
 /** Returns a short, user-facing name of `record`, such as "TWIC card, expires Sep 1, 2027". */
@@ -62,8 +63,8 @@ export function describeRecord<Key extends CollectionKey>(
 
 /** Returns a summary such as "2 rotations, 14 logged changes", or "no records". */
 export function describeRecordCounts(records: Records): string {
-  const parts = COLLECTION_KEYS.filter((key) => records[key].length > (key === 'jobs' ? 1 : 0)).map(
-    (key) => formatCount(records[key].length, COLLECTIONS[key].noun),
-  );
+  const parts = USER_COLLECTION_KEYS.filter(
+    (key) => records[key].length > (key === 'jobs' ? 1 : 0),
+  ).map((key) => formatCount(records[key].length, COLLECTIONS[key].noun));
   return parts.join(', ') || 'no records';
 }

@@ -1,5 +1,5 @@
 import { formatCount, type Formatters } from '../formatting';
-import type { Records } from '../records';
+import { USER_COLLECTION_KEYS, type Records } from '../records';
 import { describeRecord } from './recordDescriptions';
 import { listDifferences, type RecordDifference } from '../records/differences';
 
@@ -21,7 +21,9 @@ function describeLoss({ key, before, after }: RecordDifference, formatters: Form
 
 /** Describes what replacing `current` with `incoming` would remove, change and add. */
 export function summarizeRestore(current: Records, incoming: Records, formatters: Formatters) {
-  const differences = listDifferences(current, incoming);
+  const differences = listDifferences(current, incoming).filter(({ key }) =>
+    USER_COLLECTION_KEYS.includes(key),
+  );
   // An outdated expiry is the loss that is least likely to be noticed, so credentials come first.
   const losses = differences
     .filter(({ before }) => before)

@@ -18,6 +18,7 @@ import {
   letterSchema,
   vesselSchema,
 } from './seaService';
+import { MAX_SENT_EVENT_COUNT, sentEventSchema } from './sentEvents';
 import { settingsSchema, type Settings } from './settings';
 
 /** The version of both the stored data and the backup file. */
@@ -51,6 +52,11 @@ export const COLLECTIONS = {
   goals: { schema: goalSchema, noun: 'goal', maxCount: 200 },
   notes: { schema: dayNoteSchema, noun: 'note', maxCount: 80_000 },
   personalDates: { schema: personalDateSchema, noun: 'personal date', maxCount: 5000 },
+  sentEvents: {
+    schema: sentEventSchema,
+    noun: 'sent calendar event',
+    maxCount: MAX_SENT_EVENT_COUNT,
+  },
 } satisfies Record<string, CollectionSpec>;
 
 export type CollectionKey = keyof typeof COLLECTIONS;
@@ -62,6 +68,10 @@ export type Records = Collections & { settings: Settings };
 export type RecordKey = keyof Records;
 
 export const COLLECTION_KEYS = Object.keys(COLLECTIONS) as CollectionKey[];
+/** The lists that the user enters. The app itself maintains `sentEvents`. */
+export const USER_COLLECTION_KEYS: CollectionKey[] = COLLECTION_KEYS.filter(
+  (key) => key !== 'sentEvents',
+);
 export const RECORD_KEYS: RecordKey[] = [...COLLECTION_KEYS, 'settings'];
 
 /** Builds records whose collection under each key is `getItems(key)`. */
@@ -77,7 +87,7 @@ export function createEmptyRecords(): Records {
   return assembleRecords(() => [], settingsSchema.parse({}));
 }
 
-/** Returns whether any record other than the settings exists. */
+/** Returns whether the user has entered any record other than the settings. */
 export function hasUserRecords(records: Records): boolean {
-  return COLLECTION_KEYS.some((key) => records[key].length > 0);
+  return USER_COLLECTION_KEYS.some((key) => records[key].length > 0);
 }

@@ -1,7 +1,7 @@
 import { buildPrintDocument, html, type SafeHtml } from '@/lib/html';
 import { WEEKDAY_NAMES } from '@/registry/calendarNames';
 
-import { addMonths, type DayNumber } from '../dates';
+import { createDay, getYearRange, type DayNumber } from '../dates';
 import type { Formatters } from '../formatting';
 import { buildMonthGrid, listWeekdays } from '../monthGrid';
 import { getLocation } from '../schedule/dayKinds';
@@ -9,8 +9,9 @@ import { listDayStatuses, type Schedule } from '../schedule/schedule';
 
 interface YearDocumentInput {
   schedule: Schedule;
-  /** Any day of the first month. */
-  firstDay: DayNumber;
+  year: number;
+  /** Printed on the page, so that a reader can tell the newer of two. */
+  today: DayNumber;
   firstWeekday: number;
   formatters: Formatters;
 }
@@ -25,6 +26,7 @@ const STYLES = html`<style>
   .month .none, .key.none { color: #666; font-style: italic; text-decoration: line-through; }
   .month .weekday { font-size: 7pt; }
   .key { padding: 1pt 8pt; border: solid transparent; border-width: 1pt 0; }
+  .made { float: right; }
 </style>`;
 
 function renderMonth(
@@ -44,25 +46,20 @@ function renderMonth(
   return html`<section><h2>${formatters.formatDate(day, 'monthYear')}</h2><div class="month">${cells}</div></section>`;
 }
 
-/** Returns a one-page calendar of 12 months that shows only days aboard and days at home. */
+/** Returns a one-page calendar of `year` that shows only days aboard and days at home. */
 export function buildYearDocument(input: YearDocumentInput): SafeHtml {
-  const { schedule, firstDay, firstWeekday, formatters } = input;
+  const { schedule, year, today, formatters } = input;
   const months = Array.from({ length: 12 }, (_, index) =>
-    renderMonth(addMonths(firstDay, index), input),
+    renderMonth(createDay(year, index + 1, 1), input),
   );
-  const span = [firstDay, addMonths(firstDay, 11)]
-    .map((day) => formatters.formatDate(day, 'monthYear'))
-    .join(' to ');
-  const hasUnscheduledDays = listDayStatuses(
-    schedule,
-    buildMonthGrid(firstDay, firstWeekday).range,
-  ).includes('none');
+  const hasUnscheduledDays = listDayStatuses(schedule, getYearRange(year)).includes('none');
   return buildPrintDocument(
-    `Hitch schedule, ${span}`,
+    `Hitch schedule, ${year}`,
     html`${STYLES}
       <p>
         <span class="key aboard">On the boat</span> <span class="key">Unmarked: at home</span>
         ${hasUnscheduledDays ? html`<span class="key none">No schedule</span>` : ''}
+        <span class="made">Made ${formatters.formatDate(today)}</span>
       </p>
       <div class="year">${months}</div>`,
   );

@@ -7,58 +7,38 @@ import { Platform } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
-import { buildCalendarFile } from '@/domain/sharing/calendarFile';
-import { buildScheduleText } from '@/domain/sharing/scheduleText';
-import { buildYearDocument } from '@/domain/sharing/yearDocument';
+import { getDateParts } from '@/domain/dates';
+import { getLastSentLocation } from '@/domain/sharing/sentEvents';
 import { useFileTask } from '@/hooks/useFileTask';
-import type { FileExchange } from '@/services/files/fileExchange';
-import { useAppState, useServices } from '@/store/AppProvider';
-import {
-  selectFirstWeekday,
-  selectFormatters,
-  selectPaperSize,
-  selectServiceLog,
-  selectToday,
-} from '@/store/selectors';
+import { useAppState } from '@/store/AppProvider';
 
-const BASE_NAME = 'hitch-schedule';
-// The iOS share sheet does not offer Calendar for an .ics file.
-const CALENDAR_FILE_HINT =
-  Platform.OS === 'ios'
-    ? 'Your next 12 months aboard. Send it by Mail to add it to an iPhone calendar.'
-    : 'Your next 12 months aboard, for any calendar app.';
+import { useCalendarPeriod } from './useCalendarPeriod';
+import { useScheduleSharing } from './useScheduleSharing';
+
+const CALENDAR_FILE_CONTENTS = {
+  aboard: 'Your next 12 months aboard.',
+  home: 'Your next 12 months at home.',
+};
 
 export function ShareScheduleSheet({ onClose }: { onClose(): void }) {
-  const { clock } = useServices();
-  const today = useAppState(selectToday);
-  const log = useAppState(selectServiceLog);
-  const formatters = useAppState(selectFormatters);
-  const firstWeekday = useAppState(selectFirstWeekday);
-  const paperSize = useAppState(selectPaperSize);
+  const sentEvents = useAppState((state) => state.records.sentEvents);
+  const [period] = useCalendarPeriod();
+  const { shareCalendarFile, shareYearPage, shareScheduleText } = useScheduleSharing();
+  const [location, setLocation] = useState(() => getLastSentLocation(sentEvents));
   const [error, setError] = useState('');
   const runFileTask = useFileTask(setError);
-  const { schedule } = log;
-
-  async function shareCalendarFile(files: FileExchange) {
-    const content = buildCalendarFile({ log, formatters, today, now: clock.getNow() });
-    await files.shareFile({ baseName: BASE_NAME, extension: 'ics', content });
-  }
-
-  async function shareYearPdf(files: FileExchange) {
-    const content = buildYearDocument({ schedule, firstDay: today, firstWeekday, formatters });
-    await files.sharePdf({ baseName: BASE_NAME, content, paperSize });
-  }
-
-  async function shareMessage(files: FileExchange) {
-    const outcome = await files.shareText(buildScheduleText(schedule, today, formatters));
-    if (outcome === 'copied') showToast({ message: 'Copied. Paste it into a message.' });
-  }
+  const { year } = getDateParts(period.day);
+  const calendarFileHints = [
+    CALENDAR_FILE_CONTENTS[location],
+    sentEvents.length > 0 && 'It replaces the one you sent before.',
+    // The iOS share sheet does not offer Calendar for an .ics file.
+    Platform.OS === 'ios' && 'Send it by Mail to add it to an iPhone calendar.',
+  ];
 
   // The sheet closes last, because iOS dismisses a share sheet together with the modal under it.
-  const createHandler = (share: (files: FileExchange) => Promise<void>) => () =>
-    runFileTask((files) => share(files).then(onClose));
+  const shareAndClose = (share: () => Promise<void>) => runFileTask(() => share().then(onClose));
 
   return (
     <Sheet title="Share schedule" onClose={onClose}>
@@ -69,16 +49,23 @@ export function ShareScheduleSheet({ onClose }: { onClose(): void }) {
           icon={CalendarPlusIcon}
           tone="positive"
           title="Calendar file"
-          subtitle={CALENDAR_FILE_HINT}
-          onPress={createHandler(shareCalendarFile)}
+          subtitle={calendarFileHints.filter(Boolean).join(' ')}
+          onPress={() => shareAndClose(() => shareCalendarFile(location))}
         />
+        <SwitchRow
+          label="Send time at home instead"
+          value={location === 'home'}
+          onChange={(isHome) => setLocation(isHome ? 'home' : 'aboard')}
+        />
+      </RowGroup>
+      <RowGroup>
         <ListRow
           isCommand
           icon={FileTextIcon}
           tone="positive"
           title="Year on one page"
-          subtitle="A PDF to print, in black and white."
-          onPress={createHandler(shareYearPdf)}
+          subtitle={`${year} as a PDF to print, in black and white.`}
+          onPress={() => shareAndClose(() => shareYearPage(year))}
         />
         <ListRow
           isCommand
@@ -86,7 +73,7 @@ export function ShareScheduleSheet({ onClose }: { onClose(): void }) {
           tone="positive"
           title="Text message"
           subtitle="Your next crew changes, short enough for one bar of signal."
-          onPress={createHandler(shareMessage)}
+          onPress={() => shareAndClose(shareScheduleText)}
         />
       </RowGroup>
       <Text size="small" color="secondary" className="text-center">

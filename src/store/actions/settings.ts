@@ -1,4 +1,4 @@
-import { COLLECTION_KEYS, type Records } from '@/domain/records';
+import { USER_COLLECTION_KEYS, type Records } from '@/domain/records';
 import type { Settings } from '@/domain/records/settings';
 
 import type { RecordsAction } from './action';
@@ -8,9 +8,9 @@ export function updateSettings(changes: Partial<Settings>): RecordsAction {
   return ({ settings }) => ({ settings: { ...settings, ...changes } });
 }
 
-/** Records in the settings of `after` that a collection changed at `timestamp`, if one did. */
+/** Records in the settings of `after` that a user record changed at `timestamp`, if one did. */
 export function stampChange(before: Records, after: Records, timestamp: string): Records {
-  if (COLLECTION_KEYS.every((key) => before[key] === after[key])) return after;
+  if (USER_COLLECTION_KEYS.every((key) => before[key] === after[key])) return after;
   const { unexportedSince } = after.settings;
   // A later time than `timestamp` came from a wrong clock.
   const isOlder = unexportedSince !== null && Date.parse(unexportedSince) < Date.parse(timestamp);
