@@ -1,1 +1,1 @@
-export { DischargeScreen as default } from '@/screens/discharge/DischargeScreen';
+export { SeaServiceScreen as default } from '@/screens/seaService/SeaServiceScreen';

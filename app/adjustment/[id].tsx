@@ -1,1 +1,1 @@
-export { AdjustmentScreen as default } from '@/screens/discharge/AdjustmentScreen';
+export { AdjustmentScreen as default } from '@/screens/seaService/AdjustmentScreen';

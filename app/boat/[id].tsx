@@ -1,1 +1,1 @@
-export { BoatScreen as default } from '@/screens/discharge/BoatScreen';
+export { AssignmentScreen as default } from '@/screens/seaService/AssignmentScreen';

@@ -1,1 +1,1 @@
-export { GoalScreen as default } from '@/screens/discharge/GoalScreen';
+export { GoalScreen as default } from '@/screens/seaService/GoalScreen';

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 
-import { toIsoDate, type DayNumber } from '@/domain/dates';
-import { formatRotation } from '@/domain/schedule/labels';
-import { useEdit } from '@/hooks/useEdit';
-import { extendRotationBack } from '@/store/actions/rotations';
+import type { DayNumber } from '@/domain/dates';
+import { useRotationExtension } from '@/hooks/useRotationExtension';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule } from '@/store/selectors';
 
@@ -26,7 +24,7 @@ export function MissingScheduleBanner({
 }: MissingScheduleBannerProps) {
   const [firstCycle] = useAppState(selectSchedule).cycles;
   const { formatDate } = useAppState(selectFormatters);
-  const { tryEdit } = useEdit();
+  const extensionActions = useRotationExtension(firstDay);
 
   if (!firstCycle) {
     const setupAction = { label: 'Set up rotation', onPress: () => router.navigate('/onboarding') };
@@ -39,18 +37,10 @@ export function MissingScheduleBanner({
   }
   if (firstDay >= firstCycle.from) return null;
 
-  const extendRotation = () => {
-    const confirmation = {
-      title: 'Extend your rotation back?',
-      message: `This counts you as working ${formatRotation(firstCycle.rotation)} since ${formatDate(firstDay)}. For another date, correct the rotation in Settings.`,
-      confirmLabel: 'Extend',
-    };
-    return tryEdit(extendRotationBack(toIsoDate(firstDay)), { confirmation });
-  };
   return (
     <Banner
       message={`Your schedule starts on ${formatDate(firstCycle.from)}, so ${consequence}`}
-      actions={[{ label: 'Extend rotation back', onPress: extendRotation }, ...otherActions]}
+      actions={[...extensionActions, ...otherActions]}
     />
   );
 }

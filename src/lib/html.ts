@@ -17,8 +17,8 @@ export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Sa
   return { markup: String.raw({ raw: literals }, ...values.map(renderValue)) };
 }
 
-/** Wraps `body` in a complete page for printing, under the heading `title`. */
-export function buildPrintDocument(title: string, body: SafeHtml): SafeHtml {
+/** Wraps `body` in a complete page for printing. `title` names the file and is not printed. */
+export function buildPrintPage(title: string, body: SafeHtml): SafeHtml {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -31,6 +31,11 @@ export function buildPrintDocument(title: string, body: SafeHtml): SafeHtml {
           h1 { font-size: 17pt; margin: 0 0 6pt; }
         </style>
       </head>
-      <body><h1>${title}</h1>${body}</body>
+      <body>${body}</body>
     </html>`;
+}
+
+/** Like `buildPrintPage`, with `title` as the heading. */
+export function buildPrintDocument(title: string, body: SafeHtml): SafeHtml {
+  return buildPrintPage(title, html`<h1>${title}</h1>${body}`);
 }

@@ -19,3 +19,15 @@ export const ROUTE_PRESETS: { name: string; waters: Waters }[] = [
   { name: 'Great Lakes', waters: 'greatLakes' },
   { name: 'Oceans', waters: 'seaward' },
 ];
+
+export const VESSEL_PARTICULAR_LABELS = {
+  officialNumber: 'Official number',
+  tonnage: 'Gross tons',
+  horsepower: 'Horsepower',
+  propulsion: 'Propulsion',
+  length: 'Length',
+  width: 'Width',
+  depth: 'Depth',
+};
+
+export type VesselParticular = keyof typeof VESSEL_PARTICULAR_LABELS;

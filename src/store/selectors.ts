@@ -1,6 +1,7 @@
 import { createFormatters } from '@/domain/formatting';
 import type { Records } from '@/domain/records';
 import { findCurrentJob } from '@/domain/schedule/jobs';
+import { findLetterSuggestion } from '@/domain/seaService/letterSuggestion';
 import { findNearestGoal } from '@/domain/seaService/progress';
 import { listRecentServices } from '@/domain/seaService/serviceHistory';
 import { buildVesselLabels, sortVessels } from '@/domain/seaService/vessels';
@@ -10,6 +11,7 @@ import type { AppState } from './appStore';
 
 const getFormatters = memoizeLast(createFormatters);
 const getNearestGoal = memoizeLast(findNearestGoal);
+const getLetterSuggestion = memoizeLast(findLetterSuggestion);
 const getRecentServices = memoizeLast(listRecentServices);
 const getVesselOptions = memoizeLast((vessels: Records['vessels']) => {
   const labels = buildVesselLabels(vessels);
@@ -36,8 +38,16 @@ export function selectNearestGoal({ figures, records, today }: AppState) {
   return records.goals.length > 0 ? getNearestGoal(figures.serviceLog, records.goals, today) : null;
 }
 
+export function selectLetterSuggestion({ figures, records, today }: AppState) {
+  return getLetterSuggestion(figures.serviceLog, records.settings, today);
+}
+
 export function selectRecentServices({ records }: AppState) {
   return getRecentServices(records);
+}
+
+export function selectHasVessels({ records }: AppState) {
+  return records.vessels.length > 0;
 }
 
 /** Returns the id and label of each saved vessel, in order of name. */

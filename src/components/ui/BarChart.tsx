@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Card } from './Card';
@@ -6,6 +7,8 @@ import { FittedText, Text } from './Text';
 export interface Bar {
   axisLabel: string;
   value: number;
+  /** Draws an outline in place of the track, so that it differs from a value of zero. */
+  isUnknown?: boolean;
   /** Read aloud for this bar, as in "January: 28 days". */
   description: string;
 }
@@ -33,9 +36,14 @@ export function BarChart({ title, bars, formatValue }: BarChartProps) {
         </Text>
       </View>
       <View className="flex-row">
-        {bars.map(({ axisLabel, value }, index) => (
+        {bars.map(({ axisLabel, value, isUnknown }, index) => (
           <View key={index} className="flex-1 items-center gap-2">
-            <View className="h-20 w-3 justify-end rounded-full bg-raised">
+            <View
+              className={clsx(
+                'h-20 w-3 justify-end rounded-full',
+                isUnknown ? 'border border-dashed border-outline' : 'bg-raised',
+              )}
+            >
               {value > 0 && (
                 <View
                   className="min-h-3 rounded-full bg-accent"

@@ -3,7 +3,13 @@ import { z } from 'zod/v3';
 import { toDayNumber, toIsoDate, type DayNumber, type IsoDate } from '../dates';
 import type { Locale } from '../locale';
 import { parseDate } from './parseDate';
-import { parseAmount, parseInteger, parsePercent, type AmountUnit } from './parseNumber';
+import {
+  parseAmount,
+  parseInteger,
+  parsePercent,
+  parseWholeDays,
+  type AmountUnit,
+} from './parseNumber';
 import type { ParseResult } from './parseResult';
 import { parseTime } from './parseTime';
 import { moneySchema, percentSchema, shortTextSchema } from '../records/primitives';
@@ -17,6 +23,8 @@ export interface FieldSchemas {
   createEndDate(from: IsoDate | undefined): TextSchema<IsoDate>;
   time: TextSchema<string>;
   integer: TextSchema<number>;
+  /** A count of days, whose fraction is dropped. */
+  wholeDays: TextSchema<{ dayCount: number; isRounded: boolean }>;
   amount: TextSchema<string>;
   /** Like `amount`, but each accepts its own suffix, as in `325/day`. */
   amountPer: Record<AmountUnit, TextSchema<string>>;
@@ -60,6 +68,7 @@ export function createFieldSchemas(locale: Locale, today: DayNumber): FieldSchem
     createEndDate: createDateSchema,
     time: createTextSchema(parseTime),
     integer: createTextSchema((text) => parseInteger(text, locale)),
+    wholeDays: createTextSchema((text) => parseWholeDays(text, locale)),
     amount: createAmountSchema(),
     amountPer: {
       day: createAmountSchema('day'),

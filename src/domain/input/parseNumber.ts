@@ -10,6 +10,7 @@ const CURRENCY_AFFIX = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, 'gi');
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,\s'’])(?:\d{3}\1)*\d{3}$|^[1-9]\d?,(?:\d\d,)+\d{3}$/;
 const UNIT_SUFFIX = /(?:\s?\/\s?|\s(?:per|an?)\s)([a-z]+)\.?$/i;
 const UNIT_WORDS = { day: ['day', 'd'], year: ['year', 'yr', 'y'], check: ['check', 'paycheck'] };
+const DAY_FRACTION = /(?:[.,]\d{1,2}|\s+[1-3][/⁄][2-4])(?=\s*(?:days?)?$)/i;
 const UNREADABLE_AMOUNT = rejectInput('That can’t be read as an amount. Use digits, such as 325.');
 
 function stripLeadingZeros(digits: string): string {
@@ -79,4 +80,17 @@ export function parseInteger(text: string, separators: Separators): ParseResult<
   if (!/^\d+$/.test(digits) && !isGrouped) return rejectInput('Enter a whole number.');
   const magnitude = Number(digits.replace(/\D/g, ''));
   return acceptValue(sign === '-' && magnitude !== 0 ? -magnitude : magnitude);
+}
+
+/** Parses a typed count of days that may have a fraction, as in `62.5` or `62 1/2`, and rounds it down. */
+export function parseWholeDays(
+  text: string,
+  separators: Separators,
+): ParseResult<{ dayCount: number; isRounded: boolean }> {
+  // Normalizing `62½` without a space would join the numerator to the whole number.
+  const input = normalizeInput(text.replace(/[¼½¾]/, ' $&'));
+  const fraction = DAY_FRACTION.exec(input)?.[0] ?? '';
+  const result = parseInteger(input.replace(DAY_FRACTION, ''), separators);
+  if (!result.ok) return result;
+  return acceptValue({ dayCount: result.value, isRounded: /[1-9]/.test(fraction) });
 }

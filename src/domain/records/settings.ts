@@ -1,6 +1,14 @@
 import { z } from 'zod/v3';
 
-import { allowMissing, createIntegerSchema, currencySchema, timestampSchema } from './primitives';
+import {
+  allowMissing,
+  createIntegerSchema,
+  currencySchema,
+  idSchema,
+  isoDateSchema,
+  shortTextSchema,
+  timestampSchema,
+} from './primitives';
 
 /** For `currency`, `firstWeekday` and `showHolidays`, null means "follow the device locale". */
 export const settingsSchema = z.object({
@@ -12,6 +20,11 @@ export const settingsSchema = z.object({
   crewChangeReminders: z.boolean().default(false),
   checklistDismissed: z.boolean().default(false),
   taxOfferDismissed: z.boolean().default(false),
+  letterSuggestionDismissedOn: allowMissing(isoDateSchema),
+  /** The job for whose end the suggestion to ask for a letter was dismissed. */
+  letterSuggestionDismissedJobId: allowMissing(idSchema),
+  marinerName: allowMissing(shortTextSchema),
+  marinerReferenceNumber: allowMissing(shortTextSchema),
   lastChangeAt: allowMissing(timestampSchema),
   lastExportAt: allowMissing(timestampSchema),
   /** The time of the oldest change that no export contains. */
@@ -19,3 +32,4 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+export type Mariner = Pick<Settings, 'marinerName' | 'marinerReferenceNumber'>;

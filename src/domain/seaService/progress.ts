@@ -138,9 +138,9 @@ export function getCompletion({ dayCount, targetDays }: Progress): number {
 }
 
 /** Measures a rolling five-year window, from which old days drop as new ones are served. */
-export function measureRenewal(log: ServiceLog, today: DayNumber, countsCredit: boolean): Progress {
+export function measureRenewal(log: ServiceLog, today: DayNumber): Progress {
   const targetDays = RENEWAL_TARGET_DAYS;
-  const getWeight = countsCredit ? getDayCredit : () => 1;
+  const getWeight = () => 1;
   const window = getTrailingMonths(today, RENEWAL_WINDOW_MONTHS);
   const pastValues = listDailyService(log, window, getWeight);
   const dayCount = pastValues.reduce((sum, value) => sum + value, 0);
@@ -164,4 +164,14 @@ export function measureRenewal(log: ServiceLog, today: DayNumber, countsCredit: 
   const projectedDay = dayCount < targetDays ? projectTargetDay() : null;
   const coverage = measureCoverage(log, window, getWeight);
   return { dayCount, targetDays, reachedDay: null, projectedDay, ...coverage };
+}
+
+/** Returns the estimated credit of the days that `measureRenewal` counts. */
+export function sumRenewalCredit(log: ServiceLog, today: DayNumber): number {
+  const values = listDailyService(
+    log,
+    getTrailingMonths(today, RENEWAL_WINDOW_MONTHS),
+    getDayCredit,
+  );
+  return values.reduce((sum, value) => sum + value, 0);
 }

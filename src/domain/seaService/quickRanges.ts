@@ -6,9 +6,12 @@ import {
   type DayNumber,
   type DayRange,
 } from '../dates';
+import type { ServiceLog } from './serviceLog';
 import { getHitchStatus } from '../schedule/hitchStatus';
 import { findLocationInterval } from '../schedule/locationIntervals';
-import type { Schedule } from '../schedule/schedule';
+import { getFirstScheduledDay, type Schedule } from '../schedule/schedule';
+
+export const DEFAULT_RANGE_LABEL = 'This year';
 
 export interface QuickRange extends DayRange {
   label: string;
@@ -36,12 +39,24 @@ function findLatestHitch(schedule: Schedule, today: DayNumber): QuickRange | nul
   };
 }
 
-export function listQuickRanges(schedule: Schedule, today: DayNumber): QuickRange[] {
-  const hitch = findLatestHitch(schedule, today);
+/** Returns the dates from the first that any record covers to today. */
+export function getCareerRange(log: ServiceLog, today: DayNumber): DayRange {
+  const firstDays = [
+    getFirstScheduledDay(log.schedule),
+    log.letterGroups[0]?.from,
+    log.adjustments[0]?.day,
+  ];
+  return { from: Math.min(today, ...firstDays.map((day) => day ?? today)), to: today };
+}
+
+export function listQuickRanges(log: ServiceLog, today: DayNumber): QuickRange[] {
+  const hitch = findLatestHitch(log.schedule, today);
   return [
     ...(hitch ? [hitch] : []),
-    { label: 'This year', ...getYearToDate(today) },
+    { label: DEFAULT_RANGE_LABEL, ...getYearToDate(today) },
+    { label: 'Last year', ...getYearRange(getDateParts(today).year - 1) },
     { label: 'Last 12 months', ...getTrailingMonths(today, 12) },
     { label: 'Last 5 years', ...getTrailingMonths(today, 60) },
+    { label: 'Whole career', ...getCareerRange(log, today) },
   ].map((range) => ({ ...range, from: Math.max(range.from, getAllowedRange(today).from) }));
 }

@@ -1,14 +1,16 @@
 import { groupItems } from '@/lib/grouping';
 
 import { getDateParts, getMonthRange, isInRange, type DayNumber, type DayRange } from '../dates';
+import { ValidationError } from '../errors';
 import type { Adjustment } from '../records/seaService';
 import type { Service } from '../records/service';
 import { isServed } from '../schedule/dayKinds';
-import { resolveDays, type ResolvedDay } from '../schedule/schedule';
+import { resolveDays } from '../schedule/schedule';
 import { findInterval } from '../timeline';
 import { cutsThroughLetter, listCountedRanges, listUnknownRanges } from './coverage';
 import { spreadLetterDays, type LetterInterval } from './letters';
 import { findService, getDayCredit, type ServiceLog } from './serviceLog';
+import { addDayToTerms, EMPTY_SUM_TERMS, type SumTerms } from './sumTerms';
 import { searchVessels } from './vessels';
 
 export interface ServiceQuery {
@@ -25,10 +27,9 @@ export interface ServiceInterval extends DayRange {
   service: Service | null;
 }
 
-/** The signed day counts whose sum is the report's total. */
-export type SumTerms = Record<keyof typeof SUM_TERM_LABELS, number>;
-
 export interface ServiceReport {
+  /** The vessels whose days it counts. Null if it counts every day. */
+  vesselIds: string[] | null;
   terms: SumTerms;
   total: number;
   /** The part of `total` that is dated after today. */
@@ -46,18 +47,6 @@ export interface ServiceReport {
   letters: (LetterInterval & { dayCount: number })[];
 }
 
-const SUM_TERM_LABELS = {
-  on: 'Days on',
-  homeEarly: 'Home early',
-  sick: 'Sick days',
-  rideOver: 'Ride-over',
-  traded: 'Traded days',
-  paidAshore: 'Paid ashore',
-  adjustments: 'Adjustments',
-  letters: 'Company letters',
-};
-const OPTIONAL_TERMS: (keyof SumTerms)[] = ['traded', 'paidAshore', 'letters'];
-
 function listMonths(range: DayRange): ServiceReport['months'] {
   const months: ServiceReport['months'] = [];
   for (let day = range.from; day <= range.to;) {
@@ -68,37 +57,21 @@ function listMonths(range: DayRange): ServiceReport['months'] {
   return months;
 }
 
-function addDayToTerms(terms: SumTerms, { status, scheduledStatus, absence }: ResolvedDay): void {
-  if (status === 'rideOver') terms.rideOver++;
-  if (status === 'tradeOn') terms.traded++;
-  if (scheduledStatus !== 'on') return;
-  terms.on++;
-  if (absence) terms.homeEarly--;
-  else if (status === 'tradeOff') terms.traded--;
-  else if (status === 'sick' || status === 'paidAshore') terms[status]--;
-}
-
-function createVesselFilter({ vessels }: ServiceLog, { vesselId, vesselName }: ServiceQuery) {
-  if (!vesselId && (vessels.length === 0 || vesselName.trim() === '')) return () => true;
-  const ids = vesselId ? [vesselId] : searchVessels(vessels, vesselName).map(({ id }) => id);
-  return (service: Service | null) => ids.includes(service?.vesselId ?? '');
+function findSelectedVesselIds({ vessels }: ServiceLog, { vesselId, vesselName }: ServiceQuery) {
+  if (vesselId) return [vesselId];
+  if (vessels.length === 0 || vesselName.trim() === '') return null;
+  return searchVessels(vessels, vesselName).map(({ id }) => id);
 }
 
 export function buildServiceReport(log: ServiceLog, query: ServiceQuery): ServiceReport {
   const { range, today } = query;
-  const isIncluded = createVesselFilter(log, query);
+  const vesselIds = findSelectedVesselIds(log, query);
+  const isIncluded = (service: Service | null) =>
+    !vesselIds || vesselIds.includes(service?.vesselId ?? '');
   const letterRows = log.letters.filter(({ letter }) => isIncluded(letter.service));
   const report: ServiceReport = {
-    terms: {
-      on: 0,
-      homeEarly: 0,
-      sick: 0,
-      rideOver: 0,
-      traded: 0,
-      paidAshore: 0,
-      adjustments: 0,
-      letters: 0,
-    },
+    vesselIds,
+    terms: { ...EMPTY_SUM_TERMS },
     total: 0,
     stillScheduled: 0,
     credit: 0,
@@ -158,11 +131,16 @@ export function buildServiceReport(log: ServiceLog, query: ServiceQuery): Servic
   return report;
 }
 
-/** Returns the signed terms whose sum is `report.total`, without unused optional ones. */
-export function listSumTerms({ terms }: ServiceReport) {
-  return (Object.keys(SUM_TERM_LABELS) as (keyof SumTerms)[])
-    .filter((name) => terms[name] !== 0 || !OPTIONAL_TERMS.includes(name))
-    .map((name) => ({ name, label: SUM_TERM_LABELS[name], dayCount: terms[name] }));
+/** Returns the part of the query's range up to today, which is all that an export may hold. */
+export function requirePastRange({ range, today }: ServiceQuery): DayRange {
+  if (range.from > today) {
+    throw new ValidationError('A record holds only days up to today, and this range starts later.');
+  }
+  return { from: range.from, to: Math.min(range.to, today) };
+}
+
+export function formatTotal(dayCount: number, isApproximate: boolean): string {
+  return isApproximate ? `about ${dayCount}` : String(dayCount);
 }
 
 export function groupMonthsByYear(allMonths: ServiceReport['months']) {

@@ -1,4 +1,4 @@
-import { toDayNumber, type DayNumber } from '../dates';
+import { toDayNumber, type DayNumber, type DayRange } from '../dates';
 import { groupLetters, toLetterInterval, type LetterGroup, type LetterInterval } from './letters';
 import { buildVesselLabels } from './vessels';
 import type { Records } from '../records';
@@ -25,16 +25,24 @@ export interface ServiceLog {
   letterGroups: LetterGroup[];
 }
 
+/** Ends each assignment before the next one, or with its job. `jobs` is in date order. */
+export function buildAssignmentTimeline(
+  assignments: readonly Assignment[],
+  jobs: readonly DayRange[],
+) {
+  const findJobEnd = (day: DayNumber) => jobs.find(({ to }) => to >= day)?.to ?? Infinity;
+  return buildTimeline(
+    assignments.map((assignment) => ({ from: toDayNumber(assignment.from), assignment })),
+  ).map((interval) => ({ ...interval, to: Math.min(interval.to, findJobEnd(interval.from)) }));
+}
+
 export function buildServiceLog(schedule: Schedule, records: ServiceRecords): ServiceLog {
-  const findJobEnd = (day: DayNumber) => schedule.jobs.find(({ to }) => to >= day)?.to ?? Infinity;
   return {
     schedule,
     vessels: records.vessels,
     vesselLabels: buildVesselLabels(records.vessels),
     vesselsById: new Map(records.vessels.map((vessel) => [vessel.id, vessel])),
-    assignments: buildTimeline(
-      records.assignments.map((assignment) => ({ from: toDayNumber(assignment.from), assignment })),
-    ).map((interval) => ({ ...interval, to: Math.min(interval.to, findJobEnd(interval.from)) })),
+    assignments: buildAssignmentTimeline(records.assignments, schedule.jobs),
     adjustments: records.adjustments
       .map((adjustment) => ({ day: toDayNumber(adjustment.date), adjustment }))
       .sort((left, right) => left.day - right.day),

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { GoalCard } from '@/components/GoalCard';
+import { LetterSuggestionBanner } from '@/components/LetterSuggestionBanner';
 import { useAppState } from '@/store/AppProvider';
 import { selectNearestGoal } from '@/store/selectors';
 
@@ -15,6 +16,7 @@ export function SeaServiceRows() {
           onPress={() => router.navigate('/discharge')}
         />
       )}
+      <LetterSuggestionBanner />
     </>
   );
 }

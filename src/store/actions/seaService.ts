@@ -1,4 +1,9 @@
+import isEqual from 'fast-deep-equal';
+
+import { toDayNumber, type IsoDate } from '@/domain/dates';
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
+import type { Records } from '@/domain/records';
+import { SERVICE_COLLECTION_KEYS } from '@/domain/records/invariants';
 import {
   vesselSchema,
   type Adjustment,
@@ -7,13 +12,16 @@ import {
   type Vessel,
 } from '@/domain/records/seaService';
 import type { Service } from '@/domain/records/service';
+import { getJobRange, sortJobs } from '@/domain/schedule/jobs';
 import type { ServiceDraft } from '@/domain/seaService/serviceInput';
+import { buildAssignmentTimeline } from '@/domain/seaService/serviceLog';
 import { listVesselsNamed } from '@/domain/seaService/vessels';
+import { findInterval } from '@/domain/timeline';
 
-import { combineActions, saveItem, type Draft, type RecordsAction } from './action';
+import { combineActions, removeItem, saveItem, type Draft, type RecordsAction } from './action';
 
 /** Returns the service of `draft`, and `vessels` with the new vessel that it names, if any. */
-function resolveService(
+export function resolveService(
   { newVessel, ...service }: ServiceDraft,
   vessels: Vessel[],
   createId: () => string,
@@ -44,26 +52,73 @@ export function runWithService(
   };
 }
 
-export function saveAdjustment(draft: Draft<Adjustment>): RecordsAction {
-  return (records, context) => {
+export function saveAdjustment(
+  draft: Draft<Omit<Adjustment, 'service'>> & { service: ServiceDraft | null },
+): RecordsAction {
+  return runWithService(draft.service, (service) => (records, context) => {
     assertDateAllowed(draft.date, context.today, 'date');
-    return saveItem('adjustments', draft)(records, context);
+    return saveItem('adjustments', { ...draft, service })(records, context);
+  });
+}
+
+function createServiceLookup({ assignments, jobs }: Records) {
+  const timeline = buildAssignmentTimeline(assignments, sortJobs(jobs).map(getJobRange));
+  return (date: IsoDate) => findInterval(timeline, toDayNumber(date))?.assignment.service ?? null;
+}
+
+/** Runs `action`. A negative adjustment that had the service of its date's assignment keeps having it. */
+function changeAssignments(action: RecordsAction): RecordsAction {
+  return (records, context) => {
+    const changes = action(records, context);
+    const findOldService = createServiceLookup(records);
+    const findNewService = createServiceLookup({ ...records, ...changes });
+    const adjustments = records.adjustments.map((item) =>
+      item.days < 0 && isEqual(item.service, findOldService(item.date))
+        ? { ...item, service: findNewService(item.date) }
+        : item,
+    );
+    return { ...changes, adjustments };
   };
 }
 
-type AssignmentDraft = Draft<Omit<Assignment, 'service'>> & { service: Omit<Service, 'vesselId'> };
-
-/** Saves an assignment together with its vessel. */
-export function saveAssignment(draft: AssignmentDraft, vessel: Draft<Vessel>): RecordsAction {
-  return (records, context) => {
+export function saveAssignment(
+  draft: Draft<Omit<Assignment, 'service'>> & { service: ServiceDraft },
+): RecordsAction {
+  return changeAssignments((records, context) => {
     assertDateAllowed(draft.from, context.today, 'from');
     if (records.assignments.some(({ id, from }) => id !== draft.id && from === draft.from)) {
       throw new ValidationError('You already joined a boat on this date.', 'from');
     }
-    const vesselId = vessel.id ?? context.createId();
+    const { service, vessels } = resolveService(draft.service, records.vessels, context.createId);
+    return { vessels, ...saveItem('assignments', { ...draft, service })(records, context) };
+  });
+}
+
+export function removeAssignment(id: string): RecordsAction {
+  return changeAssignments(removeItem('assignments', id));
+}
+
+/** Removes vessel `id`. The records that name it take `replacementId`, and keep their days. */
+export function removeVessel(id: string, replacementId: string | null = null): RecordsAction {
+  const replacements = SERVICE_COLLECTION_KEYS.map((key): RecordsAction => (records) => ({
+    [key]: records[key].map((item) =>
+      item.service?.vesselId === id
+        ? { ...item, service: { ...item.service, vesselId: replacementId } }
+        : item,
+    ),
+  }));
+  return combineActions(...replacements, removeItem('vessels', id));
+}
+
+/** Replaces `duplicate` with vessel `targetId`, which takes from it the particulars that it lacks. */
+export function mergeVessel(duplicate: Vessel, targetId: string): RecordsAction {
+  return (records, context) => {
+    const target = records.vessels.find(({ id }) => id === targetId);
+    if (!target) throw new ValidationError('That boat no longer exists.');
+    const statedFields = Object.entries(target).filter(([, value]) => value !== null);
     return combineActions(
-      saveItem('vessels', { ...vessel, id: vesselId }),
-      saveItem('assignments', { ...draft, service: { ...draft.service, vesselId } }),
+      saveItem('vessels', { ...duplicate, ...Object.fromEntries(statedFields) }),
+      removeVessel(duplicate.id, targetId),
     )(records, context);
   };
 }

@@ -1,13 +1,17 @@
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { z } from 'zod/v3';
 
 import { FormDateField, FormTextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordRoute } from '@/components/form/RecordRoute';
-import { useRecordForm } from '@/components/form/useRecordForm';
+import { ServiceFields } from '@/components/form/ServiceFields';
+import { useFieldSchemas, useRecordForm } from '@/components/form/useRecordForm';
+import { Banner } from '@/components/ui/Banner';
 import { toDayNumber } from '@/domain/dates';
 import type { FieldSchemas } from '@/domain/input/fieldSchemas';
 import { adjustmentSchema, type Adjustment } from '@/domain/records/seaService';
+import { getServiceValues, optionalServiceSchema } from '@/domain/seaService/serviceInput';
 import { findService } from '@/domain/seaService/serviceLog';
 import { removeItem } from '@/store/actions/action';
 import { saveAdjustment } from '@/store/actions/seaService';
@@ -20,34 +24,63 @@ const SIGNED_KEYBOARD = Platform.select({
   android: 'numeric',
 } as const);
 
+/** An adjustment counts on one date, so more days than a month holds belong in a letter. */
+const MAX_MONTH_DAYS = 31;
+
 function createSchema(fields: FieldSchemas) {
   const { days, reason } = adjustmentSchema.shape;
-  return z.object({ days: fields.integer.pipe(days), reason, date: fields.date });
+  return z.object({
+    days: fields.integer.pipe(days),
+    reason,
+    date: fields.date,
+    service: optionalServiceSchema,
+  });
 }
 
 function AdjustmentForm({ record }: { record?: Adjustment }) {
   const { formatIsoDate } = useAppState(selectFormatters);
   const log = useAppState(selectServiceLog);
+  const fields = useFieldSchemas();
+  const wasSavedWithoutVessel = !!record && record.days < 0 && !record.service;
+  /** By default, days that are taken off come off the vessel of their date. */
+  const defaultsToDateVessel = (dayCount: number) => dayCount < 0 && !wasSavedWithoutVessel;
   const form = useRecordForm({
     createSchema,
     defaultValues: {
       days: String(record?.days ?? ''),
       reason: record?.reason ?? '',
       date: formatIsoDate(record?.date),
+      service: getServiceValues(record?.service),
     },
     parentPath: '/discharge',
     isLog: !record,
+    getConfirmation: ({ days, date }) =>
+      days > MAX_MONTH_DAYS && !record
+        ? {
+            title: `Count ${days} days on one date?`,
+            message: `They will all count in any hitch, month or year that includes ${formatIsoDate(date)}.`,
+            confirmLabel: 'Count them',
+          }
+        : null,
     buildAction(values) {
-      // Days that are taken off come off the vessel of their date.
-      const defaultService = values.days < 0 ? findService(log, toDayNumber(values.date)) : null;
+      const defaultService = defaultsToDateVessel(values.days)
+        ? findService(log, toDayNumber(values.date))
+        : null;
       return saveAdjustment({
         ...values,
         id: record?.id,
-        service: record?.service ?? defaultService,
+        service: values.service ?? defaultService,
       });
     },
   });
   const { control } = form;
+  const dayCount = fields.integer.safeParse(form.values.days).data ?? 0;
+
+  function switchToLetter() {
+    form.allowLeaving();
+    router.replace('/letter/new');
+  }
+
   return (
     <FormScreen
       form={form}
@@ -68,17 +101,29 @@ function AdjustmentForm({ record }: { record?: Adjustment }) {
         keyboardType={SIGNED_KEYBOARD}
         hint="From -365 to 365. A minus takes days off."
       />
+      {dayCount > MAX_MONTH_DAYS && (
+        <Banner
+          tone="info"
+          message="An adjustment counts on a single date. Time at an earlier company belongs in a letter, which spreads it over its dates."
+          actions={record ? [] : [{ label: 'Add a letter instead', onPress: switchToLetter }]}
+        />
+      )}
       <FormTextField
         control={control}
         name="reason"
         label="Reason"
-        hint="Such as shipyard time or an earlier employer."
+        hint="Such as time in the shipyard."
       />
       <FormDateField
         control={control}
         name="date"
         label="Date"
         hint="It counts in any range that includes this day."
+      />
+      <ServiceFields
+        control={control}
+        name="service"
+        noneLabel={defaultsToDateVessel(dayCount) ? 'The boat I was on that day' : 'No boat'}
       />
     </FormScreen>
   );

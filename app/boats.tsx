@@ -1,0 +1,1 @@
+export { VesselListScreen as default } from '@/screens/seaService/VesselListScreen';

@@ -1,0 +1,1 @@
+export { DraftLetterScreen as default } from '@/screens/seaService/DraftLetterScreen';

@@ -1,0 +1,1 @@
+export { LetterListScreen as default } from '@/screens/seaService/LetterListScreen';

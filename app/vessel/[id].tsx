@@ -1,0 +1,1 @@
+export { VesselScreen as default } from '@/screens/seaService/VesselScreen';
