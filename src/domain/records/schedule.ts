@@ -24,6 +24,8 @@ export const jobSchema = z
     name: allowMissing(shortTextSchema),
     firstDay: allowMissing(isoDateSchema),
     lastDay: allowMissing(isoDateSchema),
+    /** The early departure that ending the job mid-hitch logged. Reopening the job removes it. */
+    departureEventId: idSchema.nullish(),
   })
   .refine(({ firstDay, lastDay }) => !firstDay || !lastDay || firstDay <= lastDay, {
     path: ['lastDay'],

@@ -15,3 +15,13 @@ export function getInitialEffectiveDate(
   const firstDayOff = startDay - segments.at(-1)!.daysOff;
   return today >= firstDayOff && today < startDay ? toIsoDate(firstDayOff) : startDate;
 }
+
+/** Returns the `effectiveFrom` of a rotation that the user entered on `entryDay` without one. */
+export function getDefaultEffectiveDate(
+  fields: Pick<Rotation, 'startDate' | 'segments'>,
+  otherRotations: readonly Rotation[],
+  entryDay: DayNumber,
+): IsoDate {
+  const isFirst = otherRotations.every(({ effectiveFrom }) => effectiveFrom > fields.startDate);
+  return isFirst ? getInitialEffectiveDate(fields, entryDay) : fields.startDate;
+}

@@ -1,13 +1,15 @@
-import { intersectRanges, isInRange, toIsoDate, type DayRange } from '@/domain/dates';
-import { assertDateAllowed } from '@/domain/errors';
+import isEqual from 'fast-deep-equal';
+
+import { intersectRanges, isInRange, toIsoDate, type DayNumber, type DayRange } from '@/domain/dates';
+import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import { COLLECTIONS } from '@/domain/records';
 import { parseValue } from '@/domain/records/parsing';
 import type { DayEvent, Shift } from '@/domain/records/schedule';
 import { buildSchedule, getEventRange } from '@/domain/schedule/buildSchedule';
-import { resolveDays, type Schedule } from '@/domain/schedule/schedule';
+import { resolveDay, resolveDays, type Schedule } from '@/domain/schedule/schedule';
 
-import { upsertItem, type Draft, type RecordsAction } from './action';
-import { assertNoConflict } from './conflictGuard';
+import { combineActions, removeItem, upsertItem, type Draft, type RecordsAction } from './action';
+import { assertNoConflict, createConflictError } from './conflictGuard';
 
 export type EventDraft = Pick<DayEvent, 'kind' | 'from' | 'to'> &
   Partial<Omit<DayEvent, 'createdAt'>>;
@@ -47,14 +49,24 @@ function isLoggedOver(schedule: Schedule, other: DayEvent, event: DayEvent, rang
   return event.kind !== 'homeEarly' || isInRange(range.from, otherRange);
 }
 
+/** Throws if a cut left a trade of `before` with only one of its two sides in `after`. */
+function assertTradesWhole(before: DayEvent[], after: DayEvent[], field?: string): void {
+  const countSides = (events: DayEvent[]) =>
+    new Set(events.flatMap(({ tradeId, kind }) => (tradeId ? `${kind} ${tradeId}` : []))).size;
+  if (countSides(after) < countSides(before)) {
+    throw new ValidationError('Those days are traded. Change or remove the trade first.', field);
+  }
+}
+
 /**
  * Logs an event, or corrects the one with the id of `draft`. It shortens or splits the events that
  * it is logged over, and is refused if any of its own days would not count.
+ * `fieldNames` are the form fields that its errors name.
  */
-export function saveEvent(draft: EventDraft): RecordsAction {
+export function saveEvent(draft: EventDraft, fieldNames = { from: 'from', to: 'to' }): RecordsAction {
   return (records, { today, timestamp, createId }) => {
-    assertDateAllowed(draft.from, today, 'from');
-    assertDateAllowed(draft.to, today, 'to');
+    assertDateAllowed(draft.from, today, fieldNames.from);
+    assertDateAllowed(draft.to, today, fieldNames.to);
     const stored = records.events.find(({ id }) => id === draft.id);
     const fields = { createdAt: timestamp, ...stored, ...draft, id: draft.id ?? createId() };
     const { schema, noun } = COLLECTIONS.events;
@@ -69,8 +81,45 @@ export function saveEvent(draft: EventDraft): RecordsAction {
         : other,
     );
     const events = [...remainingEvents, event];
-    assertNoConflict({ ...records, events }, 'events', event.id, 'to');
+    const conflict = buildSchedule({ ...records, events }).conflicts.find(
+      ({ record }) => record === event,
+    );
+    if (conflict) {
+      const field = conflict.days[0] === range.from ? fieldNames.from : fieldNames.to;
+      throw createConflictError(conflict, field);
+    }
+    assertTradesWhole(otherEvents, remainingEvents, fieldNames.to);
     return { events };
+  };
+}
+
+/** Returns the event on `day` that differs from `draft` only in its dates and counts in full. */
+function findMatchingEvent(schedule: Schedule, draft: EventDraft, day: DayNumber) {
+  const { event, absence } = resolveDay(schedule, day);
+  const candidate = draft.kind === 'homeEarly' ? absence : event;
+  if (!candidate || schedule.conflicts.some(({ record }) => record === candidate)) return null;
+  const hasSameDetails = (['kind', 'rate', 'label', 'tradeId', 'service'] as const).every((field) =>
+    isEqual(candidate[field], draft[field] ?? null),
+  );
+  return hasSameDetails ? candidate : null;
+}
+
+/** Logs a new event. If it continues a matching event, the two become one record. */
+export function logEvent(draft: Omit<EventDraft, 'id'>): RecordsAction {
+  return (records, context) => {
+    const schedule = buildSchedule(records);
+    const range = getEventRange(schedule, draft);
+    const previous = findMatchingEvent(schedule, draft, range.from - 1);
+    const next = findMatchingEvent(schedule, draft, range.to + 1);
+    const kept = previous ?? next;
+    if (!kept || range.to < range.from) return saveEvent(draft)(records, context);
+
+    const joined = { ...kept, from: (previous ?? draft).from, to: (next ?? draft).to };
+    const lastDay = getEventRange(schedule, next ?? draft).to;
+    // Without a last date, an early departure would end with the first of its hitches.
+    if (getEventRange(schedule, joined).to !== lastDay) joined.to = toIsoDate(lastDay);
+    const removals = next && next !== kept ? [removeItem('events', next.id)] : [];
+    return combineActions(...removals, saveEvent(joined))(records, context);
   };
 }
 
@@ -78,11 +127,20 @@ export function saveEvent(draft: EventDraft): RecordsAction {
 export function removeEventDays(id: string, range: DayRange): RecordsAction {
   return (records, { createId }) => {
     const schedule = buildSchedule(records);
-    return {
-      events: records.events.flatMap((event) =>
-        event.id === id ? cutEvent(schedule, event, range, createId) : event,
-      ),
-    };
+    const events = records.events.flatMap((event) =>
+      event.id === id ? cutEvent(schedule, event, range, createId) : event,
+    );
+    assertTradesWhole(records.events, events);
+    return { events };
+  };
+}
+
+/** Ends the absence that holds `day`, so that `day` is the first day back aboard. */
+export function endAbsence(day: DayNumber): RecordsAction {
+  return (records, context) => {
+    const { absence } = resolveDay(buildSchedule(records), day);
+    if (!absence) throw new ValidationError('You aren’t home early on this day.');
+    return removeEventDays(absence.id, { from: day, to: Infinity })(records, context);
   };
 }
 

@@ -1,9 +1,9 @@
 import { addDaysToDate, toDayNumber, type IsoDate } from '@/domain/dates';
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
+import type { Job } from '@/domain/records/schedule';
 import { buildCycles } from '@/domain/schedule/cycles';
 import { filterByJob } from '@/domain/schedule/jobs';
 import type { RotationFields } from '@/domain/schedule/rotationChanges';
-import { sortByText } from '@/lib/sorting';
 
 import { upsertItem, type ActionContext, type RecordsAction } from './action';
 import { runForJob } from './jobs';
@@ -13,17 +13,30 @@ function assertRotationDates(fields: RotationFields, { today }: ActionContext): 
   assertDateAllowed(fields.effectiveFrom, today, 'effectiveFrom');
 }
 
+function assertWithinJob({ effectiveFrom }: RotationFields, { lastDay }: Job): void {
+  if (lastDay !== null && effectiveFrom > lastDay) {
+    const message = 'That is after this job ends. Use New job in Settings.';
+    throw new ValidationError(message, 'startDate');
+  }
+}
+
 /** Adds a rotation to the job of its start date. It replaces only one that takes effect that day. */
 export function changeRotation(fields: RotationFields): RecordsAction {
   return runForJob(
     (jobId) =>
-      ({ rotations }, context) => {
+      ({ jobs, rotations }, context) => {
         assertRotationDates(fields, context);
-        const replaced = filterByJob(rotations, jobId).find(
+        const job = jobs.find(({ id }) => id === jobId)!;
+        assertWithinJob(fields, job);
+        const jobRotations = filterByJob(rotations, jobId);
+        const replaced = jobRotations.find(
           ({ effectiveFrom }) => effectiveFrom === fields.effectiveFrom,
         );
         const id = replaced?.id ?? context.createId();
+        const startsJobEarlier =
+          jobRotations.length === 0 && job.firstDay !== null && fields.startDate < job.firstDay;
         return {
+          jobs: startsJobEarlier ? upsertItem(jobs, { ...job, firstDay: fields.startDate }) : jobs,
           rotations: upsertItem(rotations, { ...fields, id, jobId, createdAt: context.timestamp }),
         };
       },
@@ -31,26 +44,28 @@ export function changeRotation(fields: RotationFields): RecordsAction {
   );
 }
 
-/** Replaces the fields of rotation `id`, which must keep its position in its job's history. */
+/** Replaces the fields of rotation `id`. A job that began with the rotation still does. */
 export function correctRotation(id: string, fields: RotationFields): RecordsAction {
-  return ({ rotations }, context) => {
+  return ({ jobs, rotations }, context) => {
     assertRotationDates(fields, context);
     const rotation = rotations.find((candidate) => candidate.id === id);
     if (!rotation) throw new ValidationError('This rotation no longer exists.');
+    const job = jobs.find((candidate) => candidate.id === rotation.jobId)!;
+    assertWithinJob(fields, job);
 
-    const history = sortByText(
-      filterByJob(rotations, rotation.jobId),
-      (item) => item.effectiveFrom,
-    );
-    const index = history.indexOf(rotation);
-    const [previous, next] = [history[index - 1], history[index + 1]];
-    if (previous && fields.effectiveFrom <= previous.effectiveFrom) {
-      throw new ValidationError('This rotation must begin after the one before it.', 'startDate');
+    const otherDates = filterByJob(rotations, job.id)
+      .filter((other) => other !== rotation)
+      .map(({ effectiveFrom }) => effectiveFrom);
+    if (otherDates.includes(fields.effectiveFrom)) {
+      throw new ValidationError('Another rotation begins on this date.', 'startDate');
     }
-    if (next && fields.effectiveFrom >= next.effectiveFrom) {
-      throw new ValidationError('This rotation must begin before the one after it.', 'startDate');
-    }
-    return { rotations: upsertItem(rotations, { ...rotation, ...fields, id }) };
+    const beginsJob =
+      job.firstDay === rotation.effectiveFrom &&
+      otherDates.every((date) => date > fields.effectiveFrom);
+    return {
+      jobs: beginsJob ? upsertItem(jobs, { ...job, firstDay: fields.effectiveFrom }) : jobs,
+      rotations: upsertItem(rotations, { ...rotation, ...fields, id }),
+    };
   };
 }
 

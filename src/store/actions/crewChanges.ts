@@ -1,0 +1,150 @@
+import { toDayNumber, toIsoDate, type DayNumber, type IsoDate } from '@/domain/dates';
+import { assertDateAllowed, ValidationError } from '@/domain/errors';
+import type { CrewLocation } from '@/domain/records/schedule';
+import { buildSchedule } from '@/domain/schedule/buildSchedule';
+import {
+  findCrewChange,
+  wasLastMoveShifted,
+  type MovableCrewChange,
+  type RotationCrewChange,
+} from '@/domain/schedule/crewChangeMoves';
+import { isAboard } from '@/domain/schedule/dayKinds';
+import { canEndAbsence } from '@/domain/schedule/dayRecords';
+import { findLocationInterval } from '@/domain/schedule/locationIntervals';
+import { getDayStatus, resolveDay, type Schedule } from '@/domain/schedule/schedule';
+import { findInterval } from '@/domain/timeline';
+
+import { combineActions, removeItem, saveItem, type RecordsAction } from './action';
+import { formatErrorDate } from './conflictGuard';
+import { runForSchedule, setDayLocations } from './dayLocations';
+import { endAbsence, saveShift } from './events';
+
+export interface CrewChangeMove {
+  actualDate: IsoDate;
+  /** True moves every later crew change by as much, if this one can be shifted. */
+  shiftsSchedule: boolean;
+}
+
+function requireCrewChange(schedule: Schedule, day: DayNumber): MovableCrewChange {
+  const crewChange = findCrewChange(schedule, day);
+  if (crewChange) return crewChange;
+  throw new ValidationError(`There is no longer a crew change on ${formatErrorDate(day)}.`);
+}
+
+/** Throws if a move from `day` to `newDay` reaches the crew change before or after it. */
+function assertKeepsOrder(
+  schedule: Schedule,
+  destination: CrewLocation,
+  day: DayNumber,
+  newDay: DayNumber,
+): void {
+  const previous = findLocationInterval(schedule, day - 1);
+  if (previous && previous.location !== destination && newDay <= previous.from) {
+    const message = `Pick a day after your crew change on ${formatErrorDate(previous.from)}.`;
+    throw new ValidationError(message, 'actualDate');
+  }
+  const next = findLocationInterval(schedule, day);
+  // An absence can run over several hitches, so a return can move into a later one.
+  const returnsDuringHitch = destination === 'aboard' && getDayStatus(schedule, newDay) === 'on';
+  if (next?.location === destination && newDay > next.to && !returnsDuringHitch) {
+    const message = `To keep your schedule, pick a day before your crew change on ${formatErrorDate(next.to + 1)}.`;
+    throw new ValidationError(message, 'actualDate');
+  }
+}
+
+/** Moves the crew change on `day` to `newDay` with events, which leave later ones in place. */
+function moveWithEvents(destination: CrewLocation, day: DayNumber, newDay: DayNumber) {
+  return runForSchedule((schedule) => {
+    if (newDay === day) return [];
+    assertKeepsOrder(schedule, destination, day, newDay);
+    // A return to the hitch that the user left early resumes it, and keeps the time off after it.
+    const resumesHitch =
+      destination === 'aboard' &&
+      canEndAbsence(schedule, newDay) &&
+      resolveDay(schedule, day).absence === null;
+    if (resumesHitch) return [endAbsence(newDay)];
+    return [
+      setDayLocations({ from: day, to: newDay - 1 }, destination === 'home' ? 'aboard' : 'home'),
+      setDayLocations({ from: newDay, to: Math.max(newDay, day - 1) }, destination),
+    ];
+  });
+}
+
+function moveAndKeep({ day, destination, origin }: MovableCrewChange, newDay: DayNumber) {
+  if (!origin?.shift || origin.day !== day) return moveWithEvents(destination, day, newDay);
+  return combineActions(
+    removeItem('shifts', origin.shift.id),
+    moveWithEvents(destination, origin.dayWithoutShift, newDay),
+  );
+}
+
+function moveAndShift(
+  { day, destination }: MovableCrewChange,
+  origin: RotationCrewChange,
+  newDay: DayNumber,
+): RecordsAction {
+  const actions = [moveWithEvents(destination, day, origin.day)];
+  const scheduledDate = origin.shift?.scheduledDate ?? toIsoDate(origin.day);
+  const actualDate = toIsoDate(newDay);
+  if (actualDate !== scheduledDate || newDay !== origin.dayWithoutShift) {
+    actions.push(saveShift({ id: origin.shift?.id, destination, scheduledDate, actualDate }));
+  } else if (origin.shift) {
+    actions.push(removeItem('shifts', origin.shift.id));
+  }
+  return combineActions(...actions);
+}
+
+/**
+ * Moves the crew change on `day`, and replaces the record of any earlier move of it.
+ * The last day of a job follows the relief that ends it.
+ */
+export function moveCrewChange(day: DayNumber, move: CrewChangeMove): RecordsAction {
+  return (records, context) => {
+    assertDateAllowed(move.actualDate, context.today, 'actualDate');
+    const schedule = buildSchedule(records);
+    const crewChange = requireCrewChange(schedule, day);
+    const newDay = toDayNumber(move.actualDate);
+    const moveAction =
+      move.shiftsSchedule && crewChange.origin
+        ? moveAndShift(crewChange, crewChange.origin, newDay)
+        : moveAndKeep(crewChange, newDay);
+
+    const jobInterval = findInterval(schedule.jobs, day - 1);
+    const endsJob =
+      crewChange.destination === 'home' &&
+      jobInterval !== undefined &&
+      newDay !== day &&
+      jobInterval.to <= Math.max(day, newDay);
+    if (!endsJob) return moveAction(records, context);
+    const saveLastDay = saveItem('jobs', { ...jobInterval.job, lastDay: move.actualDate });
+    // The job must hold both days while the relief moves between them.
+    const actions = newDay > day ? [saveLastDay, moveAction] : [moveAction, saveLastDay];
+    return combineActions(...actions)(records, context);
+  };
+}
+
+/** Removes the shift or the event days that moved the crew change on `day`. */
+export function removeCrewChangeMove(day: DayNumber): RecordsAction {
+  return runForSchedule((schedule) => {
+    const { origin } = requireCrewChange(schedule, day);
+    if (!origin) return [];
+    const actualDate = toIsoDate(origin.day === day ? origin.dayWithoutShift : origin.day);
+    return [moveCrewChange(day, { actualDate, shiftsSchedule: false })];
+  });
+}
+
+/** Postpones the relief on `day` by one day, the way that it or the last crew change was moved. */
+export function postponeRelief(day: DayNumber): RecordsAction {
+  return (records, context) => {
+    const schedule = buildSchedule(records);
+    const { move, origin } = requireCrewChange(schedule, day);
+    const shiftsSchedule =
+      origin !== null &&
+      (move?.shiftsSchedule ?? wasLastMoveShifted(schedule, records.events, day));
+    const ridesIntoNextHitch = !shiftsSchedule && isAboard(getDayStatus(schedule, day + 1));
+    const action = ridesIntoNextHitch
+      ? setDayLocations({ from: day, to: day }, 'aboard')
+      : moveCrewChange(day, { actualDate: toIsoDate(day + 1), shiftsSchedule });
+    return action(records, context);
+  };
+}

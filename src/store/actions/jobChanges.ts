@@ -1,0 +1,149 @@
+import { isInRange, toDayNumber, type IsoDate } from '@/domain/dates';
+import { assertDateAllowed, ValidationError } from '@/domain/errors';
+import type { CollectionKey, Records } from '@/domain/records';
+import { JOB_COLLECTION_KEYS } from '@/domain/records/invariants';
+import type { Job, Rotation } from '@/domain/records/schedule';
+import { buildSchedule } from '@/domain/schedule/buildSchedule';
+import { listLoggableKinds } from '@/domain/schedule/dayRecords';
+import {
+  filterByJob,
+  findFirstRotation,
+  findPreviousJob,
+  getJobRange,
+  sortJobs,
+} from '@/domain/schedule/jobs';
+
+import { combineActions, removeItem, saveItem, type RecordsAction } from './action';
+import { formatErrorDate } from './conflictGuard';
+import { setDayLocations } from './dayLocations';
+import { saveEvent } from './events';
+
+export interface JobChange {
+  /** The job to correct. Without it, the change adds a job after the last one. */
+  id?: string;
+  /** The day that the user gets off the previous job's vessel. Null if there is no previous job. */
+  previousLastDay: IsoDate | null;
+  /** Null for a first job without a date, or if the next job is not known yet. */
+  firstDay: IsoDate | null;
+  name: string | null;
+  /** The pattern of the job's first rotation, or null if it is not known yet. */
+  rotation: Pick<Rotation, 'segments' | 'crewChangeTime'> | null;
+}
+
+/** Makes `job` go on, and removes the early departure that ending it logged. */
+export function reopenJob({ departureEventId, ...job }: Job): RecordsAction {
+  return combineActions(
+    saveItem('jobs', { ...job, lastDay: null }),
+    ...(departureEventId ? [removeItem('events', departureEventId)] : []),
+  );
+}
+
+/** Ends `job` on `lastDay`, its first day at home, so that crew-change pay still covers that day. */
+function endJob({ departureEventId, ...job }: Job, lastDay: IsoDate): RecordsAction {
+  const day = toDayNumber(lastDay);
+  const leaveVessel: RecordsAction = (records, context) => {
+    if (!listLoggableKinds(buildSchedule(records), day).includes('homeEarly')) {
+      return setDayLocations({ from: day, to: day }, 'home')(records, context);
+    }
+    const id = context.createId();
+    const fieldNames = { from: 'previousLastDay', to: 'previousLastDay' };
+    return combineActions(
+      saveEvent({ id, kind: 'homeEarly', from: lastDay, to: null }, fieldNames),
+      saveItem('jobs', { ...job, lastDay, departureEventId: id }),
+    )(records, context);
+  };
+  return combineActions(
+    reopenJob({ ...job, departureEventId }),
+    saveItem('jobs', { ...job, lastDay }),
+    leaveVessel,
+  );
+}
+
+function assertJobDates(records: Records, previous: Job, change: JobChange): void {
+  const { previousLastDay, firstDay } = change;
+  if (previousLastDay === null) throw new ValidationError('Enter a date.', 'previousLastDay');
+  const previousFirstDay =
+    previous.firstDay ?? findFirstRotation(records.rotations, previous.id)?.effectiveFrom;
+  if (previousFirstDay && previousLastDay < previousFirstDay) {
+    const message = `Your old job only began on ${formatErrorDate(toDayNumber(previousFirstDay))}.`;
+    throw new ValidationError(message, 'previousLastDay');
+  }
+  if (firstDay === null ? change.id !== undefined : firstDay <= previousLastDay) {
+    throw new ValidationError('Enter a day after you get off the old boat.', 'firstDay');
+  }
+}
+
+/** Saves the job and its first rotation. Rotation dates that were the job's first day follow it. */
+function saveJob({ id, firstDay, name, rotation }: JobChange): RecordsAction {
+  return (records, context) => {
+    const stored = records.jobs.find((job) => job.id === id);
+    if (id !== undefined && !stored) throw new ValidationError('This job no longer exists.');
+    if (firstDay && stored?.lastDay && firstDay > stored.lastDay) {
+      const message = `This job ended on ${formatErrorDate(toDayNumber(stored.lastDay))}.`;
+      throw new ValidationError(message, 'firstDay');
+    }
+    const jobId = id ?? context.createId();
+    const actions = [saveItem('jobs', { lastDay: null, ...stored, id: jobId, firstDay, name })];
+
+    const storedRotation = findFirstRotation(records.rotations, jobId);
+    const followFirstDay = (date?: IsoDate) =>
+      date === undefined || date === stored?.firstDay ? (firstDay ?? date) : date;
+    const startDate = followFirstDay(storedRotation?.startDate);
+    const effectiveFrom = followFirstDay(storedRotation?.effectiveFrom);
+    if (rotation && startDate && effectiveFrom) {
+      const fields = { ...storedRotation, ...rotation, jobId, startDate, effectiveFrom };
+      actions.push(saveItem('rotations', { createdAt: context.timestamp, ...fields }));
+    }
+    return combineActions(...actions)(records, context);
+  };
+}
+
+/** Ends the previous job and starts the next one, or corrects such a change. */
+export function saveJobChange(change: JobChange): RecordsAction {
+  return (records, context) => {
+    const { id, previousLastDay, firstDay } = change;
+    assertDateAllowed(previousLastDay, context.today, 'previousLastDay');
+    assertDateAllowed(firstDay, context.today, 'firstDay');
+    const previous = findPreviousJob(records.jobs, id);
+    if (previous) assertJobDates(records, previous, change);
+
+    const actions: RecordsAction[] = [];
+    if (id !== undefined || firstDay !== null) actions.push(saveJob(change));
+    if (previous && previousLastDay && previousLastDay !== previous.lastDay) {
+      actions.push(endJob(previous, previousLastDay));
+    }
+    return combineActions(...actions)(records, context);
+  };
+}
+
+/** Returns, by collection, the records that mean nothing without `job`. */
+export function listJobRecords(records: Records, job: Job): [CollectionKey, { id: string }[]][] {
+  const isInJob = (date: IsoDate) => isInRange(toDayNumber(date), getJobRange(job));
+  return [
+    ...JOB_COLLECTION_KEYS.map((key): [CollectionKey, { id: string }[]] => [
+      key,
+      filterByJob<{ id: string; jobId: string }>(records[key], job.id),
+    ]),
+    ['shifts', records.shifts.filter(({ scheduledDate }) => isInJob(scheduledDate))],
+    ['assignments', records.assignments.filter(({ from }) => isInJob(from))],
+    ['events', records.events.filter(({ id }) => id === job.departureEventId)],
+  ];
+}
+
+/** Removes job `id` with its records. If it was the last job, the one before it goes on. */
+export function removeJob(id: string): RecordsAction {
+  return (records, context) => {
+    const job = records.jobs.find((candidate) => candidate.id === id);
+    if (!job) return {};
+    const removals = listJobRecords(records, job).map(([key, items]): RecordsAction => {
+      const removedItems = new Set(items);
+      return () => ({ [key]: records[key].filter((item) => !removedItems.has(item)) });
+    });
+    const previous = sortJobs(records.jobs).at(-1) === job && findPreviousJob(records.jobs, id);
+    return combineActions(
+      ...removals,
+      removeItem('jobs', id),
+      ...(previous ? [reopenJob(previous)] : []),
+    )(records, context);
+  };
+}
