@@ -1,5 +1,6 @@
 import ArrowLeftRightIcon from 'lucide-react-native/icons/arrow-left-right';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
+import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import CalendarHeartIcon from 'lucide-react-native/icons/calendar-heart';
 import CircleMinusIcon from 'lucide-react-native/icons/circle-minus';
 import ClockIcon from 'lucide-react-native/icons/clock';
@@ -38,6 +39,8 @@ export const STATUS_ICONS: Record<DayStatus, IconStyle> = {
   betweenJobs: { icon: HouseIcon, tone: 'neutral' },
   none: { icon: CircleMinusIcon, tone: 'neutral' },
 };
+
+export const CREW_CHANGE_ICON: IconStyle = { icon: CalendarClockIcon, tone: 'warning' };
 
 export const MARK_ICONS: Record<DayMarkKind, IconStyle> = {
   payday: { icon: BanknoteIcon, tone: 'positive' },

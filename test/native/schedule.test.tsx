@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { buildEvent, buildRecords, buildRotation } from '../support/builders';
 import {
@@ -147,4 +148,97 @@ test('leaving a changed form asks first', async () => {
   await pressControl('Back');
   await pressControl('Keep editing');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lock delay');
+});
+
+test.each([
+  ['Jan 24 2027', '13 days remaining'],
+  ['Jan 25 2027', '14 days remaining'],
+])('on January 10, a next day on of %s leaves %s', async (startDate, expected) => {
+  await completeOnboarding(startDate);
+  expect(screen.getByTestId('home-remaining')).toHaveTextContent(expected);
+});
+
+test('correcting the next day on gives the rotation of typing it first', async () => {
+  const services = createTestServices();
+  await completeOnboarding('1/12/27', services);
+  for (const name of ['Settings', 'Rotation', 'Current']) await pressControl(name);
+  await fillFields({ 'First day on': '1/21/27' });
+  await pressControl('Save');
+  await pressControl('Change');
+  expect(readStoredRecords(services).rotations).toMatchObject([
+    { startDate: '2027-01-21', effectiveFrom: '2027-01-07' },
+  ]);
+});
+
+describe('a rotation change with last year’s date', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderApp('/rotations');
+    await pressControl('Change rotation from a date');
+    await pressControl('20/10', 'radio');
+    await fillFields({ 'First day on': '3/1/2026' });
+    await pressControl('Save');
+  });
+
+  test('is questioned', () => {
+    expect(screen.getByText(/Mar 1, 2026 is before your current rotation/)).toBeOnTheScreen();
+  });
+
+  test('can be corrected to this year, with the history intact', async () => {
+    await pressControl('Add');
+    await pressControl('20 on, 10 off');
+    await fillFields({ 'First day on': '3/1/2027' });
+    await pressControl('Save');
+    await pressControl('Change');
+    expect(readStoredRecords(services).rotations).toMatchObject([
+      buildRotation(),
+      { effectiveFrom: '2027-03-01' },
+    ]);
+  });
+});
+
+describe('a second part of a rotation', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderApp('/', createTestServices());
+    await pressControl('14/7', 'radio');
+    await pressControl('More options');
+    await pressControl('Add a part');
+    await fillFields({ 'First day on': '1/1/27', 'Days on, part 2': '14' });
+  });
+
+  test('is saved', async () => {
+    await fillFields({ 'Days off, part 2': '14' });
+    await pressControl('Save');
+    expect(readStoredRecords(services).rotations[0].segments).toEqual([
+      { daysOn: 14, daysOff: 7 },
+      { daysOn: 14, daysOff: 14 },
+    ]);
+  });
+
+  test('shows its error at its own field', async () => {
+    await fillFields({ 'Days off, part 2': '91' });
+    await pressControl('Save');
+    expect(screen.getByLabelText('Days off, part 2')).toHaveProp(
+      'accessibilityHint',
+      'Enter a whole number from 1 to 90.',
+    );
+  });
+});
+
+test('the month view comes back to the month that the year view was opened from', async () => {
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  await renderApp('/calendar?month=2028-03');
+  await pressControl('Year', role);
+  await pressControl('Month', role);
+  expect(screen.getByTestId('day-2028-03-15')).toBeOnTheScreen();
+});
+
+test('the legend lists home and only the marks in view', async () => {
+  await renderWithRecords('/calendar?month=2027-08', {
+    events: [buildEvent('2027-08-05', 'sick'), buildEvent('2027-01-29', 'rideOver')],
+  });
+  expect(screen.getByTestId('legend', { includeHiddenElements: true })).toHaveTextContent(
+    /HomeAboardSick$/,
+  );
 });

@@ -210,3 +210,18 @@ test.each([
 ])('August 2027 from %s', (_name, firstWeekday, rowCount) => {
   expect(buildMonthGrid(toDayNumber('2027-08-15'), firstWeekday).rowCount).toBe(rowCount);
 });
+
+test('14/7/14/14 has reliefs on January 15 and February 5, and restarts on February 19', () => {
+  const segments = [
+    { daysOn: 14, daysOff: 7 },
+    { daysOn: 14, daysOff: 14 },
+  ];
+  const schedule = buildSchedule(buildRecords({ rotations: [buildRotation({ segments })] }));
+  const crewChanges = listCrewChanges(schedule, buildRange('2027-01-02', '2027-02-28'));
+  expect(crewChanges.map(({ day }) => toIsoDate(day))).toEqual([
+    '2027-01-15',
+    '2027-01-22',
+    '2027-02-05',
+    '2027-02-19',
+  ]);
+});

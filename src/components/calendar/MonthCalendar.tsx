@@ -1,159 +1,24 @@
-import { memo, useMemo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import Svg from 'react-native-svg';
-
-import { Pressable } from '@/components/ui/Pressable';
-import { CappedText } from '@/components/ui/Text';
-import { DAYS_PER_WEEK, toIsoDate, type DayNumber } from '@/domain/dates';
-import type { DayMark } from '@/domain/dayMarks';
-import { buildMonthGrid, listWeekdays, MAX_ROW_COUNT } from '@/domain/monthGrid';
-import { DAY_STATUS_LABELS } from '@/domain/schedule/labels';
-import { listDayStatuses } from '@/domain/schedule/schedule';
-import { useFontScale } from '@/hooks/useFontScale';
-import { WEEKDAY_NAMES } from '@/registry/calendarNames';
+import type { DayNumber } from '@/domain/dates';
+import { buildMonthGrid, MAX_ROW_COUNT } from '@/domain/monthGrid';
 import { useAppState } from '@/store/AppProvider';
-import {
-  selectFirstWeekday,
-  selectFormatters,
-  selectSchedule,
-  selectToday,
-} from '@/store/selectors';
-import { FONT_SIZES } from '@/theme/tokens';
+import { selectFirstWeekday, selectSchedule } from '@/store/selectors';
 
-import { CellOverlay } from './CellOverlay';
-import { buildMonthPaths, type CellMetrics } from './monthPaths';
-import { ShapeLayers } from './ShapeLayers';
+import { DayGrid, type DayGridProps } from './DayGrid';
 
-/** Two digits fill the band at this fraction of the cell width. */
-const MAX_FONT_FRACTION = 0.55;
-const MARK_RADIUS = 3;
-const MARK_ROW_HEIGHT = 14;
-/** Leaves room above the first row for the roof of the home-early shape. */
-const TOP_INSET = 4;
-
-function getCellMetrics(width: number, fontScale: number): CellMetrics & { fontSize: number } {
-  const cellWidth = Math.floor(width / DAYS_PER_WEEK);
-  const fontSize = Math.min(FONT_SIZES.body.size * fontScale, cellWidth * MAX_FONT_FRACTION);
-  const radius = Math.floor(
-    Math.min(Math.max(fontSize, FONT_SIZES.body.size) + 2, cellWidth / 2 - 2),
-  );
-  return {
-    width: cellWidth,
-    height: TOP_INSET + 2 * radius + MARK_ROW_HEIGHT,
-    centerY: TOP_INSET + radius,
-    radius,
-    markRadius: MARK_RADIUS,
-    fontSize,
-  };
-}
-
-function createCellStyles({ width, height, radius, fontSize }: ReturnType<typeof getCellMetrics>) {
-  return StyleSheet.create({
-    cell: { width, height, paddingTop: TOP_INSET },
-    numeral: { fontSize, lineHeight: 2 * radius },
-  });
-}
-
-const WeekdayRow = memo(function WeekdayRow({ cellWidth }: { cellWidth: number }) {
-  return (
-    <View aria-hidden className="flex-row pb-1">
-      {listWeekdays(useAppState(selectFirstWeekday)).map((weekday) => (
-        <CappedText
-          key={weekday}
-          size="caption"
-          weight="semibold"
-          color="secondary"
-          maxFontSize={cellWidth * 0.4}
-          className="flex-1 text-center"
-        >
-          {WEEKDAY_NAMES[weekday]?.slice(0, 3)}
-        </CappedText>
-      ))}
-    </View>
-  );
-});
-
-interface MonthCalendarProps {
+interface MonthCalendarProps extends Omit<DayGridProps, 'grid' | 'schedule'> {
   /** Any day of the month. */
   monthDay: DayNumber;
-  width: number;
-  marks?: DayMark[];
   /** Reserves the height of the longest month, so that the controls around the grid stay still. */
   hasFixedHeight?: boolean;
-  /** The circled day. Defaults to today. */
-  highlightedDay?: DayNumber;
-  onSelectDay(day: DayNumber): void;
 }
 
-/** One SVG draws the month's shapes, under a button for each day. */
-export function MonthCalendar({
-  monthDay,
-  width,
-  marks = [],
-  hasFixedHeight,
-  highlightedDay,
-  onSelectDay,
-}: MonthCalendarProps) {
-  const today = useAppState(selectToday);
-  const { formatDate } = useAppState(selectFormatters);
+export function MonthCalendar({ monthDay, hasFixedHeight, ...props }: MonthCalendarProps) {
   const grid = buildMonthGrid(monthDay, useAppState(selectFirstWeekday));
-  const statuses = listDayStatuses(useAppState(selectSchedule), grid.range);
-  const fontScale = useFontScale();
-  const metrics = useMemo(() => getCellMetrics(width, fontScale), [width, fontScale]);
-  const styles = useMemo(() => createCellStyles(metrics), [metrics]);
-  const gridSize = {
-    width: metrics.width * DAYS_PER_WEEK,
-    height: metrics.height * (hasFixedHeight ? MAX_ROW_COUNT : grid.rowCount),
-  };
-
-  const cells = statuses.map((status, dayIndex) => {
-    const day = grid.range.from + dayIndex;
-    const labelParts = [
-      formatDate(day, 'full'),
-      DAY_STATUS_LABELS[status].toLowerCase(),
-      ...(day === today ? ['today'] : []),
-      ...marks.filter((mark) => mark.day === day).map((mark) => mark.label),
-    ];
-    return (
-      <Pressable
-        key={dayIndex}
-        role="button"
-        testID={`day-${toIsoDate(day)}`}
-        aria-label={labelParts.join(', ')}
-        onPress={() => onSelectDay(day)}
-        className="rounded-control active:bg-pressed"
-        style={styles.cell}
-      >
-        <Text
-          allowFontScaling={false}
-          className={`text-center font-semibold ${status === 'none' ? 'text-secondary' : 'text-primary'}`}
-          style={styles.numeral}
-        >
-          {dayIndex + 1}
-        </Text>
-      </Pressable>
-    );
-  });
-
   return (
-    <View className="self-center" style={{ width: gridSize.width }}>
-      <WeekdayRow cellWidth={metrics.width} />
-      <View style={gridSize}>
-        <Svg aria-hidden {...gridSize}>
-          <ShapeLayers
-            paths={buildMonthPaths(
-              [{ grid, statuses, origin: { x: 0, y: 0 } }],
-              marks,
-              highlightedDay ?? today,
-              metrics,
-            )}
-          />
-        </Svg>
-        <CellOverlay>
-          <View style={{ width: grid.leadingCellCount * metrics.width }} />
-          {cells}
-        </CellOverlay>
-      </View>
-    </View>
+    <DayGrid
+      grid={hasFixedHeight ? { ...grid, rowCount: MAX_ROW_COUNT } : grid}
+      schedule={useAppState(selectSchedule)}
+      {...props}
+    />
   );
 }

@@ -5,11 +5,18 @@ import { usePalette } from '@/theme/ThemeProvider';
 import type { ShapePaths } from './monthPaths';
 import { SHAPE_KINDS, SHAPES } from './shapes';
 
+interface ShapeLayersProps {
+  paths: ShapePaths;
+  /** Draws the days aboard without an outline. */
+  hasPlainBands?: boolean;
+}
+
 /** Draws `paths` inside an Svg. */
-export function ShapeLayers({ paths }: { paths: ShapePaths }) {
+export function ShapeLayers({ paths, hasPlainBands }: ShapeLayersProps) {
   const palette = usePalette();
   return SHAPE_KINDS.filter((kind) => paths[kind]).map((kind) => {
-    const { fill, stroke, strokeWidth } = SHAPES[kind];
+    const { fill, strokeWidth } = SHAPES[kind];
+    const stroke = hasPlainBands && kind === 'aboard' ? undefined : SHAPES[kind].stroke;
     return (
       <Path
         key={kind}

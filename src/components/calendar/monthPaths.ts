@@ -3,7 +3,7 @@ import type { DayMark, DayMarkKind } from '@/domain/dayMarks';
 import type { MonthGrid } from '@/domain/monthGrid';
 import { isAboard, type DayStatus } from '@/domain/schedule/dayKinds';
 
-import { buildCapsulePath, SHAPES, type ShapeKind } from './shapes';
+import { buildCapsulePath, isShapeKind, SHAPES, type ShapeKind } from './shapes';
 
 export interface CellMetrics {
   width: number;
@@ -69,9 +69,7 @@ export function buildMonthPaths(
           bandStartX = null;
         }
       }
-      if (status === 'rideOver' || status === 'sick' || status === 'homeEarly') {
-        addPath(status, SHAPES[status].buildPath(x, y, radius));
-      }
+      if (isShapeKind(status)) addPath(status, SHAPES[status].buildPath(x, y, radius));
       if (day === highlightedDay) addPath('highlight', SHAPES.highlight.buildPath(x, y, radius));
 
       markKindsByDay.get(day)?.forEach((kind, index, kinds) => {

@@ -1,7 +1,8 @@
 import type { DayMarkKind } from '@/domain/dayMarks';
+import type { EventKind } from '@/domain/records/schedule';
 import type { ColorName } from '@/theme/tokens';
 
-export type ShapeKind = 'aboard' | 'rideOver' | 'sick' | 'homeEarly' | DayMarkKind | 'highlight';
+export type ShapeKind = 'aboard' | EventKind | DayMarkKind | 'highlight';
 
 interface Shape {
   fill?: ColorName;
@@ -59,6 +60,36 @@ export const SHAPES: Record<ShapeKind, Shape> = {
     stroke: 'info',
     buildPath: createPolygonBuilder([0, -1.15], [1, -0.45], [1, 0.9], [-1, 0.9], [-1, -0.45]),
   },
+  tradeOn: {
+    fill: 'positive-soft',
+    stroke: 'positive',
+    buildPath: createPolygonBuilder(
+      [-0.85, -0.75],
+      [0.6, -0.75],
+      [1.15, 0],
+      [0.6, 0.75],
+      [-0.85, 0.75],
+    ),
+  },
+  tradeOff: {
+    stroke: 'secondary',
+    buildPath: createPolygonBuilder(
+      [0.85, -0.75],
+      [-0.6, -0.75],
+      [-1.15, 0],
+      [-0.6, 0.75],
+      [0.85, 0.75],
+    ),
+  },
+  otherWork: {
+    stroke: 'positive',
+    buildPath: createPolygonBuilder([-0.85, -0.72], [0.85, -0.72], [0.85, 0.72], [-0.85, 0.72]),
+  },
+  paidAshore: {
+    fill: 'info-soft',
+    stroke: 'info',
+    buildPath: createPolygonBuilder([-0.9, -0.8], [0.9, -0.8], [0.9, 0.6], [0, 1.05], [-0.9, 0.6]),
+  },
   highlight: { stroke: 'primary', strokeWidth: 2, buildPath: buildCirclePath },
   payday: { fill: 'positive', buildPath: buildCirclePath },
   expiry: { fill: 'danger', buildPath: buildSquarePath },
@@ -72,5 +103,9 @@ export const SHAPES: Record<ShapeKind, Shape> = {
     buildPath: createPolygonBuilder([-1.1, -0.35], [1.1, -0.35], [1.1, 0.35], [-1.1, 0.35]),
   },
 };
+
+export function isShapeKind(kind: string): kind is ShapeKind {
+  return kind in SHAPES;
+}
 
 export const SHAPE_KINDS = Object.keys(SHAPES) as ShapeKind[];

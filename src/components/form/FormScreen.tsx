@@ -14,8 +14,12 @@ import { ImpactPreview } from './ImpactPreview';
 import { useErrorReveal } from './useErrorReveal';
 import type { RecordForm } from './useRecordForm';
 
-interface Deletion {
+const DELETION_MESSAGES = { Delete: 'Deleted.', Remove: 'Removed.', 'Take back': 'Taken back.' };
+
+export interface Deletion {
   action: RecordsAction;
+  /** Replaces "Delete" in the button and the question. */
+  verb?: keyof typeof DELETION_MESSAGES;
   /** Completes "Delete …", as in "credential". */
   noun: string;
   /** States the effect of the deletion. */
@@ -30,6 +34,7 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   submitLabel?: string;
   deletion?: Deletion;
   hasBackButton?: boolean;
+  hasSubmitButton?: boolean;
   /** True if `children` show `form.impact` themselves. */
   hasOwnPreview?: boolean;
   children: ReactNode;
@@ -50,6 +55,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   submitLabel = 'Save',
   deletion,
   hasBackButton = true,
+  hasSubmitButton = true,
   hasOwnPreview,
   children,
 }: FormScreenProps<Input, Output>) {
@@ -59,14 +65,14 @@ export function FormScreen<Input extends FieldValues, Output>({
     findFirstMessage(form.errors),
   );
 
-  async function deleteRecord({ action, noun, message }: Deletion) {
+  async function deleteRecord({ action, verb = 'Delete', noun, message }: Deletion) {
     const confirmation = {
-      title: `Delete this ${noun}?`,
+      title: `${verb} this ${noun}?`,
       message,
-      confirmLabel: 'Delete',
+      confirmLabel: verb,
       isDestructive: true,
     };
-    if (!(await tryEdit(action, { confirmation, message: 'Deleted.' }))) return;
+    if (!(await tryEdit(action, { confirmation, message: DELETION_MESSAGES[verb] }))) return;
     form.allowLeaving();
     form.leaveForm();
   }
@@ -88,7 +94,7 @@ export function FormScreen<Input extends FieldValues, Output>({
       picture={picture}
       title={title}
       subtitle={subtitle}
-      footer={footer}
+      footer={hasSubmitButton && footer}
       onBack={hasBackButton ? form.leaveForm : undefined}
     >
       <View className="gap-4">
@@ -96,7 +102,7 @@ export function FormScreen<Input extends FieldValues, Output>({
         {!hasOwnPreview && form.impact && <ImpactPreview impact={form.impact} />}
         {deletion && (
           <Button
-            label={`Delete ${deletion.noun}`}
+            label={`${deletion.verb ?? 'Delete'} ${deletion.noun}`}
             icon={TrashIcon}
             variant="danger"
             onPress={() => deleteRecord(deletion)}

@@ -151,6 +151,7 @@ export function useRecordForm<Input extends FieldValues, Output>(
     /** What saving would move. Null while the values are invalid or the action is refused. */
     impact,
     errors,
+    isDirty,
     /** The count of refused submissions. */
     failureCount,
     leaveForm,
@@ -159,6 +160,8 @@ export function useRecordForm<Input extends FieldValues, Output>(
     allowLeaving() {
       phase.current = 'done';
     },
+    /** Takes the present values as the saved ones, for a form that stays open after saving them. */
+    markSaved: () => form.reset(form.getValues()),
     setField<Name extends Path<Input>>(name: Name, value: PathValue<Input, Name>) {
       form.setValue(name, value, { shouldDirty: true });
     },

@@ -39,12 +39,7 @@ export function StatTile({ icon, tone, label, value, detail, onPress }: StatTile
     </>
   );
   return onPress ? (
-    <Pressable
-      role="button"
-
-      onPress={onPress}
-      className={clsx(TILE_CLASSES, 'active:opacity-60')}
-    >
+    <Pressable role="button" onPress={onPress} className={clsx(TILE_CLASSES, 'active:opacity-60')}>
       {content}
     </Pressable>
   ) : (

@@ -14,6 +14,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 
 export function TextField({ label, hint, error, accessory, ...inputProps }: TextFieldProps) {
   const palette = usePalette();
+  // A multiline field is one line high until it is used.
+  const isExpanded = inputProps.multiline && inputProps.value !== '';
   return (
     <Field label={label} hint={hint} error={error}>
       <View className="flex-row items-center gap-2">
@@ -25,10 +27,11 @@ export function TextField({ label, hint, error, accessory, ...inputProps }: Text
           // Without this, an iOS number pad has no key that closes it.
           returnKeyType={inputProps.multiline ? undefined : 'done'}
           selectionColor={palette.accent}
-          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          textAlignVertical={isExpanded ? 'top' : 'center'}
+          numberOfLines={inputProps.multiline && !isExpanded ? 1 : undefined}
           className={clsx(
             'min-w-0 flex-1 rounded-control border bg-surface px-3 py-3 font-regular text-[1rem] text-primary placeholder:text-secondary',
-            inputProps.multiline ? 'min-h-24' : 'min-h-12',
+            isExpanded ? 'min-h-24' : 'min-h-12',
             error ? 'border-danger focus:border-danger' : 'border-outline focus:border-accent',
           )}
           {...inputProps}

@@ -76,7 +76,7 @@ export function findCrewChange(schedule: Schedule, day: DayNumber): MovableCrewC
 }
 
 /** Returns whether the job of `day` has an earlier shift, and no late relief was kept after it. */
-export function wasLastMoveShifted(
+function wasLastMoveShifted(
   schedule: Schedule,
   events: readonly DayEvent[],
   day: DayNumber,
@@ -95,4 +95,13 @@ export function wasLastMoveShifted(
     const previous = resolveDay(schedule, firstDay - 1);
     return firstDay < day && (previous.scheduledStatus === 'on' || previous.shift !== null);
   });
+}
+
+/** Returns whether postponing `relief` shifts the schedule: as it was moved, or else as the last was. */
+export function shouldShiftRelief(
+  schedule: Schedule,
+  events: readonly DayEvent[],
+  { day, origin, move }: MovableCrewChange,
+): boolean {
+  return origin !== null && (move?.shiftsSchedule ?? wasLastMoveShifted(schedule, events, day));
 }

@@ -7,12 +7,21 @@ import { isCrewChangeDay, resolveDay, type Schedule } from './schedule';
 
 export type ScheduleRecord = { key: 'events'; record: DayEvent } | { key: 'shifts'; record: Shift };
 
-/** Returns the days of an event, or the ride-over days of a shift. Other shifts have no days. */
-export function getRecordRange(schedule: Schedule, entry: ScheduleRecord): DayRange | null {
-  if (entry.key === 'events') return getEventRange(schedule, entry.record);
-  const { destination, scheduledDate, actualDate } = entry.record;
+/** Returns the ride-over days of a late relief, or null for any other shift. */
+export function findRideOverRange({
+  destination,
+  scheduledDate,
+  actualDate,
+}: Shift): DayRange | null {
   if (destination === 'aboard' || actualDate <= scheduledDate) return null;
   return { from: toDayNumber(scheduledDate), to: toDayNumber(actualDate) - 1 };
+}
+
+/** Returns the days of an event, or the ride-over days of a late relief that takes effect. */
+export function findRecordRange(schedule: Schedule, entry: ScheduleRecord): DayRange | null {
+  if (entry.key === 'events') return getEventRange(schedule, entry.record);
+  const isIgnored = schedule.conflicts.some(({ record }) => record === entry.record);
+  return isIgnored ? null : findRideOverRange(entry.record);
 }
 
 /** Returns the events and shifts that apply to `day` or conflict on it. The deciding one is first. */

@@ -30,8 +30,6 @@ export interface WaitingStatus {
   reason: 'noSchedule' | 'betweenJobs' | 'jobEnding';
   /** The next day aboard. Null if there is none. */
   crewChangeDay: DayNumber | null;
-  /** The days after today and before `crewChangeDay`, as in an IntervalStatus. */
-  remainingDays: number | null;
   crewChangeTime: string | null;
 }
 
@@ -78,7 +76,6 @@ function getWaitingStatus(schedule: Schedule, today: DayNumber): WaitingStatus {
     location: 'waiting',
     reason: hasRotation(status) ? 'jobEnding' : reasonWithoutRotation,
     crewChangeDay,
-    remainingDays: crewChangeDay === null ? null : crewChangeDay - today - 1,
     crewChangeTime: crewChangeDay === null ? null : getCrewChangeTime(schedule, crewChangeDay),
   };
 }

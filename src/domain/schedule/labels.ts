@@ -1,4 +1,5 @@
-import { formatCount } from '../formatting';
+import type { DayRange } from '../dates';
+import { formatCount, type Formatters } from '../formatting';
 import { hasRotation, type DayStatus } from './dayKinds';
 import type { HitchStatus, IntervalStatus } from './hitchStatus';
 import type { CrewLocation, EventKind, Rotation } from '../records/schedule';
@@ -16,6 +17,11 @@ export const DAY_STATUS_LABELS: Record<DayStatus, string> = {
   betweenJobs: 'Between jobs',
   none: 'No schedule',
 };
+
+/** Returns the name of an event as a whole, which is its own label if it has one. */
+export function getEventName({ kind, label }: { kind: EventKind; label?: string | null }): string {
+  return label || (kind === 'homeEarly' ? 'Home early' : DAY_STATUS_LABELS[kind]);
+}
 
 const EVENT_REQUIREMENTS: Record<EventKind, string> = {
   rideOver: 'A ride-over can only be logged on a day off.',
@@ -57,6 +63,12 @@ export function formatIntervalLength({ totalDays, location }: IntervalStatus): s
 /** Returns "Day 10 of 28" or "Day 8 of 14 off". */
 export function formatDayCount(status: IntervalStatus): string {
   return `Day ${status.currentDay} ${formatIntervalLength(status)}`;
+}
+
+/** Formats a range whose ends may be infinite. Returns "" if both are. */
+export function formatOpenRange(range: DayRange, { formatDate, formatRange }: Formatters): string {
+  if (range.from === -Infinity) return range.to === Infinity ? '' : `Until ${formatDate(range.to)}`;
+  return range.to === Infinity ? `From ${formatDate(range.from)}` : formatRange(range);
 }
 
 /** Returns "28 on, 14 off" or "14 on, 7 off, 14 on, 14 off". */

@@ -1,6 +1,5 @@
 import { sortByText } from '@/lib/sorting';
 
-import { toDayRange, type DayRange } from '../dates';
 import type { DayEvent, EventKind } from '../records/schedule';
 
 export type TradeKind = 'tradeOn' | 'tradeOff';
@@ -15,14 +14,4 @@ export function listTradeParts(events: readonly DayEvent[], event: DayEvent, kin
     event.tradeId === null ? other.id === event.id : other.tradeId === event.tradeId;
   const parts = events.filter((other) => other.kind === kind && isInTrade(other));
   return sortByText(parts, ({ from }) => from);
-}
-
-/** Returns the first to the last day of one side of the trade of `event`, or null if it has none. */
-export function findTradeRange(
-  events: readonly DayEvent[],
-  event: DayEvent,
-  kind: TradeKind,
-): DayRange | null {
-  const parts = listTradeParts(events, event, kind);
-  return parts[0] ? toDayRange(parts[0].from, parts.at(-1)!.to) : null;
 }

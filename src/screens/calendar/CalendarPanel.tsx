@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { CalendarPager } from '@/components/calendar/CalendarPager';
 import { CalendarStepper } from '@/components/calendar/CalendarStepper';
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { showErrorToast } from '@/components/ui/Toast';
 import {
+  addMonths,
   findDateLimitError,
   getDateParts,
   getUnitRange,
@@ -28,8 +31,9 @@ import {
 import { JumpToDateSheet } from './JumpToDateSheet';
 import { Legend } from './Legend';
 import { useCalendarPeriod } from './useCalendarPeriod';
-import { ViewToolbar } from './ViewToolbar';
 import { YearCalendar } from './YearCalendar';
+
+const MONTH_ROW_GAP = 12;
 
 export function CalendarPanel() {
   const today = useAppState(selectToday);
@@ -41,10 +45,21 @@ export function CalendarPanel() {
   const [{ view, day }, showPeriod] = useCalendarPeriod();
   const [isJumpOpen, setIsJumpOpen] = useState(false);
 
-  const { year } = getDateParts(day);
   const range = getUnitRange(view, day);
+  const visibleMarks = listMarks(range.from);
   const showMonth = (monthDay: DayNumber) => showPeriod({ view: 'month', day: monthDay });
   const jumpAction = { name: 'go to a date', onPress: () => setIsJumpOpen(true) };
+
+  function listMarks(firstDay: DayNumber) {
+    const marks = listCalendarMarks(records, ledger, showHolidays, getUnitRange(view, firstDay));
+    return view === 'year' ? marks.filter(({ kind }) => kind !== 'holiday') : marks;
+  }
+
+  /** Another year keeps the month that the month view goes back to. */
+  function turnPage(firstDay: DayNumber) {
+    const monthOffset = view === 'year' ? getDateParts(day).month - 1 : 0;
+    showPeriod({ view, day: addMonths(firstDay, monthOffset) });
+  }
 
   function openDay(selectedDay: DayNumber) {
     const limitError = findDateLimitError(selectedDay, today);
@@ -59,9 +74,15 @@ export function CalendarPanel() {
   }
 
   function renderPeriod(firstDay: DayNumber) {
-    const marks = listCalendarMarks(records, ledger, showHolidays, getUnitRange(view, firstDay));
+    const marks = firstDay === range.from ? visibleMarks : listMarks(firstDay);
     return view === 'month' ? (
-      <MonthCalendar monthDay={firstDay} width={columnWidth} marks={marks} onSelectDay={openDay} />
+      <MonthCalendar
+        monthDay={firstDay}
+        width={columnWidth}
+        marks={marks}
+        rowGap={MONTH_ROW_GAP}
+        onSelectDay={openDay}
+      />
     ) : (
       <YearCalendar year={getDateParts(firstDay).year} marks={marks} onSelectMonth={showMonth} />
     );
@@ -69,24 +90,21 @@ export function CalendarPanel() {
 
   return (
     <>
-      <ViewToolbar view={view} year={year} onChange={showPeriod} />
-      <CalendarStepper
-        unit={view}
-        day={day}
-        onChange={(nextDay) => showPeriod({ view, day: nextDay })}
-        labelAction={jumpAction}
-      />
-      <Text testID="calendar-totals" size="small" color="secondary" className="text-center">
-        {formatLocationCounts(countDaysByLocation(schedule, range))}
-      </Text>
+      <CalendarStepper unit={view} day={day} onChange={turnPage} labelAction={jumpAction} />
       <CalendarPager
         unit={view}
         day={day}
         width={columnWidth}
         renderPeriod={renderPeriod}
-        onChange={(nextDay) => showPeriod({ view, day: nextDay })}
+        onChange={turnPage}
       />
-      <Legend />
+      <Legend range={range} marks={visibleMarks} hasPlainBands={view === 'year'} />
+      <View className="flex-row items-center gap-3 pl-4">
+        <Text testID="calendar-totals" size="small" color="secondary" className="flex-1">
+          {formatLocationCounts(countDaysByLocation(schedule, range))}
+        </Text>
+        <Button label="Today" variant="plain" onPress={() => showPeriod({ view, day: today })} />
+      </View>
       {isJumpOpen && (
         <JumpToDateSheet onSelectDay={jumpToDay} onClose={() => setIsJumpOpen(false)} />
       )}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { MissingScheduleBanner } from '@/components/MissingScheduleBanner';
 import { ReviewBanner } from '@/components/ReviewBanner';
+import { RotationLink } from '@/components/RotationLink';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Columns } from '@/components/ui/Section';
@@ -12,6 +13,7 @@ import { selectToday } from '@/store/selectors';
 import { CalendarPanel } from './CalendarPanel';
 import { ComingUp } from './ComingUp';
 import { ShareScheduleSheet } from './ShareScheduleSheet';
+import { ViewSwitch } from './ViewSwitch';
 
 export function CalendarScreen() {
   const today = useAppState(selectToday);
@@ -23,18 +25,29 @@ export function CalendarScreen() {
       allowsTwoColumns
       title="Calendar"
       headerActions={
-        hasRotation && (
-          <IconButton
-            label="Share schedule"
-            icon={ShareIcon}
-            onPress={() => setIsShareOpen(true)}
-          />
-        )
+        <>
+          <ViewSwitch />
+          {hasRotation && (
+            <IconButton
+              label="Share schedule"
+              icon={ShareIcon}
+              onPress={() => setIsShareOpen(true)}
+            />
+          )}
+        </>
       }
     >
       <ReviewBanner />
       {!hasRotation && <MissingScheduleBanner firstDay={today} consequence="no days are marked." />}
-      <Columns left={<CalendarPanel />} right={<ComingUp />} />
+      <Columns
+        left={<CalendarPanel />}
+        right={
+          <>
+            {hasRotation && <RotationLink />}
+            <ComingUp />
+          </>
+        }
+      />
       {isShareOpen && <ShareScheduleSheet onClose={() => setIsShareOpen(false)} />}
     </Screen>
   );

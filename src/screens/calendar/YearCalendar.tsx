@@ -59,7 +59,7 @@ export function YearCalendar({ year, marks, onSelectMonth }: YearCalendarProps) 
         height={height * scale}
         viewBox={`0 0 ${width} ${height}`}
       >
-        <ShapeLayers paths={buildMonthPaths(months, marks, today, CELL_METRICS)} />
+        <ShapeLayers hasPlainBands paths={buildMonthPaths(months, marks, today, CELL_METRICS)} />
         <SvgText
           x={x}
           y={y}

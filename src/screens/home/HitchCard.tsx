@@ -1,15 +1,15 @@
 import { clsx } from 'clsx';
-import { router } from 'expo-router';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
 import { STATUS_ICONS } from '@/components/dayPresentation';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { CappedText, Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
-import { toIsoDate, type DayNumber } from '@/domain/dates';
+import type { DayNumber } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatting';
 import type { HitchStatus, IntervalStatus } from '@/domain/schedule/hitchStatus';
 import {
@@ -20,9 +20,11 @@ import {
 } from '@/domain/schedule/labels';
 import { getDayStatus } from '@/domain/schedule/schedule';
 import { findVesselOn } from '@/domain/seaService/serviceLog';
+import { openRecord } from '@/hooks/navigation';
+import { openCrewChange } from '@/hooks/scheduleNavigation';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useAppState } from '@/store/AppProvider';
-import { selectFormatters, selectServiceLog, selectToday } from '@/store/selectors';
+import { selectFormatters, selectSchedule, selectServiceLog, selectToday } from '@/store/selectors';
 import { FONT_SIZES } from '@/theme/tokens';
 
 const RING_DIAMETER = 132;
@@ -82,7 +84,8 @@ function CrewChangeLink({
   return (
     <Pressable
       role="button"
-      onPress={() => router.navigate(`/day/${toIsoDate(crewChangeDay)}`)}
+      onPress={() => openCrewChange(crewChangeDay)}
+      accessibilityHint="Moves this crew change"
       className="flex-row items-center gap-3 border-t border-divider p-5 active:opacity-60"
     >
       <View className="flex-1 gap-1">
@@ -103,6 +106,40 @@ function CrewChangeLink({
   );
 }
 
+function RemainingDays({ status: { location, crewChangeDay } }: { status: HitchStatus }) {
+  const today = useAppState(selectToday);
+  if (crewChangeDay === null) return <Text size="figure">No next day on yet</Text>;
+  const remainingDays = crewChangeDay - today - 1;
+  if (remainingDays === 0) {
+    return (
+      <View testID="home-remaining">
+        <Text size="figure">{location === 'aboard' ? 'Last day ' : 'Last day off '}</Text>
+        <Text color="secondary">0 days remaining</Text>
+      </View>
+    );
+  }
+  return (
+    <View testID="home-remaining">
+      <Text size="display" isTabular>{`${remainingDays} `}</Text>
+      <Text color="secondary">{remainingDays === 1 ? 'day' : 'days'} remaining</Text>
+    </View>
+  );
+}
+
+/** Leads to what a next day on needs: another job, or a rotation for the last one. */
+function NextJobButton() {
+  const openJob = useAppState(selectSchedule).jobs.find(({ to }) => to === Infinity)?.job;
+  return (
+    <View className="px-5 pb-5">
+      <Button
+        label={openJob ? 'Set up rotation' : 'Add your next job'}
+        variant="primary"
+        onPress={() => openRecord('job', openJob?.id)}
+      />
+    </View>
+  );
+}
+
 export function HitchCard({ status }: { status: HitchStatus }) {
   const today = useAppState(selectToday);
   const log = useAppState(selectServiceLog);
@@ -110,7 +147,6 @@ export function HitchCard({ status }: { status: HitchStatus }) {
   const dayStatus = getDayStatus(log.schedule, today);
   const isWaiting = status.location === 'waiting';
   const { crewChangeDay } = status;
-  const dayCount = isWaiting ? (crewChangeDay ?? today) - today : status.remainingDays;
   const vesselName = status.location === 'aboard' && findVesselOn(log, today)?.name;
   const headings = { ...WAITING_HEADINGS, home: 'At home', aboard: DAY_STATUS_LABELS[dayStatus] };
 
@@ -121,16 +157,7 @@ export function HitchCard({ status }: { status: HitchStatus }) {
           <Text size="overline" color={TONES[STATUS_ICONS[dayStatus].tone].color}>
             {headings[isWaiting ? status.reason : status.location]}
           </Text>
-          {crewChangeDay === null ? (
-            <Text size="figure">No next day on yet</Text>
-          ) : (
-            <View testID="home-remaining">
-              <Text size="display" isTabular>{`${dayCount} `}</Text>
-              <Text color="secondary">
-                {dayCount === 1 ? 'day' : 'days'} {isWaiting ? 'to go' : 'remaining'}
-              </Text>
-            </View>
-          )}
+          <RemainingDays status={status} />
           {!!vesselName && (
             <Text size="small" weight="semibold" className="pt-1">
               {vesselName}
@@ -139,7 +166,11 @@ export function HitchCard({ status }: { status: HitchStatus }) {
         </View>
         {!isWaiting && <DayRing status={status} />}
       </View>
-      {crewChangeDay !== null && <CrewChangeLink status={status} crewChangeDay={crewChangeDay} />}
+      {crewChangeDay === null ? (
+        <NextJobButton />
+      ) : (
+        <CrewChangeLink status={status} crewChangeDay={crewChangeDay} />
+      )}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { selectHasReminders } from '@/store/selectors';
 import { CredentialAlerts } from './CredentialAlerts';
 import { NextPersonalDateRow } from './NextPersonalDateRow';
 import { PayRows } from './PayRows';
+import { SeaServiceRows } from './SeaServiceRows';
 import { SetupChecklist } from './SetupChecklist';
 
 export function HomeRows() {
@@ -22,9 +23,10 @@ export function HomeRows() {
   return (
     <>
       <CredentialAlerts />
-      <PayRows />
-      <NextPersonalDateRow />
       {expectsReminders && <ReminderStatusBanner offersPrompt />}
+      <PayRows />
+      <SeaServiceRows />
+      <NextPersonalDateRow />
       {isBackupOverdue && (
         <ListRow
           icon={DownloadIcon}

@@ -15,6 +15,8 @@ import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors
 
 import { HitchCard } from './HitchCard';
 import { HomeRows } from './HomeRows';
+import { HomeTiles } from './HomeTiles';
+import { BackToWorkButton, CrewChangeToday } from './TodayActions';
 
 export function HomeScreen() {
   const today = useAppState(selectToday);
@@ -38,7 +40,12 @@ export function HomeScreen() {
     </>
   );
   const hitch = status ? (
-    <HitchCard status={status} />
+    <>
+      <CrewChangeToday />
+      <HitchCard status={status} />
+      <HomeTiles nextCrewChangeDay={status.crewChangeDay} />
+      <BackToWorkButton />
+    </>
   ) : (
     <EmptyState
       icon={RepeatIcon}

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import { useMemo } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,31 +9,44 @@ import { EqualRow } from '@/components/ui/EqualRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Conflict } from '@/domain/conflicts';
-import { groupConsecutiveDays, toIsoDate } from '@/domain/dates';
+import { toIsoDate } from '@/domain/dates';
 import { describeRecord } from '@/domain/editing/recordDescriptions';
-import { goBack } from '@/hooks/navigation';
+import { goBack, openRecord } from '@/hooks/navigation';
 import { useEdit } from '@/hooks/useEdit';
+import { groupItems } from '@/lib/grouping';
 import { removeItem } from '@/store/actions/action';
+import { removeEvent } from '@/store/actions/events';
 import { useAppState } from '@/store/AppProvider';
 import { selectConflicts, selectFormatters } from '@/store/selectors';
 
-function ConflictCard({ conflict: { key, record, days, reason } }: { conflict: Conflict }) {
+import { describeConflicts } from './describeConflicts';
+
+const FORM_ROUTES: Record<Conflict['key'], string> = {
+  events: 'event',
+  shifts: 'shift',
+  extraPay: 'extra-pay',
+  stubs: 'stub',
+};
+
+/** The events of a trade are one record to the user, so they share a key. */
+function getCardKey({ key, record }: Conflict): string {
+  return key === 'events' && record.tradeId ? `trade ${record.tradeId}` : `${key} ${record.id}`;
+}
+
+function ConflictCard({ conflicts }: { conflicts: Conflict[] }) {
   const formatters = useAppState(selectFormatters);
   const { tryEdit } = useEdit();
-  const date = toIsoDate(days[0]!);
-  const ranges = groupConsecutiveDays(days).map((range) => formatters.formatRange(range, 'short'));
+  const { key, record, days } = conflicts[0]!;
+  const removal = key === 'events' ? removeEvent(record.id) : removeItem(key, record.id);
   return (
-    <Card testID={`conflict-${date}`}>
+    <Card testID={`conflict-${toIsoDate(days[0]!)}`}>
       <Text weight="semibold">{describeRecord(key, record, formatters)}</Text>
       <Text size="small" color="secondary">
-        {ranges.join(', ')}: {reason}
+        {describeConflicts(conflicts, formatters)}
       </Text>
       <EqualRow>
-        <Button label="Open day" onPress={() => router.navigate(`/day/${date}`)} />
-        <Button
-          label="Remove"
-          onPress={() => tryEdit(removeItem(key, record.id), { message: 'Removed.' })}
-        />
+        <Button label="Edit" onPress={() => openRecord(FORM_ROUTES[key], record.id)} />
+        <Button label="Remove" onPress={() => tryEdit(removal, { message: 'Removed.' })} />
       </EqualRow>
     </Card>
   );
@@ -41,23 +54,21 @@ function ConflictCard({ conflict: { key, record, days, reason } }: { conflict: C
 
 export function ReviewScreen() {
   const conflicts = useAppState(selectConflicts);
+  const cards = useMemo(() => [...groupItems(conflicts, getCardKey)], [conflicts]);
   return (
     <Screen title="Needs review" isList onBack={() => goBack('/')}>
       <CardList
-        items={conflicts}
-        getKey={({ key, record }) => `${key} ${record.id}`}
-        renderItem={(conflict) => <ConflictCard conflict={conflict} />}
+        items={cards}
+        getKey={([cardKey]) => cardKey}
+        renderItem={([, cardConflicts]) => <ConflictCard conflicts={cardConflicts} />}
         header={
-          conflicts.length > 0 ? (
-            <Text color="secondary">
-              These days no longer fit. They count for nothing now, and count again if they fit
-              again.
-            </Text>
+          cards.length > 0 ? (
+            <Text color="secondary">The days named here don’t count until they fit again.</Text>
           ) : (
             <EmptyState
               icon={CircleCheckIcon}
               title="Nothing to review"
-              message="Every day you logged fits your schedule."
+              message="Everything you logged fits your schedule."
             />
           )
         }

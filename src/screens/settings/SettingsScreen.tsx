@@ -1,29 +1,24 @@
 import { router } from 'expo-router';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
-import RepeatIcon from 'lucide-react-native/icons/repeat';
+import BriefcaseIcon from 'lucide-react-native/icons/briefcase';
+import CalendarHeartIcon from 'lucide-react-native/icons/calendar-heart';
+import ListIcon from 'lucide-react-native/icons/list';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 
 import { DeleteAllButton } from '@/components/DeleteAllButton';
+import { RotationLink } from '@/components/RotationLink';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { formatRotation } from '@/domain/schedule/labels';
-import { findInterval } from '@/domain/timeline';
-import { goBack, resetToHome } from '@/hooks/navigation';
+import { goBack, openRecord, resetToHome } from '@/hooks/navigation';
 import { useDispatch } from '@/hooks/useDispatch';
 import { APP_VERSION } from '@/lib/version';
 import { updateSettings } from '@/store/actions/settings';
 import { useAppState } from '@/store/AppProvider';
-import {
-  selectCurrency,
-  selectFirstWeekday,
-  selectSchedule,
-  selectShowHolidays,
-  selectToday,
-} from '@/store/selectors';
+import { selectCurrency, selectFirstWeekday, selectShowHolidays } from '@/store/selectors';
 
 import { BackupSection } from './BackupSection';
 import { ReminderSection } from './ReminderSection';
@@ -42,8 +37,7 @@ const WEEK_START_OPTIONS = [
 
 export function SettingsScreen() {
   const settings = useAppState((state) => state.records.settings);
-  const { cycles } = useAppState(selectSchedule);
-  const cycle = findInterval(cycles, useAppState(selectToday)) ?? cycles[0];
+  const jobs = useAppState((state) => state.records.jobs);
   const currency = useAppState(selectCurrency);
   const firstWeekday = useAppState(selectFirstWeekday);
   const showHolidays = useAppState(selectShowHolidays);
@@ -52,11 +46,23 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings" onBack={() => goBack('/')}>
       <RowGroup>
+        <RotationLink />
+        {jobs.length > 0 && (
+          <ListRow
+            isCommand
+            icon={BriefcaseIcon}
+            title="New job"
+            subtitle="Leave this company or start at another"
+            onPress={() => openRecord('job')}
+          />
+        )}
+        {jobs.some(({ firstDay, lastDay }) => firstDay ?? lastDay) && (
+          <ListRow icon={ListIcon} title="Job history" onPress={() => router.navigate('/jobs')} />
+        )}
         <ListRow
-          icon={RepeatIcon}
-          title="Rotation"
-          subtitle={cycle ? formatRotation(cycle.rotation) : 'Not set up'}
-          onPress={() => router.navigate('/rotations')}
+          icon={CalendarHeartIcon}
+          title="Personal dates"
+          onPress={() => router.navigate('/personal-dates')}
         />
         <ListRow
           icon={BanknoteIcon}

@@ -4,7 +4,7 @@ import type { CrewLocation } from '@/domain/records/schedule';
 import { buildSchedule } from '@/domain/schedule/buildSchedule';
 import {
   findCrewChange,
-  wasLastMoveShifted,
+  shouldShiftRelief,
   type MovableCrewChange,
   type RotationCrewChange,
 } from '@/domain/schedule/crewChangeMoves';
@@ -137,10 +137,8 @@ export function removeCrewChangeMove(day: DayNumber): RecordsAction {
 export function postponeRelief(day: DayNumber): RecordsAction {
   return (records, context) => {
     const schedule = buildSchedule(records);
-    const { move, origin } = requireCrewChange(schedule, day);
-    const shiftsSchedule =
-      origin !== null &&
-      (move?.shiftsSchedule ?? wasLastMoveShifted(schedule, records.events, day));
+    const relief = requireCrewChange(schedule, day);
+    const shiftsSchedule = shouldShiftRelief(schedule, records.events, relief);
     const ridesIntoNextHitch = !shiftsSchedule && isAboard(getDayStatus(schedule, day + 1));
     const action = ridesIntoNextHitch
       ? setDayLocations({ from: day, to: day }, 'aboard')

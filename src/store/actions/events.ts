@@ -1,6 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
-import { intersectRanges, isInRange, toIsoDate, type DayNumber, type DayRange } from '@/domain/dates';
+import {
+  intersectRanges,
+  isInRange,
+  toIsoDate,
+  type DayNumber,
+  type DayRange,
+} from '@/domain/dates';
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import { COLLECTIONS } from '@/domain/records';
 import { parseValue } from '@/domain/records/parsing';
@@ -63,7 +69,10 @@ function assertTradesWhole(before: DayEvent[], after: DayEvent[], field?: string
  * it is logged over, and is refused if any of its own days would not count.
  * `fieldNames` are the form fields that its errors name.
  */
-export function saveEvent(draft: EventDraft, fieldNames = { from: 'from', to: 'to' }): RecordsAction {
+export function saveEvent(
+  draft: EventDraft,
+  fieldNames = { from: 'from', to: 'to' },
+): RecordsAction {
   return (records, { today, timestamp, createId }) => {
     assertDateAllowed(draft.from, today, fieldNames.from);
     assertDateAllowed(draft.to, today, fieldNames.to);

@@ -7,7 +7,7 @@ import { removeEvent, saveEvent, type EventDraft } from './events';
 
 export type TradeDates = Record<'offFrom' | 'offTo' | 'onFrom' | 'onTo', IsoDate>;
 
-const FIELD_NAMES = {
+export const TRADE_FIELD_NAMES = {
   tradeOff: { from: 'offFrom', to: 'offTo' },
   tradeOn: { from: 'onFrom', to: 'onTo' },
 } as const;
@@ -31,7 +31,7 @@ export function saveTrade(dates: TradeDates, eventId?: string): RecordsAction {
     const tradeId = stored?.tradeId ?? context.createId();
 
     function listSideActions(kind: TradeKind): RecordsAction[] {
-      const names = FIELD_NAMES[kind];
+      const names = TRADE_FIELD_NAMES[kind];
       const side = { kind, tradeId, from: dates[names.from], to: dates[names.to] };
       const parts = stored ? listTradeParts(records.events, stored, kind) : [];
       return resizeParts(parts, side).map((draft) => saveEvent(draft, names));

@@ -1,0 +1,1 @@
+export { LateReliefScreen as default } from '@/screens/events/LateReliefScreen';
