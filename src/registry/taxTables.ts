@@ -10,6 +10,7 @@ export interface TaxTable {
   federal: Record<FilingStatus, { standardDeduction: number; bracketFloors: number[] }>;
 }
 
+export const TAX_CURRENCY = 'USD';
 export const FEDERAL_BRACKET_PERCENTS = [10, 12, 22, 24, 32, 35, 37];
 export const SOCIAL_SECURITY_BASIS_POINTS = 620;
 export const MEDICARE_BASIS_POINTS = 145;

@@ -2,9 +2,12 @@ import * as fc from 'fast-check';
 import { parse as parseCsv } from 'papaparse';
 
 import { toDayNumber, toIsoDate } from '@/domain/dates';
+import { listShortChecks } from '@/domain/pay/checks';
 import { derivePercent, sumCents, takePercent, toAmount, toCents } from '@/domain/pay/money';
 import { buildPayCsv } from '@/domain/pay/payCsv';
+import { describeStubGap } from '@/domain/pay/stubComparison';
 import { TAX_KINDS } from '@/domain/pay/taxes';
+import { serializeCsv } from '@/lib/csv';
 import { TAX_TABLES } from '@/registry/taxTables';
 
 import { recordsArbitrary } from '../support/arbitraries';
@@ -18,9 +21,30 @@ import {
   buildPayTerms,
   buildWithholding,
   JOB_ID,
+  US_FORMATTERS,
 } from '../support/builders';
 
 const SALARY = { basis: 'salary', annualSalary: '52000.00', absenceRate: '100.00' };
+const BONUS = {
+  id: 'bonus',
+  jobId: JOB_ID,
+  date: '2027-01-05',
+  amount: '175.00',
+  label: 'Bonus',
+  taxed: true,
+};
+
+function buildStub(fields) {
+  return {
+    id: 'stub',
+    jobId: JOB_ID,
+    periodEnd: '2027-01-14',
+    gross: '1300.00',
+    net: '1290.00',
+    settled: false,
+    ...fields,
+  };
+}
 
 function listChecks(recordFields) {
   return buildFigures({ ...buildPayFields(), ...recordFields }).ledger.listChecks(
@@ -278,3 +302,118 @@ test.each(['=1+1', '+1', '-2+3', '@SUM(A1)', '=A1\nB'])(
     });
   },
 );
+
+test.each(['a;=1+1', 'a; @SUM(A1)', 'a;"=1+1', 'a\t+1', 'a\n=1+1'])(
+  'no part of the CSV cell %j is a formula where semicolons or tabs split it',
+  (text) => {
+    const cells = serializeCsv([['first', text]]).split(/[;\t\r\n]/);
+    expect(cells.filter((cell) => /^[\s"]*[=+\-@]/.test(cell))).toEqual([]);
+  },
+);
+
+describe('the pay CSV', () => {
+  const readRows = (recordFields) =>
+    parseCsv(buildPayCsv(listChecks(recordFields), 'USD'), { header: true }).data;
+
+  test('has each tax', () => {
+    expect(readRows({ withholdings: [buildWithholding({ statePercent: '3' })] })[0]).toMatchObject({
+      'Social Security': '86.80',
+      Medicare: '20.30',
+      'Federal tax': '81.54',
+      'State tax': '42.00',
+    });
+  });
+
+  test('has the stub beside the estimate', () => {
+    expect(readRows({ stubs: [buildStub()] })[0]).toMatchObject({
+      Net: '1290.00',
+      'Estimated net': '1400.00',
+      'Stub gross': '1300.00',
+      'Stub net': '1290.00',
+      Status: 'Stub short',
+    });
+  });
+
+  test('has the amount of extra pay', () => {
+    expect(readRows({ extraPay: [BONUS] })[0]).toMatchObject({
+      'Extra pay': '175.00',
+      'Extra pay for': 'Bonus',
+    });
+  });
+
+  test('leaves out a deduction that no check has', () => {
+    const amounts = [{ from: null, mode: 'fixed', value: '5.00', active: false }];
+    expect(
+      readRows({ deductions: [buildDeduction(1, '5.00', { name: 'Loan', amounts })] })[0],
+    ).not.toHaveProperty('Loan');
+  });
+});
+
+describe('a stub', () => {
+  // 10 days at 325, 2 ride-over days at 450, a bonus of 175, dues of 40 and untaxed mileage of 120.
+  const [check] = listChecks({
+    ...buildPayFields({
+      periodAnchor: '2027-01-19',
+      firstPayday: '2027-02-05',
+      dayRate: '325.00',
+      rideOverRate: '450.00',
+      allowances: [{ name: 'Mileage', amount: '120.00', per: 'crewChange', taxed: false }],
+    }),
+    events: [buildEvent('2027-01-29', 'rideOver', { to: '2027-01-30' })],
+    extraPay: [{ ...BONUS, date: '2027-01-20' }],
+    deductions: [buildDeduction(1, '40.00')],
+  });
+
+  test.each([
+    ['4325.00', '4405.00', 'Matches'],
+    ['4325.00', '4404.98', 'Matches'],
+    ['4445.00', '4405.00', 'Matches'],
+    ['4000.00', '4080.00', '$325.00 short: one day’s pay'],
+    ['3675.00', '3755.00', '$650.00 short: 2 days’ pay'],
+    ['3875.00', '3955.00', '$450.00 short: one day’s pay (Ride-over)'],
+    ['4075.00', '4155.00', '$250.00 short: ride-over paid at the day rate'],
+    ['4150.00', '4230.00', '$175.00 short: Bonus'],
+    ['4324.99', '4404.99', '$0.01 short'],
+    ['4650.00', '4730.00', '$325.00 over: one day’s pay'],
+    ['4450.00', '4530.00', '$125.00 over'],
+    ['4325.00', '4362.90', '$42.10 short after deductions'],
+  ])('with gross %s and net %s reads %j', (gross, net, expected) => {
+    expect(describeStubGap(check, { gross, net }, US_FORMATTERS).title).toBe(expected);
+  });
+
+  test('that lacks an untaxed allowance names it', () => {
+    const { detail } = describeStubGap(check, { gross: '4325.00', net: '4285.00' }, US_FORMATTERS);
+    expect(detail).toContain('Mileage');
+  });
+
+  test.each([
+    [false, 1],
+    [true, 0],
+  ])('that is short, with settled %s, lists %i short checks', (settled, expected) => {
+    const { ledger, records } = buildFigures({
+      ...buildPayFields(),
+      stubs: [buildStub({ settled })],
+    });
+    expect(listShortChecks(ledger, records.stubs)).toHaveLength(expected);
+  });
+});
+
+test.each([
+  [2026, '24500.00'],
+  [2027, '25500.00'],
+])('a 401(k) and a Roth share the limit of %i', (year, expected) => {
+  const { ledger } = buildFigures({
+    ...buildPayFields({
+      ...SALARY,
+      annualSalary: '200000.00',
+      periodAnchor: '2025-12-19',
+      firstPayday: '2026-01-09',
+    }),
+    deductions: [1, 2].map((priority) =>
+      buildDeduction(priority, '10', { mode: 'percent', hasRetirementLimit: true }),
+    ),
+  });
+  expect(
+    toAmount(sumCents(ledger.listChecksOfYear(year), (check) => check.deductionsApplied)),
+  ).toBe(expected);
+});

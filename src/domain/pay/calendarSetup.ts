@@ -1,11 +1,4 @@
-import {
-  getDateParts,
-  getYearRange,
-  toDayNumber,
-  toIsoDate,
-  type DayNumber,
-  type IsoDate,
-} from '../dates';
+import { getDateParts, toDayNumber, toIsoDate, type DayNumber, type IsoDate } from '../dates';
 import {
   FIXED_PERIOD_DAYS,
   getMonthlyDay,
@@ -24,26 +17,44 @@ export interface StubDates extends Pick<
   secondPeriodEnd: IsoDate | null;
 }
 
-interface Anchor {
+/** The first date of a series of period starts or paydays. */
+export interface SeriesStart {
   day: DayNumber;
   /** Null for weekly and biweekly pay. */
   repeatDay: number | null;
 }
 
-/** Stores a repeat day only if the anchor's date would imply another one. */
-function toAnchorFields(first: Anchor, second: Anchor | null, keepDayOfMonth: boolean) {
-  const getExplicitDay = ({ day, repeatDay }: Anchor) =>
-    repeatDay === getRepeatDay(toIsoDate(day), keepDayOfMonth) ? null : repeatDay;
+/** Returns the repeat day only if the date alone would imply another one. */
+function getExplicitDay({ day, repeatDay }: SeriesStart, keepDayOfMonth: boolean): number | null {
+  return repeatDay === getRepeatDay(toIsoDate(day), keepDayOfMonth) ? null : repeatDay;
+}
+
+export function toAnchorFields(
+  first: SeriesStart,
+  second: SeriesStart | null,
+  keepDayOfMonth: boolean,
+) {
   return {
     periodAnchor: toIsoDate(first.day),
-    anchorDay: getExplicitDay(first),
+    anchorDay: getExplicitDay(first, keepDayOfMonth),
     secondPeriodAnchor: second && toIsoDate(second.day),
-    secondAnchorDay: second && getExplicitDay(second),
+    secondAnchorDay: second && getExplicitDay(second, keepDayOfMonth),
+  };
+}
+
+export function toPaydayFields(first: SeriesStart, second: SeriesStart | null) {
+  const keepDayOfMonth = [first, second].some((start) => start && getExplicitDay(start, false));
+  return {
+    keepDayOfMonth,
+    firstPayday: toIsoDate(first.day),
+    usualDay: getExplicitDay(first, keepDayOfMonth),
+    secondPayday: second && toIsoDate(second.day),
+    secondUsualDay: second && getExplicitDay(second, keepDayOfMonth),
   };
 }
 
 /** Returns the anchor `monthOffset` months from the period that starts after `periodEnd`. */
-function getAnchorAfter(periodEnd: IsoDate, monthOffset: number): Anchor {
+export function getAnchorAfter(periodEnd: IsoDate, monthOffset: number): SeriesStart {
   const nextStart = toDayNumber(periodEnd) + 1;
   const repeatDay = getDateParts(nextStart).dayOfMonth;
   return { day: getMonthlyDay(nextStart, monthOffset, repeatDay), repeatDay };
@@ -59,47 +70,23 @@ export function buildPayCycle({ periodEnd, secondPeriodEnd, ...dates }: StubDate
   return { ...dates, ...toAnchorFields(first, second, dates.keepDayOfMonth) };
 }
 
-export function toStubDates(cycle: PayCycle): StubDates {
-  const { frequency, firstPayday, keepDayOfMonth } = cycle;
-  const isSemimonthly = frequency === 'semimonthly';
+/** Returns the same series of periods, with period `firstIndex` as its first. */
+export function startCycleAt(cycle: PayCycle, firstIndex: number): Required<PayCycle> {
+  const { frequency } = cycle;
+  function getSeriesStarts(index: number) {
+    const { from, payday } = getPayPeriod(cycle, index);
+    const series = FIXED_PERIOD_DAYS[frequency] ? null : getMonthlySeries(cycle, index);
+    return {
+      anchor: { day: from, repeatDay: series && series.anchorDay },
+      payday: { day: payday, repeatDay: series && series.usualDay },
+    };
+  }
+  const first = getSeriesStarts(firstIndex);
+  const second = frequency === 'semimonthly' ? getSeriesStarts(firstIndex + 1) : null;
+  const paydayFields = toPaydayFields(first.payday, second && second.payday);
   return {
     frequency,
-    firstPayday,
-    keepDayOfMonth,
-    periodEnd: toIsoDate(getPayPeriod(cycle, 0).to),
-    secondPayday: isSemimonthly ? cycle.secondPayday : null,
-    secondPeriodEnd: isSemimonthly ? toIsoDate(getPayPeriod(cycle, 1).to) : null,
-  };
-}
-
-/** Returns the number of paydays from January 1 of `year` to the day before `firstPayday`. */
-export function countEarlierPaydays(cycle: PayCycle, year: number): number {
-  const firstDay = getYearRange(year).from;
-  let paydayCount = 0;
-  while (getPayPeriod(cycle, -paydayCount - 1).payday >= firstDay) paydayCount++;
-  return paydayCount;
-}
-
-/** Returns the same series of periods, started on the first payday of `year`. */
-export function extendCycleToJanuary(cycle: PayCycle, year: number): PayCycle {
-  const firstIndex = -countEarlierPaydays(cycle, year);
-  if (firstIndex === 0) return cycle;
-  const { frequency, keepDayOfMonth } = cycle;
-  const isSemimonthly = frequency === 'semimonthly';
-  const getPayday = (index: number) => toIsoDate(getPayPeriod(cycle, index).payday);
-  const getAnchor = (index: number): Anchor => ({
-    day: getPayPeriod(cycle, index).from,
-    repeatDay: FIXED_PERIOD_DAYS[frequency] ? null : getMonthlySeries(cycle, index).anchorDay,
-  });
-  return {
-    frequency,
-    keepDayOfMonth,
-    firstPayday: getPayday(firstIndex),
-    secondPayday: isSemimonthly ? getPayday(firstIndex + 1) : null,
-    ...toAnchorFields(
-      getAnchor(firstIndex),
-      isSemimonthly ? getAnchor(firstIndex + 1) : null,
-      keepDayOfMonth,
-    ),
+    ...paydayFields,
+    ...toAnchorFields(first.anchor, second && second.anchor, paydayFields.keepDayOfMonth),
   };
 }

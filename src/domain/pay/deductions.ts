@@ -1,9 +1,11 @@
 import { memoizeByKey } from '@/lib/memoize';
 
-import type { DayNumber } from '../dates';
+import { getDateParts, type DayNumber } from '../dates';
 import type { Deduction, DeductionAmount, TaxTreatment } from '../records/pay';
 import { buildHistory, findInterval, type Interval } from '../timeline';
-import { takePercent, toCents, type Cents } from './money';
+import { hasSameValues } from './history';
+import { sumCents, takePercent, toCents, type Cents } from './money';
+import { getRetirementLimit } from './taxes';
 
 /** One deduction on one check: `carriedIn` + `charged` = `taken` + `carriedOut`. */
 export interface DeductionLine {
@@ -33,13 +35,18 @@ export function sortDeductions(deductions: readonly Deduction[]): Deduction[] {
   return [...deductions].sort((left, right) => left.priority - right.priority);
 }
 
-/** Returns the amount in force on `day` or, if none is yet, the first one. */
-export function findCurrentAmount(
-  { amounts }: Deduction,
-  day: DayNumber,
-): DeductionAmount | undefined {
-  const history = buildHistory(amounts);
-  return (findInterval(history, day) ?? history[0])?.item;
+export function isSameAmount(left: DeductionAmount, right: Omit<DeductionAmount, 'from'>): boolean {
+  return hasSameValues(left, right, ['mode', 'value', 'active']);
+}
+
+/** Returns whether `deduction` charges on any payday from `day` on. */
+export function isChargedFrom({ amounts }: Deduction, day: DayNumber): boolean {
+  return buildHistory(amounts).some(({ item, to }) => item.active && to >= day);
+}
+
+/** An ended deduction stays on a check only while it is still owed. */
+export function isLineOnCheck({ isActive, carriedIn }: DeductionLine): boolean {
+  return isActive || carriedIn > 0;
 }
 
 function createChargeFunction({ mode, value }: DeductionAmount): (gross: Cents) => Cents {
@@ -60,6 +67,17 @@ export function buildDeductionRules(deductions: readonly Deduction[]): Deduction
   }));
 }
 
+/** Returns what is left of the year's 401(k) limit. `balances` is parallel to `rules`. */
+function getRemainingRetirementLimit(
+  rules: readonly DeductionRule[],
+  balances: readonly DeductionBalance[],
+  payday: DayNumber,
+): Cents {
+  const limited = balances.filter((_, index) => rules[index]?.deduction.hasRetirementLimit);
+  const charged = sumCents(limited, (balance) => balance.chargedThisYear);
+  return getRetirementLimit(getDateParts(payday).year) - charged;
+}
+
 /** Returns the lines of a check before anything is taken. `balances` is parallel to `rules`. */
 export function chargeDeductions(
   rules: readonly DeductionRule[],
@@ -67,10 +85,16 @@ export function chargeDeductions(
   gross: Cents,
   payday: DayNumber,
 ): DeductionLine[] {
+  let remainingLimit: Cents | undefined;
   return rules.map(({ deduction, yearlyCap, charges }, index) => {
     const { carriedOut: carriedIn, chargedThisYear } = balances[index] ?? ZERO_BALANCE;
     const charge = findInterval(charges, payday);
-    const charged = charge ? Math.min(charge.getCharge(gross), yearlyCap - chargedThisYear) : 0;
+    let charged = charge ? Math.min(charge.getCharge(gross), yearlyCap - chargedThisYear) : 0;
+    if (deduction.hasRetirementLimit) {
+      remainingLimit ??= getRemainingRetirementLimit(rules, balances, payday);
+      charged = Math.min(charged, remainingLimit);
+      remainingLimit -= charged;
+    }
     return {
       deduction,
       isActive: charge !== undefined,

@@ -1,46 +1,74 @@
 import { serializeCsv } from '@/lib/csv';
 
 import { toIsoDate } from '../dates';
-import { toAmount } from './money';
+import { isLineOnCheck } from './deductions';
+import { sumCents, toAmount, type Cents } from './money';
 import type { Paycheck } from './paycheck';
+import { compareStub } from './stubComparison';
+import { TAX_KINDS, TAX_LABELS } from './taxes';
 
-function getStatusLabel({ stub, isIncomplete }: Paycheck): string {
-  if (stub) return 'Stub';
-  return isIncomplete ? 'Incomplete' : 'Estimate';
+interface Column {
+  title: string;
+  getCell(check: Paycheck): string;
 }
 
-/** Returns one row per check, with a column for the amount taken by each deduction. */
+function createAmountColumn(title: string, getCents: (check: Paycheck) => Cents): Column {
+  return { title, getCell: (check) => toAmount(getCents(check)) };
+}
+
+function getStatusLabel(check: Paycheck): string {
+  if (!check.stub) return check.isIncomplete ? 'Incomplete' : 'Estimate';
+  const { gapIn, isShort } = compareStub(check, check.stub);
+  if (!gapIn) return 'Stub matches';
+  if (!isShort) return 'Stub over';
+  return check.stub.settled ? 'Stub short (settled)' : 'Stub short';
+}
+
+function listTaxColumns(checks: readonly Paycheck[]): Column[] {
+  if (!checks.some(({ taxes }) => taxes)) return [];
+  return TAX_KINDS.map((kind) =>
+    createAmountColumn(TAX_LABELS[kind], ({ taxes }) => taxes?.[kind] ?? 0),
+  );
+}
+
+function listDeductionColumns(checks: readonly Paycheck[]): Column[] {
+  const lines = checks.flatMap((check) => check.deductionLines.filter(isLineOnCheck));
+  return [...new Set(lines.map((line) => line.deduction))].map((deduction) =>
+    createAmountColumn(
+      deduction.name,
+      (check) => check.deductionLines.find((line) => line.deduction === deduction)?.taken ?? 0,
+    ),
+  );
+}
+
+/** Returns one row per check. Gross and Net are the stub's where there is one. */
 export function buildPayCsv(checks: readonly Paycheck[], currency: string): string {
-  const deductions = [
-    ...new Set(checks.flatMap((check) => check.deductionLines.map((line) => line.deduction))),
+  const columns: Column[] = [
+    { title: 'Payday', getCell: (check) => toIsoDate(check.payday) },
+    { title: 'Period start', getCell: (check) => toIsoDate(check.from) },
+    { title: 'Period end', getCell: (check) => toIsoDate(check.to) },
+    { title: 'Currency', getCell: () => currency },
+    createAmountColumn('Gross', (check) => check.effectiveGross),
+    ...listTaxColumns(checks),
+    ...listDeductionColumns(checks),
+    createAmountColumn('Total deductions', (check) => check.deductionsApplied),
+    createAmountColumn('Carried in', (check) => check.carriedIn),
+    createAmountColumn('Carried out', (check) => check.carriedOut),
+    createAmountColumn('Untaxed pay', (check) => check.untaxed),
+    createAmountColumn('Net', (check) => check.effectiveNet),
+    createAmountColumn('Extra pay', (check) => sumCents(check.extras, ({ amount }) => amount)),
+    {
+      title: 'Extra pay for',
+      getCell: (check) => check.extras.map(({ label }) => label).join(', '),
+    },
+    createAmountColumn('Estimated gross', (check) => check.gross),
+    createAmountColumn('Estimated net', (check) => check.net),
+    { title: 'Stub gross', getCell: (check) => (check.stub ? toAmount(check.effectiveGross) : '') },
+    { title: 'Stub net', getCell: (check) => (check.stub ? toAmount(check.effectiveNet) : '') },
+    { title: 'Status', getCell: getStatusLabel },
   ];
   return serializeCsv([
-    [
-      'Payday',
-      'Period start',
-      'Period end',
-      'Currency',
-      'Gross',
-      ...deductions.map(({ name }) => name),
-      'Total deductions',
-      'Carried in',
-      'Carried out',
-      'Net',
-      'Extra pay',
-      'Status',
-    ],
-    ...checks.map((check) => [
-      ...[check.payday, check.from, check.to].map(toIsoDate),
-      currency,
-      toAmount(check.effectiveGross),
-      ...deductions.map((deduction) =>
-        toAmount(check.deductionLines.find((line) => line.deduction === deduction)?.taken ?? 0),
-      ),
-      ...[check.deductionsApplied, check.carriedIn, check.carriedOut, check.effectiveNet].map(
-        toAmount,
-      ),
-      check.extras.map((extra) => extra.label).join(', '),
-      getStatusLabel(check),
-    ]),
+    columns.map(({ title }) => title),
+    ...checks.map((check) => columns.map(({ getCell }) => getCell(check))),
   ]);
 }

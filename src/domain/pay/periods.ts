@@ -21,6 +21,9 @@ export interface PayCycle {
   /** The day of the month on which periods start, if `periodAnchor` alone would imply another. */
   anchorDay: number | null;
   secondAnchorDay: number | null;
+  /** The day of the month of each payday, if `firstPayday` alone would imply another. */
+  usualDay?: number | null;
+  secondUsualDay?: number | null;
 }
 
 export interface PayPeriod extends DayRange {
@@ -29,7 +32,7 @@ export interface PayPeriod extends DayRange {
 
 export const CHECKS_PER_YEAR = { weekly: 52, biweekly: 26, semimonthly: 24, monthly: 12 };
 export const FIXED_PERIOD_DAYS: Partial<Record<PayFrequency, number>> = { weekly: 7, biweekly: 14 };
-const LAST_DAY_OF_MONTH = 31;
+export const LAST_DAY_OF_MONTH = 31;
 const MAX_DAYS_PER_YEAR = 366;
 
 /** Returns the day of the month on which a monthly series that starts on `date` repeats. */
@@ -52,11 +55,14 @@ export function getMonthlySeries(cycle: PayCycle, index: number) {
   const isSecond = isSemimonthly && index % 2 !== 0 && secondPayday && secondPeriodAnchor;
   const anchor = isSecond ? secondPeriodAnchor : cycle.periodAnchor;
   const anchorDay = isSecond ? cycle.secondAnchorDay : cycle.anchorDay;
+  const payday = isSecond ? secondPayday : cycle.firstPayday;
+  const usualDay = isSecond ? cycle.secondUsualDay : cycle.usualDay;
   return {
     monthOffset: isSemimonthly ? Math.floor(index / 2) : index,
     anchor,
     anchorDay: anchorDay ?? getRepeatDay(anchor, keepDayOfMonth),
-    payday: isSecond ? secondPayday : cycle.firstPayday,
+    payday,
+    usualDay: usualDay ?? getRepeatDay(payday, keepDayOfMonth),
   };
 }
 
@@ -68,14 +74,10 @@ function getStartAndPayday(cycle: PayCycle, index: number) {
       payday: toDayNumber(cycle.firstPayday) + index * periodDays,
     };
   }
-  const { monthOffset, anchor, anchorDay, payday } = getMonthlySeries(cycle, index);
+  const { monthOffset, anchor, anchorDay, payday, usualDay } = getMonthlySeries(cycle, index);
   return {
     from: getMonthlyDay(toDayNumber(anchor), monthOffset, anchorDay),
-    payday: getMonthlyDay(
-      toDayNumber(payday),
-      monthOffset,
-      getRepeatDay(payday, cycle.keepDayOfMonth),
-    ),
+    payday: getMonthlyDay(toDayNumber(payday), monthOffset, usualDay),
   };
 }
 
@@ -106,6 +108,16 @@ export function findPayPeriod(cycle: PayCycle, day: DayNumber): PayPeriod {
   let index = estimateIndex(cycle, day - toDayNumber(cycle.periodAnchor));
   while (getStartAndPayday(cycle, index + 1).from <= day) index++;
   return getPayPeriod(cycle, index);
+}
+
+/** Returns the index, which may be negative, of the period that starts nearest to `day`. */
+export function findNearestPeriodIndex(cycle: PayCycle, day: DayNumber): number {
+  const getDistance = (index: number) => Math.abs(getStartAndPayday(cycle, index).from - day);
+  const dayCount = day - toDayNumber(cycle.periodAnchor);
+  let index = dayCount < 0 ? -1 - estimateIndex(cycle, -dayCount) : estimateIndex(cycle, dayCount);
+  while (getDistance(index + 1) < getDistance(index)) index++;
+  while (getDistance(index - 1) <= getDistance(index)) index--;
+  return index;
 }
 
 /** Returns the periods whose payday is in `paydayRange`. */

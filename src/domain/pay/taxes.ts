@@ -30,6 +30,10 @@ export function getTaxTable(year: number): TaxTable {
   return TAX_TABLES.find((table) => table.year >= year) ?? TAX_TABLES.at(-1)!;
 }
 
+export function getRetirementLimit(year: number): Cents {
+  return getTaxTable(year).retirementLimit * CENTS_PER_DOLLAR;
+}
+
 /** `earlierWages` is the sum of `wages` over the job's earlier checks of the year. */
 export function calculateSocialSecurity(wages: Cents, earlierWages: Cents, table: TaxTable): Cents {
   const remainingBase = Math.max(0, table.socialSecurityWageBase * CENTS_PER_DOLLAR - earlierWages);

@@ -13,7 +13,7 @@ import {
 import { findPayCalendarError } from '../pay/calendarRules';
 import type { PayCycle } from '../pay/periods';
 
-const MAX_ALLOWANCE_COUNT = 20;
+export const MAX_ALLOWANCE_COUNT = 20;
 
 export const payCycleSchema = z.object({
   frequency: z.enum(['weekly', 'biweekly', 'semimonthly', 'monthly']),
@@ -32,7 +32,13 @@ export function refinePayCycle(cycle: PayCycle, context: z.RefinementCtx): void 
 }
 
 export const payCalendarSchema = payCycleSchema
-  .extend({ id: idSchema, jobId: idSchema, movesToBusinessDay: z.boolean() })
+  .extend({
+    id: idSchema,
+    jobId: idSchema,
+    movesToBusinessDay: z.boolean(),
+    usualDay: allowMissing(createIntegerSchema(1, 31)),
+    secondUsualDay: allowMissing(createIntegerSchema(1, 31)),
+  })
   .superRefine(refinePayCycle);
 
 export const allowanceSchema = z.object({
@@ -74,7 +80,12 @@ export const payTermsSchema = z.discriminatedUnion('basis', [
   }),
 ]);
 
-const commonAmountSchema = z.object({ from: allowMissing(isoDateSchema), active: z.boolean() });
+const commonAmountSchema = z.object({
+  from: allowMissing(isoDateSchema),
+  active: z.boolean(),
+  /** True if the amount is inactive only because a withholding record takes the same tax. */
+  replacedByWithholding: z.boolean().optional(),
+});
 
 const deductionAmountSchema = z.discriminatedUnion('mode', [
   commonAmountSchema.extend({ mode: z.literal('fixed'), value: moneySchema }),
@@ -88,6 +99,8 @@ export const deductionSchema = z.object({
   priority: z.number().int(),
   taxTreatment: z.enum(['beforeAllTax', 'beforeIncomeTax', 'afterTax']),
   yearlyCap: allowMissing(moneySchema),
+  /** True if it counts toward each year's 401(k) limit, which a job's deductions share. */
+  hasRetirementLimit: allowMissingFlag(),
   amounts: z
     .array(deductionAmountSchema)
     .refine(

@@ -1,28 +1,37 @@
-import { router } from 'expo-router';
-
 import { MARK_ICONS } from '@/components/dayPresentation';
 import { ListRow } from '@/components/ui/ListRow';
-import { toIsoDate } from '@/domain/dates';
-import { sumCents } from '@/domain/pay/money';
+import { listNextChecks, sumNet } from '@/domain/pay/checks';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectPayLedger, selectToday } from '@/store/selectors';
 
-export function PayRows() {
+import { openCheck } from '../pay/navigation';
+import { ShortCheckRows } from '../pay/ShortCheckRows';
+
+function NextPaydayRow() {
   const today = useAppState(selectToday);
-  const ledger = useAppState(selectPayLedger);
   const { formatNearDate, formatMoney } = useAppState(selectFormatters);
-  const payday = ledger.findNextPayday(today);
-  if (payday === null) return null;
-  const checks = ledger.listChecks({ from: payday, to: payday });
+  const checks = listNextChecks(useAppState(selectPayLedger), today);
+  if (!checks[0]) return null;
+  const { payday } = checks[0];
   const isIncomplete = checks.some((check) => check.isIncomplete);
+  const hasStubs = checks.every((check) => check.stub);
   return (
     <ListRow
       {...MARK_ICONS.payday}
       title={payday === today ? 'Payday today' : 'Next payday'}
       badge={isIncomplete ? { label: 'Incomplete', tone: 'warning' } : undefined}
-      subtitle={`${formatNearDate(payday)} · est. net`}
-      value={formatMoney(sumCents(checks, (check) => check.effectiveNet))}
-      onPress={() => router.navigate(`/check/${toIsoDate(payday)}`)}
+      subtitle={`${formatNearDate(payday)} · ${hasStubs ? 'net' : 'est. net'}`}
+      value={formatMoney(sumNet(checks))}
+      onPress={() => openCheck(payday)}
     />
+  );
+}
+
+export function PayRows() {
+  return (
+    <>
+      <ShortCheckRows />
+      <NextPaydayRow />
+    </>
   );
 }

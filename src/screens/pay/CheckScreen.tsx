@@ -1,144 +1,146 @@
-import { MissingScheduleBanner } from '@/components/MissingScheduleBanner';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+
 import { NotFoundScreen } from '@/components/NotFoundScreen';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { EqualRow } from '@/components/ui/EqualRow';
 import { HeadlineFigure } from '@/components/ui/HeadlineFigure';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';
-import { joinDetails } from '@/domain/formatting';
-import type { DeductionLine } from '@/domain/pay/deductions';
+import { toIsoDate } from '@/domain/dates';
+import { formatCount, joinDetails } from '@/domain/formatting';
+import { describeDayEarning } from '@/domain/pay/earningGroups';
 import type { Paycheck } from '@/domain/pay/paycheck';
-import { TAX_KINDS, TAX_LABELS } from '@/domain/pay/taxes';
-import { DAY_STATUS_LABELS } from '@/domain/schedule/labels';
-import { goBack, parseDayParam, useRouteParam } from '@/hooks/navigation';
+import { compareStub } from '@/domain/pay/stubComparison';
+import type { Stub } from '@/domain/records/pay';
+import {
+  goBack,
+  NEW_RECORD_ID,
+  openRecord,
+  parseDayParam,
+  useRouteParam,
+} from '@/hooks/navigation';
+import { useEdit } from '@/hooks/useEdit';
+import { setStubSettled } from '@/store/actions/stubs';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectPayLedger, selectToday } from '@/store/selectors';
 
-const RULE_LABELS = {
-  halfDay: 'Half pay for crew change',
-  crewChangeDay: 'Paid for crew change',
-  docked: 'Docked for a missed day',
-};
+import { CheckLines } from './CheckLines';
+import { StubVerdict } from './StubVerdict';
+import { useJobName } from '../paySetup/useJobRecords';
 
-function DeductionLineRow({ line }: { line: DeductionLine }) {
+function StubCard({ check, stub }: { check: Paycheck; stub: Stub }) {
   const { formatMoney } = useAppState(selectFormatters);
-  const details = [
-    `Due ${formatMoney(line.charged)}`,
-    line.carriedIn > 0 && `${formatMoney(line.carriedIn)} from earlier checks`,
-    line.carriedOut > 0 && `${formatMoney(line.carriedOut)} carried over`,
-  ];
-  return (
-    <ValueLine
-      label={line.deduction.name}
-      detail={joinDetails(details)}
-      value={formatMoney(line.taken)}
-    />
-  );
-}
+  const { tryEdit } = useEdit();
 
-function OtherPayLines({ check, taxed }: { check: Paycheck; taxed: boolean }) {
-  const { formatDate, formatMoney } = useAppState(selectFormatters);
-  const lines = [
-    ...check.allowances.map((line) => ({
-      ...line,
-      label: line.name,
-      detail: `${line.count} × ${formatMoney(line.rate)}`,
-    })),
-    ...check.extras.map((line) => ({
-      ...line,
-      detail: `Extra pay, ${formatDate(line.day, 'short')}`,
-    })),
-  ];
-  return lines
-    .filter((line) => line.taxed === taxed)
-    .map(({ label, detail, amount }, index) => (
-      <ValueLine
-        key={index}
-        label={label}
-        detail={joinDetails([detail, !taxed && 'not taxed'])}
-        value={formatMoney(amount)}
-      />
-    ));
-}
+  function toggleSettled() {
+    const message = stub.settled ? 'Marked as short again.' : 'Settled.';
+    return tryEdit(setStubSettled(stub.id, !stub.settled), { isLog: true, message });
+  }
 
-function EarningsCard({ check }: { check: Paycheck }) {
-  const { formatDate, formatMoney } = useAppState(selectFormatters);
   return (
     <Card>
-      {check.salary !== null && <ValueLine label="Salary" value={formatMoney(check.salary)} />}
-      {check.days.map(({ day, status, amount, rule, isSalaried }) => (
-        <ValueLine
-          key={day}
-          label={`${formatDate(day, 'weekday')} · ${DAY_STATUS_LABELS[status]}`}
-          detail={rule ? RULE_LABELS[rule] : undefined}
-          value={isSalaried && status === 'on' ? 'In salary' : formatMoney(amount)}
-        />
-      ))}
-      {check.floorCorrection > 0 && (
-        <ValueLine
-          label="Not docked"
-          detail="Pay never goes below zero"
-          value={formatMoney(check.floorCorrection)}
-        />
-      )}
-      <OtherPayLines check={check} taxed />
-      <ValueLine isTotal label="Gross" value={formatMoney(check.gross)} />
-      <OtherPayLines check={check} taxed={false} />
+      <StubVerdict check={check} stub={stub} />
+      <ValueLine
+        label="Gross on the stub"
+        value={formatMoney(check.effectiveGross)}
+        detail={`Estimated ${formatMoney(check.gross)}`}
+      />
+      <ValueLine
+        label="Net on the stub"
+        value={formatMoney(check.effectiveNet)}
+        detail={`Estimated ${formatMoney(check.net)}`}
+      />
+      <EqualRow>
+        <Button label="Edit stub" onPress={() => openRecord('stub', stub.id)} />
+        {compareStub(check, stub).isShort && (
+          <Button
+            label={stub.settled ? 'Still short' : 'Mark settled'}
+            variant={stub.settled ? 'secondary' : 'primary'}
+            onPress={toggleSettled}
+          />
+        )}
+      </EqualRow>
     </Card>
   );
 }
 
+function DayLines({ check }: { check: Paycheck }) {
+  const { formatDate, formatMoney } = useAppState(selectFormatters);
+  return (
+    <Card>
+      {check.days.map((earning) => (
+        <ValueLine
+          key={earning.day}
+          label={`${formatDate(earning.day, 'weekday')} · ${describeDayEarning(earning)}`}
+          value={
+            earning.isSalaried && earning.amount === 0 ? 'In salary' : formatMoney(earning.amount)
+          }
+        />
+      ))}
+    </Card>
+  );
+}
+
+function ExtraPayRows({ check }: { check: Paycheck }) {
+  return (
+    <RowGroup>
+      {check.extras.map(({ id, label }) => (
+        <ListRow key={id} title={`Edit “${label}”`} onPress={() => openRecord('extra-pay', id)} />
+      ))}
+      <ListRow
+        icon={PlusIcon}
+        tone="positive"
+        title="Add extra pay"
+        onPress={() => openRecord('extra-pay', NEW_RECORD_ID, { date: toIsoDate(check.to) })}
+      />
+    </RowGroup>
+  );
+}
+
 function CheckDetails({ check }: { check: Paycheck }) {
-  const { formatMoney } = useAppState(selectFormatters);
-  const { taxes } = check;
-  const deductionLines = check.deductionLines.filter((line) => line.isActive || line.carriedIn > 0);
+  const { formatMoney, formatRange } = useAppState(selectFormatters);
+  const today = useAppState(selectToday);
+  const { stub } = check;
   return (
     <>
       <HeadlineFigure
-        label={check.stub ? 'Net on your stub' : 'Estimated net'}
+        label={stub ? 'Net on your stub' : 'Estimated net'}
         value={formatMoney(check.effectiveNet)}
-        detail={
-          check.stub
-            ? `Estimated ${formatMoney(check.net)}`
-            : `${formatMoney(check.gross)} gross − ${formatMoney(check.deductionsApplied)} deductions`
-        }
+        detail={joinDetails([useJobName(check.jobId), `For ${formatRange(check, 'short')}`])}
       />
-      {check.isIncomplete && (
-        <MissingScheduleBanner firstDay={check.from} consequence="this check is incomplete." />
+      {stub ? (
+        <StubCard check={check} stub={stub} />
+      ) : (
+        <Button
+          label="Enter my stub"
+          icon={ReceiptTextIcon}
+          variant={Math.min(check.to, check.payday) <= today ? 'primary' : 'secondary'}
+          onPress={() => openRecord('stub', NEW_RECORD_ID, { periodEnd: toIsoDate(check.to) })}
+        />
       )}
-      {(taxes || deductionLines.length > 0) && (
-        <Section title="Deductions taken">
-          <Card>
-            {taxes &&
-              TAX_KINDS.map((kind) => (
-                <ValueLine key={kind} label={TAX_LABELS[kind]} value={formatMoney(taxes[kind])} />
-              ))}
-            {deductionLines.map((line) => (
-              <DeductionLineRow key={line.deduction.id} line={line} />
-            ))}
-            <ValueLine
-              isTotal
-              label="Total taken"
-              value={formatMoney(check.deductionsApplied)}
-              detail={
-                check.carriedOut > 0
-                  ? `${formatMoney(check.carriedOut)} carries to the next check`
-                  : undefined
-              }
-            />
-          </Card>
+      {stub ? (
+        <Section title="The estimate">
+          <CheckLines check={check} />
         </Section>
+      ) : (
+        <CheckLines check={check} />
       )}
-      <Section title="Day by day">
-        <EarningsCard check={check} />
-      </Section>
+      <Disclosure label="Day by day">
+        <DayLines check={check} />
+      </Disclosure>
+      <ExtraPayRows check={check} />
     </>
   );
 }
 
 export function CheckScreen() {
   const ledger = useAppState(selectPayLedger);
-  const { formatDate, formatRange } = useAppState(selectFormatters);
+  const { formatDate } = useAppState(selectFormatters);
   const payday = parseDayParam(useRouteParam('payday'), useAppState(selectToday));
   const checks = payday === null ? [] : ledger.listChecks({ from: payday, to: payday });
   if (!checks[0]) return <NotFoundScreen />;
@@ -146,7 +148,7 @@ export function CheckScreen() {
   return (
     <Screen
       title={formatDate(checks[0].payday, 'weekdayYear')}
-      subtitle={`Check for ${checks.map((check) => formatRange(check, 'short')).join(' and ')}`}
+      subtitle={checks.length > 1 ? formatCount(checks.length, 'check') : 'Paycheck'}
       onBack={() => goBack('/pay')}
     >
       {checks.map((check) => (

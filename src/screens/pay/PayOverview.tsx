@@ -2,36 +2,71 @@ import { router } from 'expo-router';
 
 import { CalendarStepper } from '@/components/calendar/CalendarStepper';
 import { ReviewBanner } from '@/components/ReviewBanner';
+import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
-import { getDateParts } from '@/domain/dates';
-import type { PayLedger } from '@/domain/pay/ledger';
-import { parseDayParam, useRouteParam } from '@/hooks/navigation';
+import { EqualRow } from '@/components/ui/EqualRow';
+import { getDateParts, getYearRange, type DayNumber } from '@/domain/dates';
 import { useAppState } from '@/store/AppProvider';
-import { selectToday } from '@/store/selectors';
+import { selectPayLedger, selectToday } from '@/store/selectors';
 
 import { CheckRow } from './CheckRow';
+import { openCheck } from './navigation';
+import { MissingPayBanner, TaxOfferBanner } from './PayBanners';
+import { PayOutlook } from './PayOutlook';
+import { ShortCheckRows } from './ShortCheckRows';
 import { YearSummary } from './YearSummary';
 
-export function PayOverview({ ledger }: { ledger: PayLedger }) {
+interface PayOverviewProps {
+  year: number;
+  /** If false, the list starts at the next check, and a button shows the earlier ones. */
+  showsWholeYear: boolean;
+}
+
+export function PayOverview({ year, showsWholeYear }: PayOverviewProps) {
   const today = useAppState(selectToday);
-  const day = parseDayParam(`${useRouteParam('year')}-01-01`, today) ?? today;
-  const { year } = getDateParts(day);
+  const ledger = useAppState(selectPayLedger);
   const nextPayday = ledger.findNextPayday(today);
+  const checks = ledger.listChecksOfYear(year);
+  const nextIndex = checks.findIndex(({ payday }) => payday === nextPayday);
+  const hiddenCount = showsWholeYear ? 0 : Math.max(0, nextIndex);
+  const lastCheck = checks[hiddenCount - 1];
+
+  function showYearOf(day: DayNumber) {
+    const nextYear = getDateParts(day).year;
+    router.setParams({
+      year: nextYear === getDateParts(today).year ? undefined : String(nextYear),
+    });
+  }
+
   return (
     <CardList
-      items={ledger.listChecksOfYear(year)}
+      items={checks.slice(hiddenCount)}
+      mountsAllItems={showsWholeYear}
       getKey={(check) => check.id}
       renderItem={(check) => <CheckRow check={check} isNext={check.payday === nextPayday} />}
       header={
         <>
+          <PayOutlook />
+          <ShortCheckRows />
           <ReviewBanner />
+          <MissingPayBanner />
+          <TaxOfferBanner />
           <CalendarStepper
             unit="year"
-            day={day}
+            day={getYearRange(year).from}
             minDay={Math.min(ledger.paydayRange?.from ?? today, today)}
-            onChange={(nextDay) => router.setParams({ year: String(getDateParts(nextDay).year) })}
+            onChange={showYearOf}
           />
-          <YearSummary ledger={ledger} year={year} />
+          <YearSummary year={year} checks={checks} />
+          {lastCheck && (
+            <EqualRow>
+              <Button
+                label={`Show ${hiddenCount} earlier`}
+                onPress={() => router.setParams({ year: String(year) })}
+              />
+              <Button label="Last check" onPress={() => openCheck(lastCheck.payday)} />
+            </EqualRow>
+          )}
         </>
       }
     />

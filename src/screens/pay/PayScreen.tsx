@@ -1,31 +1,41 @@
 import { router } from 'expo-router';
+import ShareIcon from 'lucide-react-native/icons/share';
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
-import WalletIcon from 'lucide-react-native/icons/wallet';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { getDateParts } from '@/domain/dates';
+import { buildPayCsv } from '@/domain/pay/payCsv';
+import { parseDayParam, useRouteParam } from '@/hooks/navigation';
+import { useFileTask } from '@/hooks/useFileTask';
 import { useAppState } from '@/store/AppProvider';
-import { selectPayLedger } from '@/store/selectors';
+import { selectCurrency, selectPayLedger, selectToday } from '@/store/selectors';
 
 import { PayOverview } from './PayOverview';
-
-function openPaySetup() {
-  router.navigate('/pay-setup');
-}
+import { SetupPrompt } from '../paySetup/SetupPrompt';
 
 export function PayScreen() {
+  const today = useAppState(selectToday);
   const ledger = useAppState(selectPayLedger);
+  const currency = useAppState(selectCurrency);
+  const runFileTask = useFileTask();
+  const requestedDay = parseDayParam(`${useRouteParam('year')}-01-01`, today);
+  const { year } = getDateParts(requestedDay ?? today);
+
+  function exportCsv() {
+    return runFileTask((files) =>
+      files.shareFile({
+        baseName: `hitchlight-pay-${year}`,
+        extension: 'csv',
+        content: buildPayCsv(ledger.listChecksOfYear(year), currency),
+      }),
+    );
+  }
+
   if (!ledger.paydayRange) {
     return (
       <Screen isTab title="Pay">
-        <EmptyState
-          icon={WalletIcon}
-          title="See what each check pays"
-          message="Enter your rate and one payday from a pay stub, and get an estimate of every check of the year."
-        >
-          <Button label="Set up pay" variant="primary" onPress={openPaySetup} />
-        </EmptyState>
+        <SetupPrompt />
       </Screen>
     );
   }
@@ -34,17 +44,19 @@ export function PayScreen() {
       isTab
       isList
       title="Pay"
-      subtitle="Your estimated checks"
       headerActions={
-        <Button
-          label="Setup"
-          aria-label="Pay setup"
-          icon={SlidersHorizontalIcon}
-          onPress={openPaySetup}
-        />
+        <>
+          <IconButton label="Export CSV" icon={ShareIcon} onPress={exportCsv} />
+          <Button
+            label="Setup"
+            aria-label="Pay setup"
+            icon={SlidersHorizontalIcon}
+            onPress={() => router.navigate('/pay-setup')}
+          />
+        </>
       }
     >
-      <PayOverview ledger={ledger} />
+      <PayOverview year={year} showsWholeYear={requestedDay !== null} />
     </Screen>
   );
 }

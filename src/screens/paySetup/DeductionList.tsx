@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import ArrowDownIcon from 'lucide-react-native/icons/arrow-down';
 import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
 import PlusIcon from 'lucide-react-native/icons/plus';
@@ -5,101 +6,126 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
-import { Section } from '@/components/ui/Section';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { ListRow, RowGroup, useRowClasses } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/formatting';
-import { findCurrentAmount, sortDeductions } from '@/domain/pay/deductions';
+import { isChargedFrom, sortDeductions } from '@/domain/pay/deductions';
 import { toCents } from '@/domain/pay/money';
 import type { Deduction } from '@/domain/records/pay';
-import { filterByJob } from '@/domain/schedule/jobs';
-import { openRecord } from '@/hooks/navigation';
-import { useDispatch } from '@/hooks/useDispatch';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { NEW_RECORD_ID } from '@/hooks/navigation';
+import { useEdit } from '@/hooks/useEdit';
 import { moveDeduction } from '@/store/actions/pay';
 import { useAppState } from '@/store/AppProvider';
-import { selectCurrentJob, selectFormatters, selectToday } from '@/store/selectors';
+import { selectFormatters, selectToday } from '@/store/selectors';
 
-export function DeductionList() {
-  const deductions = sortDeductions(
-    filterByJob(
-      useAppState((state) => state.records.deductions),
-      useAppState(selectCurrentJob)?.id,
-    ),
-  );
+import { openDeduction } from './navigation';
+import { describeAmount, describeHistory, TAX_TREATMENT_LABELS } from './payLabels';
+import { useJobRecords } from './useJobRecords';
+
+function DeductionRow({ deduction, onOpen }: { deduction: Deduction; onOpen(id: string): void }) {
   const today = useAppState(selectToday);
-  const { formatMoney, formatDecimal, formatIsoDate } = useAppState(selectFormatters);
-  const { isStacked } = useScreenLayout();
-  const tryDispatch = useDispatch();
-  const [isReordering, setIsReordering] = useState(false);
+  const formatters = useAppState(selectFormatters);
+  const { id, name, amounts, taxTreatment, yearlyCap } = deduction;
+  const details = [
+    describeHistory(amounts, describeAmount, today, formatters),
+    taxTreatment !== 'afterTax' && TAX_TREATMENT_LABELS[taxTreatment],
+    yearlyCap && `Up to ${formatters.formatMoney(toCents(yearlyCap))} a year`,
+  ];
+  return <ListRow title={name} subtitle={joinDetails(details)} onPress={() => onOpen(id)} />;
+}
 
-  function describeDeduction(deduction: Deduction): string {
-    const { yearlyCap } = deduction;
-    const { mode, value = '0', from } = findCurrentAmount(deduction, today) ?? {};
-    const details = [
-      mode === 'percent'
-        ? `${formatDecimal(value)}% of gross`
-        : `${formatMoney(toCents(value))} a check`,
-      from && `from ${formatIsoDate(from)}`,
-      yearlyCap && `up to ${formatMoney(toCents(yearlyCap))} a year`,
-    ];
-    return joinDetails(details);
+interface ReorderRowProps {
+  deduction: Deduction;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function ReorderRow({ deduction: { id, name }, isFirst, isLast }: ReorderRowProps) {
+  const { tryEdit } = useEdit();
+  const moveBy = (offset: -1 | 1) => tryEdit(moveDeduction(id, offset), { message: 'Moved.' });
+  return (
+    <View className={clsx(useRowClasses(), 'flex-wrap justify-end')}>
+      <Text weight="semibold" className="min-w-24 flex-1">
+        {name}
+      </Text>
+      <IconButton
+        label={`Move ${name} up`}
+        icon={ArrowUpIcon}
+        disabled={isFirst}
+        onPress={() => moveBy(-1)}
+      />
+      <IconButton
+        label={`Move ${name} down`}
+        icon={ArrowDownIcon}
+        disabled={isLast}
+        onPress={() => moveBy(1)}
+      />
+    </View>
+  );
+}
+
+function ReorderList({ deductions }: { deductions: Deduction[] }) {
+  return (
+    <>
+      <Text size="small" color="secondary">
+        A small check takes before-tax deductions first, then from the top down. What it can’t cover
+        carries to the next one.
+      </Text>
+      <RowGroup>
+        {deductions.map((deduction, index) => (
+          <ReorderRow
+            key={deduction.id}
+            deduction={deduction}
+            isFirst={index === 0}
+            isLast={index === deductions.length - 1}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function DeductionList({ jobId, isSetup }: { jobId: string; isSetup?: boolean }) {
+  const deductions = sortDeductions(useJobRecords('deductions', jobId));
+  const today = useAppState(selectToday);
+  const [isReordering, setIsReordering] = useState(false);
+  const active = deductions.filter((deduction) => isChargedFrom(deduction, today));
+  const ended = deductions.filter((deduction) => !isChargedFrom(deduction, today));
+
+  const openForm = (id: string) => openDeduction(jobId, id, isSetup);
+
+  function renderRow(deduction: Deduction) {
+    return <DeductionRow key={deduction.id} deduction={deduction} onOpen={openForm} />;
   }
 
   return (
-    <Section title="Deductions">
-      <Text size="small" color="secondary">
-        {deductions.length > 0
-          ? 'Taken from the top down. What a check can’t cover carries to the next one.'
-          : 'Add the taxes and other deductions on your stub to see take-home pay.'}
-      </Text>
-      {deductions.map((deduction, index) => (
-        <View key={deduction.id} className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <ListRow
-              title={deduction.name}
-              subtitle={describeDeduction(deduction)}
-              badge={
-                findCurrentAmount(deduction, today)?.active
-                  ? undefined
-                  : { label: 'Off', tone: 'neutral' }
-              }
-              onPress={() => openRecord('deduction', deduction.id)}
-            />
-          </View>
-          {isReordering && (
-            <View className={isStacked ? 'gap-2' : 'flex-row gap-2'}>
-              <IconButton
-                label={`Move ${deduction.name} up`}
-                icon={ArrowUpIcon}
-                disabled={index === 0}
-                onPress={() => tryDispatch(moveDeduction(deduction.id, -1))}
-              />
-              <IconButton
-                label={`Move ${deduction.name} down`}
-                icon={ArrowDownIcon}
-                disabled={index === deductions.length - 1}
-                onPress={() => tryDispatch(moveDeduction(deduction.id, 1))}
-              />
-            </View>
-          )}
-        </View>
-      ))}
-      <View className="flex-row flex-wrap gap-3">
-        <Button
-          label="Add deduction"
-          icon={PlusIcon}
-          className="grow"
-          onPress={() => openRecord('deduction')}
-        />
-        {deductions.length > 1 && (
-          <Button
-            label={isReordering ? 'Done' : 'Reorder'}
-            className="grow"
-            onPress={() => setIsReordering(!isReordering)}
+    <>
+      {isReordering ? (
+        <ReorderList deductions={deductions} />
+      ) : (
+        <RowGroup>
+          {active.map(renderRow)}
+          <ListRow
+            icon={PlusIcon}
+            tone="positive"
+            title="Add deduction"
+            onPress={() => openForm(NEW_RECORD_ID)}
           />
-        )}
-      </View>
-    </Section>
+        </RowGroup>
+      )}
+      {(active.length > 1 || isReordering) && (
+        <Button
+          label={isReordering ? 'Done' : 'Reorder'}
+          variant="plain"
+          onPress={() => setIsReordering(!isReordering)}
+        />
+      )}
+      {ended.length > 0 && !isReordering && (
+        <Disclosure label={`Ended (${ended.length})`}>
+          <RowGroup>{ended.map(renderRow)}</RowGroup>
+        </Disclosure>
+      )}
+    </>
   );
 }

@@ -1,147 +1,109 @@
-import { useState } from 'react';
-import { z } from 'zod/v3';
-
-import {
-  FormAmountField,
-  FormChoiceField,
-  FormDateField,
-  FormSwitchRow,
-  FormTextField,
-} from '@/components/form/fields';
+import { FormSwitchRow } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
-import { RecordRoute } from '@/components/form/RecordRoute';
 import { useRecordForm } from '@/components/form/useRecordForm';
-import { Button } from '@/components/ui/Button';
-import { ChoiceField } from '@/components/ui/ChoiceField';
-import { Disclosure } from '@/components/ui/Disclosure';
-import { allowBlank, createFieldReader, type FieldSchemas } from '@/domain/input/fieldSchemas';
-import { findCurrentAmount } from '@/domain/pay/deductions';
-import { deductionSchema, type Deduction } from '@/domain/records/pay';
-import { DEDUCTION_PRESETS } from '@/registry/deductions';
+import type { IsoDate } from '@/domain/dates';
+import { sortHistory } from '@/domain/pay/history';
+import type { Deduction, DeductionAmount } from '@/domain/records/pay';
+import type { Job } from '@/domain/records/schedule';
+import { useRouteParam } from '@/hooks/navigation';
 import { removeItem } from '@/store/actions/action';
-import { runForJob } from '@/store/actions/jobs';
-import { saveDeduction } from '@/store/actions/pay';
+import { changeDeduction, removeDeductionAmount, saveDeduction } from '@/store/actions/pay';
 import { useAppState } from '@/store/AppProvider';
-import { selectFormatters, selectToday } from '@/store/selectors';
+import { selectFormatters } from '@/store/selectors';
 
-import { StubPercentSheet } from './StubPercentSheet';
+import { createJobRecordScreen } from './createJobRecordScreen';
+import { DeductionFields } from './DeductionFields';
+import { createDeductionSchema, toDeductionValues } from './deductionFormSchema';
+import { getHistoryHref, getSetupPath, UNDATED_AMOUNT } from './navigation';
+import { getPaydayDateField, TimingFields, useOpenedEntry, useTimingValues } from './TimingFields';
+import { useJobName, useJobRecords } from './useJobRecords';
 
-const PRESET_OPTIONS = DEDUCTION_PRESETS.map((preset) => ({ value: preset, label: preset.name }));
-const MODE_OPTIONS = [
-  { value: 'percent', label: 'A share of gross' },
-  { value: 'fixed', label: 'A fixed amount' },
-] as const;
-
-function createSchema(fields: FieldSchemas) {
-  return z
-    .object({
-      name: z.string(),
-      mode: z.enum(['percent', 'fixed']),
-      value: z.string(),
-      active: z.boolean(),
-      from: allowBlank(fields.date),
-      yearlyCap: allowBlank(fields.amount),
-    })
-    .transform((values, context) => {
-      const readField = createFieldReader(values, context);
-      return {
-        ...values,
-        name: readField('name', deductionSchema.shape.name),
-        value: readField('value', values.mode === 'percent' ? fields.percent : fields.amount),
-      };
-    });
+function getDeletion({ id, amounts }: Deduction, entry: DeductionAmount | undefined) {
+  if (entry && amounts.length > 1 && !entry.replacedByWithholding) {
+    return {
+      action: removeDeductionAmount(id, entry.from),
+      noun: 'entry',
+      message: 'What applied before it will go on instead.',
+    };
+  }
+  return {
+    action: removeItem('deductions', id),
+    noun: 'deduction',
+    message: 'It will leave past checks too. To end it, switch off “Take this deduction” instead.',
+  };
 }
 
-function DeductionForm({ record }: { record?: Deduction }) {
-  const { formatDecimal, formatIsoDate } = useAppState(selectFormatters);
-  const [isStubSheetOpen, setIsStubSheetOpen] = useState(false);
-  const today = useAppState(selectToday);
-  const amount = record && findCurrentAmount(record, today);
-  const form = useRecordForm({
-    createSchema,
-    defaultValues: {
-      name: record?.name ?? '',
-      mode: amount?.mode ?? 'percent',
-      value: formatDecimal(amount?.value),
-      active: amount?.active ?? true,
-      from: formatIsoDate(amount?.from),
-      yearlyCap: formatDecimal(record?.yearlyCap),
-    },
-    parentPath: '/pay-setup',
-    buildAction: ({ name, yearlyCap, ...typedAmount }) =>
-      runForJob((jobId) =>
-        saveDeduction({ jobId, taxTreatment: 'afterTax', ...record, name, yearlyCap }, typedAmount),
-      ),
-  });
-  const { control, values } = form;
+/**
+ * The route's `amount` parameter picks one entry of the history to correct. With `setup`, the
+ * deduction applies to every check without a question.
+ */
+function DeductionForm({ job, record }: { job: Job; record?: Deduction }) {
+  const formatters = useAppState(selectFormatters);
+  const jobName = useJobName(job.id);
+  const hasTaxes = useJobRecords('withholdings', job.id).length > 0;
+  const isSetup = useRouteParam('setup') !== undefined;
+  const entryKey = useRouteParam('amount');
+  const history = record?.amounts ?? [];
+  const entry = history.find(({ from }) => (from ?? UNDATED_AMOUNT) === entryKey);
+  const { entry: shownAmount, isPlanned } = useOpenedEntry(history, entry);
+  const getTimingValues = useTimingValues(shownAmount?.from);
+  const isEntry = !!entry || isSetup || isPlanned;
 
+  /** Returns the later amount that would restart a deduction that is being ended on `from`. */
+  function findRestart(isActive: boolean, from: IsoDate | null) {
+    if (isActive || !shownAmount?.active || !from) return undefined;
+    return sortHistory(history).find((later) => later.active && (later.from ?? '') > from);
+  }
+
+  const form = useRecordForm({
+    createSchema: createDeductionSchema,
+    defaultValues: {
+      ...toDeductionValues(record, shownAmount, formatters),
+      ...getTimingValues(isEntry),
+      endsLaterAmounts: true,
+    },
+    parentPath: getSetupPath(job.id),
+    isLog: isSetup,
+    buildAction({ details, amount, from, isCorrection, endsLaterAmounts }) {
+      const draft = { ...details, id: record?.id, jobId: job.id };
+      if (isCorrection) return saveDeduction(draft, { ...amount, from }, shownAmount?.from);
+      const removesLater = endsLaterAmounts && !!findRestart(amount.active, from);
+      return changeDeduction(draft, { ...amount, from }, removesLater);
+    },
+  });
+
+  const { control, values, parsedValues } = form;
+  const restart = !values.isCorrection && findRestart(values.active, parsedValues?.from ?? null);
+  const timingFields = !isSetup && (
+    <TimingFields
+      form={form}
+      isEntry={isEntry}
+      entryFrom={shownAmount?.from}
+      historyHref={history.some(({ from }) => from) ? getHistoryHref(job.id, record?.id) : null}
+      dateField={getPaydayDateField(isEntry, values.isCorrection)}
+    />
+  );
   return (
     <FormScreen
       form={form}
       title={record ? 'Edit deduction' : 'New deduction'}
-      deletion={
-        record && {
-          action: removeItem('deductions', record.id),
-          noun: 'deduction',
-          message:
-            'It will leave past checks too. To stop it from a date, switch it off and give a first payday under More options.',
-        }
-      }
+      subtitle={jobName}
+      hasOwnPreview={isSetup}
+      deletion={record && getDeletion(record, entry)}
     >
-      {!record && (
-        <ChoiceField
-          label="Common deductions"
-          options={PRESET_OPTIONS}
-          value={DEDUCTION_PRESETS.find(({ name }) => name === values.name)}
-          onChange={(preset) => {
-            form.setField('name', preset.name);
-            form.setField('mode', preset.mode);
-            form.setField('value', formatDecimal(preset.value));
-          }}
-        />
-      )}
-      <FormTextField control={control} name="name" label="Name" />
-      <FormChoiceField
-        control={control}
-        name="mode"
-        label="Each check, it takes"
-        options={MODE_OPTIONS}
-      />
-      {values.mode === 'percent' ? (
-        <>
-          <FormTextField control={control} name="value" label="Percentage" inputMode="decimal" />
-          <Button label="Work it out from a stub" onPress={() => setIsStubSheetOpen(true)} />
-        </>
-      ) : (
-        <FormAmountField control={control} name="value" label="Amount" />
-      )}
-      {record && (
+      {record && timingFields}
+      <DeductionFields form={form} isNew={!record} hasTaxes={hasTaxes} />
+      {restart && (
         <FormSwitchRow
           control={control}
-          name="active"
-          label="Take this deduction"
-          hint="Off leaves it out from its first payday on."
+          name="endsLaterAmounts"
+          label="Drop its later amounts"
+          hint={`Otherwise it starts again on ${formatters.formatIsoDate(restart.from)}.`}
         />
       )}
-      <Disclosure shouldExpand={!!(values.from || values.yearlyCap)}>
-        <FormDateField control={control} name="from" label="First payday (optional)" />
-        <FormAmountField
-          control={control}
-          name="yearlyCap"
-          label="Yearly cap (optional)"
-          hint="It stops for the year at this total."
-        />
-      </Disclosure>
-      {isStubSheetOpen && (
-        <StubPercentSheet
-          onResult={(percent) => form.setField('value', formatDecimal(percent))}
-          onClose={() => setIsStubSheetOpen(false)}
-        />
-      )}
+      {!record && timingFields}
     </FormScreen>
   );
 }
 
-export function DeductionScreen() {
-  return <RecordRoute collection="deductions" form={DeductionForm} />;
-}
+export const DeductionScreen = createJobRecordScreen('deductions', DeductionForm);

@@ -1,88 +1,55 @@
-import { router } from 'expo-router';
-import BanknoteIcon from 'lucide-react-native/icons/banknote';
-import TrendingUpIcon from 'lucide-react-native/icons/trending-up';
-import WalletIcon from 'lucide-react-native/icons/wallet';
+import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Disclosure } from '@/components/ui/Disclosure';
-import { ListRow } from '@/components/ui/ListRow';
-import { RecordGroup } from '@/components/ui/RecordGroup';
+import { NotFoundScreen } from '@/components/NotFoundScreen';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Screen } from '@/components/ui/Screen';
-import { showToast } from '@/components/ui/Toast';
-import { describeRecord } from '@/domain/editing/recordDescriptions';
-import { toCents } from '@/domain/pay/money';
-import { findTermsOn } from '@/domain/pay/terms';
-import type { PayTerms } from '@/domain/records/pay';
-import { filterByJob } from '@/domain/schedule/jobs';
-import { goBack, openRecord } from '@/hooks/navigation';
-import { sortByText } from '@/lib/sorting';
+import { hasPaySetup } from '@/domain/pay/terms';
+import { sortJobs } from '@/domain/schedule/jobs';
+import { goBack, useRouteParam } from '@/hooks/navigation';
 import { useAppState } from '@/store/AppProvider';
-import { selectCurrentJob, selectFormatters } from '@/store/selectors';
+import { selectFormatters } from '@/store/selectors';
 
-import { DeductionList } from './DeductionList';
-import { PayProfileForm } from './PayProfileScreen';
+import { JobPayMenu } from './JobPayMenu';
+import { useRouteJob } from './navigation';
+import { describeJob } from './payLabels';
+import { SetupPrompt } from './SetupPrompt';
+import { SetupStepContent } from './SetupStepScreen';
 
-function PaySetupMenu({ terms }: { terms: PayTerms }) {
-  const { payTerms, extraPay } = useAppState((state) => state.records);
+function PaySetupMenu({ initialJobId }: { initialJobId: string }) {
+  const records = useAppState((state) => state.records);
   const formatters = useAppState(selectFormatters);
-  const { formatMoney, formatIsoDate } = formatters;
-  const raises = sortByText(
-    payTerms.filter(({ from }) => from),
-    ({ from }) => from ?? '',
-  );
-
+  const [jobId, setJobId] = useState(initialJobId);
+  const jobOptions = sortJobs(records.jobs)
+    .reverse()
+    .map((job) => ({ value: job.id, label: describeJob(job, formatters) }));
   return (
-    <Screen
-      title="Pay setup"
-      onBack={() => goBack('/pay')}
-      footer={
-        <Button label="See my checks" variant="primary" onPress={() => router.dismissTo('/pay')} />
-      }
-    >
-      <ListRow
-        icon={WalletIcon}
-        tone="positive"
-        title="Rate and paydays"
-        subtitle={describeRecord('payTerms', terms, formatters)}
-        onPress={() => router.navigate('/pay-profile')}
-      />
-      <DeductionList />
-      <Disclosure shouldExpand={raises.length + extraPay.length > 0}>
-        <RecordGroup addLabel="Add a raise" onAdd={() => openRecord('raise')}>
-          {raises.map((change) => (
-            <ListRow
-              key={change.id}
-              icon={TrendingUpIcon}
-              title={`Raise from ${formatIsoDate(change.from)}`}
-              subtitle={describeRecord('payTerms', { ...change, from: null }, formatters)}
-              onPress={() => openRecord('raise', change.id)}
-            />
-          ))}
-        </RecordGroup>
-        <RecordGroup addLabel="Add extra pay" onAdd={() => openRecord('extra-pay')}>
-          {sortByText(extraPay, ({ date }) => date).map(({ id, label, date, amount }) => (
-            <ListRow
-              key={id}
-              icon={BanknoteIcon}
-              title={label}
-              subtitle={formatIsoDate(date)}
-              value={formatMoney(toCents(amount))}
-              onPress={() => openRecord('extra-pay', id)}
-            />
-          ))}
-        </RecordGroup>
-      </Disclosure>
+    <Screen title="Pay setup" onBack={() => goBack('/pay')}>
+      {jobOptions.length > 1 && (
+        <ChoiceField isList label="Job" options={jobOptions} value={jobId} onChange={setJobId} />
+      )}
+      {hasPaySetup(records, jobId) ? (
+        <JobPayMenu key={jobId} jobId={jobId} />
+      ) : (
+        <SetupPrompt jobId={jobId} />
+      )}
     </Screen>
   );
 }
 
-/** Starts with the rate form. Once a profile exists, it lists the deductions and other options. */
+function PaySetup({ isJobRequested }: { isJobRequested: boolean }) {
+  const job = useRouteJob();
+  const records = useAppState((state) => state.records);
+  // Read once, so that the first step stays under the later ones, which Back returns through.
+  const [isSettingUp] = useState(() =>
+    (isJobRequested && job ? [job] : records.jobs).every(({ id }) => !hasPaySetup(records, id)),
+  );
+  if (isJobRequested && !job) return <NotFoundScreen />;
+  if (isSettingUp || !job) return <SetupStepContent name="rate" />;
+  return <PaySetupMenu initialJobId={job.id} />;
+}
+
+/** Starts the steps of set-up for a job without pay. Otherwise it lists what can be changed. */
 export function PaySetupScreen() {
-  const terms = useAppState((state) =>
-    findTermsOn(filterByJob(state.records.payTerms, selectCurrentJob(state)?.id), state.today),
-  );
-  if (terms) return <PaySetupMenu terms={terms} />;
-  return (
-    <PayProfileForm onSaved={() => showToast({ message: 'Saved. Now add your deductions.' })} />
-  );
+  const jobId = useRouteParam('job');
+  return <PaySetup key={jobId} isJobRequested={jobId !== undefined} />;
 }

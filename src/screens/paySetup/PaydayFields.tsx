@@ -1,57 +1,59 @@
-import { FormChoiceField, FormDateField, FormSwitchRow } from '@/components/form/fields';
-import { useFieldSchemas } from '@/components/form/useRecordForm';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { ValueLine } from '@/components/ui/ValueLine';
-import { getDateParts } from '@/domain/dates';
-import { formatCount } from '@/domain/formatting';
-import { countEarlierPaydays, extendCycleToJanuary } from '@/domain/pay/calendarSetup';
-import { findPaydayIndex, getPayPeriod, type PayCycle } from '@/domain/pay/periods';
-import { useAppState } from '@/store/AppProvider';
-import { selectFormatters, selectToday } from '@/store/selectors';
+import { useParsedDate } from '@/components/form/DateField';
+import { FormChoiceField, FormDateField, FormTextField } from '@/components/form/fields';
+import { EqualRow } from '@/components/ui/EqualRow';
+import { getDateParts, type DayNumber } from '@/domain/dates';
+import { findHolidayAfter } from '@/domain/pay/paydayAnswers';
+import { FIXED_PERIOD_DAYS } from '@/domain/pay/periods';
+import { WEEKDAY_NAMES } from '@/registry/calendarNames';
 
-import { findAmbiguousPayday, type PayFormState } from './payFormSchema';
-import { FREQUENCY_OPTIONS } from './payLabels';
+import { dayOfMonthSchema, type PaydaysFormState } from './paydaysFormSchema';
+import { formatDayOfMonth, FREQUENCY_LABELS, toOptions } from './payLabels';
 
-const PREVIEW_CHECK_COUNT = 3;
+const FREQUENCY_OPTIONS = toOptions(FREQUENCY_LABELS);
 
-function CheckPreview({ calendar }: { calendar: PayCycle }) {
-  const { formatNearDate, formatRange } = useAppState(selectFormatters);
-  const firstIndex = findPaydayIndex(calendar, useAppState(selectToday));
-  const periods = Array.from({ length: PREVIEW_CHECK_COUNT }, (_, offset) =>
-    getPayPeriod(calendar, firstIndex + offset),
-  );
+interface UsualDayFieldProps {
+  form: PaydaysFormState;
+  name: 'usualDay' | 'secondUsualDay';
+  label: string;
+  hint: string;
+}
+
+function UsualDayField({ form, name, label, hint }: UsualDayFieldProps) {
+  const day = dayOfMonthSchema.safeParse(form.values[name]).data;
   return (
-    <Card aria-live="polite">
-      <Text size="overline" color="positive">
-        Your next three checks
-      </Text>
-      {periods.map((period) => (
-        <ValueLine
-          key={period.payday}
-          label={`For ${formatRange(period, 'short')}`}
-          value={formatNearDate(period.payday)}
-        />
-      ))}
-    </Card>
+    <FormTextField
+      control={form.control}
+      name={name}
+      label={label}
+      inputMode="numeric"
+      hint={day ? `The ${formatDayOfMonth(day)}` : hint}
+    />
   );
 }
 
-/** `calendar` is undefined while the typed dates are incomplete or invalid. */
-export function PaydayFields({ form, calendar }: { form: PayFormState; calendar?: PayCycle }) {
-  const { year } = getDateParts(useAppState(selectToday));
-  const fields = useFieldSchemas();
-  const { control, values } = form;
-  const isSemimonthly = values.frequency === 'semimonthly';
-  const paydayTexts = isSemimonthly
-    ? [values.firstPayday, values.secondPayday]
-    : [values.firstPayday];
-  const ambiguousDay = findAmbiguousPayday(
-    values.frequency,
-    paydayTexts.map((text) => fields.date.safeParse(text).data),
+/** Appears if the typed payday is the last business day before a bank holiday. */
+function UsualWeekdayField({ form }: { form: PaydaysFormState }) {
+  const payday = useParsedDate(form.values.payday);
+  const holiday = payday.ok ? findHolidayAfter(payday.value) : null;
+  if (!payday.ok || holiday === null) return null;
+  const getWeekdayName = (day: DayNumber) => WEEKDAY_NAMES[getDateParts(day).weekday]!;
+  return (
+    <FormChoiceField
+      control={form.control}
+      name="isPaydayMoved"
+      label="I’m usually paid on"
+      hint="That payday is just before a bank holiday."
+      options={[
+        { value: false, label: getWeekdayName(payday.value) },
+        { value: true, label: getWeekdayName(holiday) },
+      ]}
+    />
   );
-  const earlierCount = calendar ? countEarlierPaydays(calendar, year) : 0;
+}
 
+export function PaydayFields({ form }: { form: PaydaysFormState }) {
+  const { control, values } = form;
+  const { frequency } = values;
   return (
     <>
       <FormChoiceField
@@ -60,52 +62,45 @@ export function PaydayFields({ form, calendar }: { form: PayFormState; calendar?
         label="Checks come"
         options={FREQUENCY_OPTIONS}
       />
+      {frequency === 'monthly' && (
+        <UsualDayField
+          form={form}
+          name="usualDay"
+          label="Usual day"
+          hint="The day of the month, or 31 for the last."
+        />
+      )}
+      {frequency === 'semimonthly' && (
+        <EqualRow>
+          <UsualDayField form={form} name="usualDay" label="First usual day" hint="Such as 15" />
+          <UsualDayField
+            form={form}
+            name="secondUsualDay"
+            label="Second usual day"
+            hint="31 for the last day"
+          />
+        </EqualRow>
+      )}
       <FormDateField
         control={control}
-        name="firstPayday"
+        name="payday"
         label="Payday"
-        hint="Checks are counted from this one on."
+        hint={
+          values.isCorrection
+            ? 'The pay date on your stub.'
+            : 'The first check that changes. Earlier ones stay.'
+        }
       />
+      {!!FIXED_PERIOD_DAYS[frequency] && <UsualWeekdayField form={form} />}
+      {frequency === 'semimonthly' && (
+        <FormDateField control={control} name="periodStart" label="First day that check covers" />
+      )}
       <FormDateField
         control={control}
         name="periodEnd"
         label="Last day that check covers"
         hint="On a stub, this is “period ending”."
       />
-      {isSemimonthly && (
-        <>
-          <FormDateField control={control} name="secondPayday" label="The payday after that" />
-          <FormDateField
-            control={control}
-            name="secondPeriodEnd"
-            label="Last day the second check covers"
-          />
-        </>
-      )}
-      {ambiguousDay !== undefined && (
-        <FormChoiceField
-          control={control}
-          name="keepDayOfMonth"
-          label="In longer months, that payday is"
-          options={[
-            { value: false, label: 'The last day' },
-            { value: true, label: `The ${ambiguousDay}th` },
-          ]}
-        />
-      )}
-      {calendar && (
-        <CheckPreview
-          calendar={values.countsBack ? extendCycleToJanuary(calendar, year) : calendar}
-        />
-      )}
-      {earlierCount > 0 && (
-        <FormSwitchRow
-          control={control}
-          name="countsBack"
-          label="Count back to January"
-          hint={`Adds ${formatCount(earlierCount, 'earlier check')}, so that ${year} is complete.`}
-        />
-      )}
     </>
   );
 }

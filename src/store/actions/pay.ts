@@ -1,15 +1,31 @@
-import { assertDateAllowed } from '@/domain/errors';
-import { sortDeductions } from '@/domain/pay/deductions';
+import type { IsoDate } from '@/domain/dates';
+import { assertDateAllowed, ValidationError } from '@/domain/errors';
+import { MAX_DAYS_TO_LAST_PAYDAY } from '@/domain/pay/calendarRules';
+import { isSameAmount, sortDeductions } from '@/domain/pay/deductions';
+import {
+  findReplacingWithholding,
+  isFlatTax,
+  reconcileFlatTax,
+  restoreAmounts,
+} from '@/domain/pay/flatTaxes';
+import { findEntryAt, sortHistory } from '@/domain/pay/history';
+import type { Records } from '@/domain/records';
 import type { Deduction, DeductionAmount, ExtraPay, PayCalendar } from '@/domain/records/pay';
 import { filterByJob } from '@/domain/schedule/jobs';
-import { sortByText } from '@/lib/sorting';
 
-import { saveItem, upsertItem, type Draft, type RecordsAction } from './action';
+import { combineActions, saveItem, upsertItem, type Draft, type RecordsAction } from './action';
 import { assertNoConflict } from './conflictGuard';
+import { assertDateUnused, assertWithinJob } from './historyGuard';
+
+type DeductionDraft = Draft<Omit<Deduction, 'priority' | 'amounts'>>;
 
 export function savePayCalendar(draft: Draft<PayCalendar>): RecordsAction {
   return (records, context) => {
-    assertDateAllowed(draft.firstPayday, context.today, 'firstPayday');
+    assertDateAllowed(draft.firstPayday, context.today, 'payday');
+    const lastDay = records.jobs.find(({ id }) => id === draft.jobId)?.lastDay;
+    if (lastDay && lastDay < draft.periodAnchor) {
+      throw new ValidationError('This job had ended before that check.', 'periodEnd');
+    }
     return saveItem('payCalendars', draft)(records, context);
   };
 }
@@ -25,23 +41,81 @@ export function saveExtraPay(draft: Draft<ExtraPay>): RecordsAction {
 }
 
 /**
- * Saves a deduction with `amount` in its history, in place of any amount from the same date.
- * A new deduction gets the lowest priority.
+ * Ends `deduction` where a withholding record takes the same tax, and refuses an `amount` that would
+ * take it twice. A deduction that only the user called a tax can be switched on again.
+ */
+function preventDoubleTax(records: Records, deduction: Deduction, amount?: DeductionAmount) {
+  const storedAmounts = records.deductions.find(({ id }) => id === deduction.id)?.amounts ?? [];
+  if (!isFlatTax({ name: deduction.name, amounts: storedAmounts })) return deduction;
+  const withholdings = filterByJob(records.withholdings, deduction.jobId);
+  const withholding = findReplacingWithholding(deduction, withholdings);
+  const overlaps = withholding && amount?.active && (amount.from ?? '') >= (withholding.from ?? '');
+  if (!overlaps) return reconcileFlatTax(deduction, withholdings);
+  if (!isFlatTax(deduction)) return deduction;
+  throw new ValidationError('This tax is already taken. Change it under Taxes.', 'name');
+}
+
+/**
+ * Saves a deduction with `amount` in its history, in place of the amount from `replacedFrom`.
+ * Without `amount`, its history stays. A new deduction gets the lowest priority.
  */
 export function saveDeduction(
-  draft: Draft<Omit<Deduction, 'priority' | 'amounts'>>,
-  amount: DeductionAmount,
+  draft: DeductionDraft,
+  amount?: DeductionAmount,
+  replacedFrom = amount?.from,
 ): RecordsAction {
-  return (records, context) => {
-    assertDateAllowed(amount.from, context.today, 'from');
+  return (records, { today, createId }) => {
     const deductions = sortDeductions(filterByJob(records.deductions, draft.jobId));
     const stored = deductions.find(({ id }) => id === draft.id);
-    const otherAmounts = stored?.amounts.filter(({ from }) => from !== amount.from) ?? [];
-    return saveItem('deductions', {
+    const amounts = restoreAmounts(stored?.amounts ?? []).filter(
+      ({ from }) => from !== replacedFrom,
+    );
+    if (amount) {
+      assertDateAllowed(amount.from, today, 'from');
+      assertDateUnused(amounts, amount.from);
+      amounts.push(amount);
+    }
+    const deduction: Deduction = {
       ...draft,
+      id: draft.id ?? createId(),
       priority: stored?.priority ?? (deductions.at(-1)?.priority ?? 0) + 1,
-      amounts: sortByText([...otherAmounts, amount], ({ from }) => from ?? ''),
-    })(records, context);
+      amounts: sortHistory(amounts),
+    };
+    return {
+      deductions: upsertItem(records.deductions, preventDoubleTax(records, deduction, amount)),
+    };
+  };
+}
+
+/** Removes the amount from `from`, so that the one before it goes on. */
+export function removeDeductionAmount(id: string, from: IsoDate | null): RecordsAction {
+  return (records, context) => {
+    const stored = records.deductions.find((deduction) => deduction.id === id);
+    return stored ? saveDeduction(stored, undefined, from)(records, context) : {};
+  };
+}
+
+/**
+ * Saves a deduction that takes `amount` from its date, and adds no entry if it already does.
+ * `removesLater` drops the later entries, which would otherwise restart an ended deduction.
+ */
+export function changeDeduction(
+  draft: DeductionDraft,
+  amount: DeductionAmount,
+  removesLater = false,
+): RecordsAction {
+  return (records, context) => {
+    assertWithinJob(records, { jobId: draft.jobId, from: amount.from }, MAX_DAYS_TO_LAST_PAYDAY);
+    const stored = records.deductions.find(({ id }) => id === draft.id);
+    if (!stored) return saveDeduction(draft, amount)(records, context);
+    const inForce = findEntryAt(stored.amounts, amount.from);
+    const laterAmounts = stored.amounts.filter(({ from }) => (from ?? '') > (amount.from ?? ''));
+    return combineActions(
+      saveDeduction(draft, inForce && isSameAmount(inForce, amount) ? undefined : amount),
+      ...(removesLater ? laterAmounts : []).map(({ from }) =>
+        removeDeductionAmount(stored.id, from),
+      ),
+    )(records, context);
   };
 }
 
@@ -62,4 +136,16 @@ export function moveDeduction(id: string, offset: -1 | 1): RecordsAction {
       ],
     };
   };
+}
+
+/** Removes the pay set-up of a job. Its extra pay and stubs stay, as conflicts. */
+export function removePaySetup(jobId: string): RecordsAction {
+  const omitJob = <Item extends { jobId: string }>(items: Item[]) =>
+    items.filter((item) => item.jobId !== jobId);
+  return ({ payTerms, payCalendars, withholdings, deductions }) => ({
+    payTerms: omitJob(payTerms),
+    payCalendars: omitJob(payCalendars),
+    withholdings: omitJob(withholdings),
+    deductions: omitJob(deductions),
+  });
 }

@@ -1,25 +1,11 @@
-import isEqual from 'fast-deep-equal';
-
-import { toDayRange } from '@/domain/dates';
-import { assertDateAllowed, ValidationError } from '@/domain/errors';
-import { findTermsOn } from '@/domain/pay/terms';
+import { assertDateAllowed } from '@/domain/errors';
+import { findEntryAt, sortHistory } from '@/domain/pay/history';
+import { copyTermsValues, listChangedKeys, rebaseTerms } from '@/domain/pay/termsChanges';
 import type { PayTerms } from '@/domain/records/pay';
 import { filterByJob } from '@/domain/schedule/jobs';
-import { sortByText } from '@/lib/sorting';
 
 import { upsertItem, type Draft, type RecordsAction } from './action';
-
-type TermsFields = Record<string, unknown>;
-
-const INHERITED_FIELDS = [
-  'dayRate',
-  'crewChangePay',
-  'annualSalary',
-  'absenceRate',
-  'rideOverRate',
-  'sickRate',
-  'allowances',
-];
+import { assertDateUnused, assertWithinJob } from './historyGuard';
 
 /**
  * Terms are stored whole, so a later entry repeats every value that it did not change. This gives
@@ -31,25 +17,22 @@ function updateInheritedValues(
   oldTerms: PayTerms,
   newTerms: PayTerms,
 ) {
-  const oldFields: TermsFields = oldTerms;
-  const newFields: TermsFields = newTerms;
-  const laterTerms = sortByText(
-    filterByJob(all, oldTerms.jobId),
-    (terms) => terms.from ?? '',
-  ).filter((terms) => (terms.from ?? '') > (from ?? ''));
-  let fields = INHERITED_FIELDS.filter((field) => field in oldFields && field in newFields);
+  const laterTerms = sortHistory(filterByJob(all, oldTerms.jobId)).filter(
+    (terms) => (terms.from ?? '') > (from ?? ''),
+  );
+  let keys = listChangedKeys(oldTerms, newTerms);
   let result = all;
   for (const terms of laterTerms) {
-    const values: TermsFields = terms;
-    fields = fields.filter((field) => isEqual(values[field], oldFields[field]));
-    const inherited = Object.fromEntries(fields.map((field) => [field, newFields[field]]));
-    result = upsertItem(result, { ...terms, ...inherited });
+    const ownKeys = listChangedKeys(oldTerms, terms);
+    keys = keys.filter((key) => !ownKeys.includes(key));
+    if (keys.length === 0) break;
+    result = upsertItem(result, copyTermsValues(terms, newTerms, keys));
   }
   return result;
 }
 
 function findTermsAt(all: PayTerms[], { jobId, from }: PayTerms): PayTerms | undefined {
-  return findTermsOn(filterByJob(all, jobId), toDayRange(from, null).from);
+  return findEntryAt(filterByJob(all, jobId), from);
 }
 
 function omitTerms(all: PayTerms[], removed: PayTerms): PayTerms[] {
@@ -64,20 +47,42 @@ export function savePayTerms(draft: Draft<PayTerms>): RecordsAction {
     assertDateAllowed(draft.from, today, 'from');
     const terms = { ...draft, id: draft.id ?? createId() };
     const stored = payTerms.find(({ id }) => id === terms.id);
+    assertDateUnused(
+      filterByJob(payTerms, terms.jobId).filter((other) => other !== stored),
+      terms.from,
+    );
     const others = stored && stored.from !== terms.from ? omitTerms(payTerms, stored) : payTerms;
     const replaced = findTermsAt(others, terms);
-    if (replaced && replaced !== stored && replaced.from === terms.from) {
-      throw new ValidationError('Another change starts on this date. Edit that one.', 'from');
-    }
     const updated = replaced ? updateInheritedValues(others, terms.from, replaced, terms) : others;
     return { payTerms: upsertItem(updated, terms) };
   };
 }
 
-/** Removes terms `id`, and takes their values out of the later terms that inherited them. */
+/**
+ * Applies what `edited` changes in `base` from the date of `edited`. It joins a change that starts
+ * on the same date, and adds no entry if nothing would differ.
+ */
+export function changePayTerms(base: PayTerms, edited: PayTerms): RecordsAction {
+  return (records, context) => {
+    assertWithinJob(records, edited);
+    const target = findTermsAt(records.payTerms, edited) ?? base;
+    const terms = rebaseTerms(base, edited, target);
+    if (listChangedKeys(target, terms).length === 0) return {};
+    const id = target.from === edited.from ? target.id : undefined;
+    return savePayTerms({ ...terms, id, from: edited.from })(records, context);
+  };
+}
+
+/**
+ * Removes terms `id`, and takes their values out of the later terms that inherited them. If they
+ * were the first of their job, the next ones apply from its start.
+ */
 export function removePayTerms(id: string): RecordsAction {
   return ({ payTerms }) => {
     const removed = payTerms.find((terms) => terms.id === id);
-    return removed ? { payTerms: omitTerms(payTerms, removed) } : {};
+    if (!removed) return {};
+    const others = omitTerms(payTerms, removed);
+    const [first] = sortHistory(filterByJob(others, removed.jobId));
+    return { payTerms: first?.from ? upsertItem(others, { ...first, from: null }) : others };
   };
 }

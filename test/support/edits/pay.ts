@@ -1,11 +1,15 @@
-import { toDayNumber } from '@/domain/dates';
+import { addDaysToDate, toDayNumber } from '@/domain/dates';
 import { findTermsOn } from '@/domain/pay/terms';
 import { filterByJob } from '@/domain/schedule/jobs';
 import { removeItem } from '@/store/actions/action';
-import { saveDeduction, saveExtraPay } from '@/store/actions/pay';
+import { saveDeduction, saveExtraPay, savePayCalendar } from '@/store/actions/pay';
 import { removePayTerms, savePayTerms } from '@/store/actions/payTerms';
+import { saveStub } from '@/store/actions/stubs';
+import { removeWithholding, saveWithholding } from '@/store/actions/withholdings';
 
-import { JOB_ID } from '../builders';
+import { buildPayCalendar, buildWithholding, JOB_ID } from '../builders';
+
+const TODAY = '2027-07-06';
 
 export const PAY_EDITS = [
   ...['dayRate', 'rideOverRate', 'sickRate'].map((field) => ({
@@ -42,5 +46,43 @@ export const PAY_EDITS = [
         taxed: size % 2 === 0,
       }),
     buildRemoval: (id) => removeItem('extraPay', id),
+  },
+  {
+    name: 'paydays',
+    key: 'payCalendars',
+    // A new calendar in the past can add past checks, which `movesPast` takes for filling a blank.
+    buildSave: ({ id, date, size }) =>
+      date < TODAY
+        ? null
+        : savePayCalendar(
+            buildPayCalendar({
+              id,
+              frequency: 'weekly',
+              periodAnchor: date,
+              firstPayday: addDaysToDate(date, 7 + size),
+            }),
+          ),
+    buildRemoval: (id) => removeItem('payCalendars', id),
+  },
+  {
+    name: 'withholding',
+    key: 'withholdings',
+    buildSave: ({ id, date, size }) =>
+      saveWithholding(buildWithholding({ id, from: date, extra: `${size}.00` })),
+    buildRemoval: removeWithholding,
+  },
+  {
+    name: 'stub',
+    key: 'stubs',
+    buildSave: ({ id, date, size }) =>
+      saveStub({
+        id,
+        jobId: JOB_ID,
+        periodEnd: date,
+        gross: `${size * 200}.00`,
+        net: `${size * 150}.00`,
+        settled: false,
+      }),
+    buildRemoval: (id) => removeItem('stubs', id),
   },
 ];

@@ -1,0 +1,1 @@
+export { AllowancesScreen as default } from '@/screens/paySetup/AllowancesScreen';

@@ -1,0 +1,1 @@
+export { PayHistoryScreen as default } from '@/screens/paySetup/PayHistoryScreen';

@@ -1,1 +1,0 @@
-export { PayProfileScreen as default } from '@/screens/paySetup/PayProfileScreen';

@@ -1,0 +1,1 @@
+export { SetupStepScreen as default } from '@/screens/paySetup/SetupStepScreen';

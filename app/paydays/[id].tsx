@@ -1,0 +1,1 @@
+export { PaydaysScreen as default } from '@/screens/paySetup/PaydaysScreen';

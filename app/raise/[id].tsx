@@ -1,1 +1,0 @@
-export { RaiseScreen as default } from '@/screens/paySetup/PayProfileScreen';

@@ -1,0 +1,1 @@
+export { WithholdingScreen as default } from '@/screens/paySetup/WithholdingScreen';
