@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 
 import { formatCount } from '@/domain/formatting';
+import { groupConflicts } from '@/domain/schedule/conflictGroups';
 import { useAppState } from '@/store/AppProvider';
 import { selectConflicts } from '@/store/selectors';
 
 import { Banner } from './ui/Banner';
 
 export function ReviewBanner() {
-  const conflictCount = useAppState((state) => selectConflicts(state).length);
+  const conflictCount = groupConflicts(useAppState(selectConflicts)).size;
   if (conflictCount === 0) return null;
   return (
     <Banner

@@ -14,7 +14,7 @@ export function RotationLink() {
     <ListRow
       icon={RepeatIcon}
       title="Rotation"
-      subtitle={cycle ? formatRotation(cycle.rotation) : 'Not set up'}
+      subtitle={cycle ? formatRotation(cycle.rotation) : 'None at present'}
       onPress={() => router.navigate('/rotations')}
     />
   );

@@ -26,6 +26,37 @@ test('going home early on January 20 puts the user at home', async ({ app, page 
   await expect(page.getByTestId('home-day')).toHaveText('Day 1 of 23 off');
 });
 
+test('a late relief logged from Home can be shifted after a reload', async ({ app, page }) => {
+  await app.setToday('2027-01-29');
+  await app.completeOnboarding('28/14', '1/1/2027');
+  await app.pressControl('Still aboard');
+  await page.reload();
+  await page.getByTestId('home-date').click();
+  await page.getByTestId('move-to-2027-02-01').click();
+  await app.submitForm({}, ['Shift my schedule']);
+  await expect(page).toHaveURL('/');
+  await expect(page.getByRole('button', { name: 'Back aboard' })).toContainText('Feb 15');
+});
+
+test('Home’s year tile opens the year after a month was in view', async ({ app, page }) => {
+  await app.completeOnboarding('28/14', '1/1/2027');
+  await app.pressControl('Calendar', 'tab');
+  await app.pressControl('Next month');
+  await app.pressControl('Home', 'tab');
+  await page.getByRole('button', { name: 'This year' }).click();
+  await expect(page).toHaveURL('/calendar?year=2027');
+});
+
+test('a note typed key by key is kept while a personal date is added', async ({ app, page }) => {
+  await app.completeOnboarding('28/14', '1/1/2027');
+  await page.goto('/day/2027-01-20');
+  await page.getByLabel('Note').pressSequentially('Call home');
+  await app.pressControl('Add a personal date');
+  await app.submitForm({ Name: 'Anniversary' });
+  await page.goto('/day/2027-01-20');
+  await expect(page.getByLabel('Note')).toHaveValue('Call home');
+});
+
 test('a swipe turns the month and updates the URL', async ({ app, page }) => {
   await app.restoreBackup(backupV1);
   await page.goto('/calendar?month=2027-01');

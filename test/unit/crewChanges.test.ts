@@ -8,6 +8,7 @@ import { listCrewChanges } from '@/domain/schedule/crewChanges';
 import { isAboard } from '@/domain/schedule/dayKinds';
 import { getDayStatus, listDayStatuses, resolveDay } from '@/domain/schedule/schedule';
 import { moveCrewChange, postponeRelief, removeCrewChangeMove } from '@/store/actions/crewChanges';
+import { removeRecordDay } from '@/store/actions/dayLocations';
 import { selectSchedule } from '@/store/selectors';
 
 import { dayArbitrary, scheduleRecordsArbitrary, TEST_RANGE } from '../support/arbitraries';
@@ -180,6 +181,15 @@ test.each([
   const { store } = createTestStore({ events: [buildEvent('2027-01-10', 'homeEarly', { to })] });
   dispatchMove(store, date, actualDate, KEEP);
   expect(describeRecords(store)).toEqual([`homeEarly 2027-01-10 ${expectedTo}`]);
+});
+
+test('taking out the only day of a late relief keeps the days before it', () => {
+  const shift = buildShift('2027-01-31', '2027-02-01');
+  const { store } = createTestStore({ shifts: [shift] });
+  store.dispatch(removeRecordDay({ key: 'shifts', record: shift }, toDayNumber('2027-01-31')));
+  expect(
+    listDayStatuses(selectSchedule(store.getState()), buildRange('2027-01-30', '2027-01-31')),
+  ).toEqual(['on', 'off']);
 });
 
 describe('postponing a relief twice', () => {

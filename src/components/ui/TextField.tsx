@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/theme/ThemeProvider';
 
@@ -28,7 +28,8 @@ export function TextField({ label, hint, error, accessory, ...inputProps }: Text
           returnKeyType={inputProps.multiline ? undefined : 'done'}
           selectionColor={palette.accent}
           textAlignVertical={isExpanded ? 'top' : 'center'}
-          numberOfLines={inputProps.multiline && !isExpanded ? 1 : undefined}
+          // A browser's text area starts at two rows. On a phone, this would be a limit.
+          numberOfLines={Platform.OS === 'web' ? 1 : undefined}
           className={clsx(
             'min-w-0 flex-1 rounded-control border bg-surface px-3 py-3 font-regular text-[1rem] text-primary placeholder:text-secondary',
             isExpanded ? 'min-h-24' : 'min-h-12',

@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/Text';
 import type { Conflict } from '@/domain/conflicts';
 import { toIsoDate } from '@/domain/dates';
 import { describeRecord } from '@/domain/editing/recordDescriptions';
+import { groupConflicts } from '@/domain/schedule/conflictGroups';
 import { goBack, openRecord } from '@/hooks/navigation';
 import { useEdit } from '@/hooks/useEdit';
-import { groupItems } from '@/lib/grouping';
 import { removeItem } from '@/store/actions/action';
 import { removeEvent } from '@/store/actions/events';
 import { useAppState } from '@/store/AppProvider';
@@ -27,11 +27,6 @@ const FORM_ROUTES: Record<Conflict['key'], string> = {
   extraPay: 'extra-pay',
   stubs: 'stub',
 };
-
-/** The events of a trade are one record to the user, so they share a key. */
-function getCardKey({ key, record }: Conflict): string {
-  return key === 'events' && record.tradeId ? `trade ${record.tradeId}` : `${key} ${record.id}`;
-}
 
 function ConflictCard({ conflicts }: { conflicts: Conflict[] }) {
   const formatters = useAppState(selectFormatters);
@@ -54,7 +49,7 @@ function ConflictCard({ conflicts }: { conflicts: Conflict[] }) {
 
 export function ReviewScreen() {
   const conflicts = useAppState(selectConflicts);
-  const cards = useMemo(() => [...groupItems(conflicts, getCardKey)], [conflicts]);
+  const cards = useMemo(() => [...groupConflicts(conflicts)], [conflicts]);
   return (
     <Screen title="Needs review" isList onBack={() => goBack('/')}>
       <CardList

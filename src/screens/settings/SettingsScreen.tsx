@@ -48,13 +48,7 @@ export function SettingsScreen() {
       <RowGroup>
         <RotationLink />
         {jobs.length > 0 && (
-          <ListRow
-            isCommand
-            icon={BriefcaseIcon}
-            title="New job"
-            subtitle="Leave this company or start at another"
-            onPress={() => openRecord('job')}
-          />
+          <ListRow icon={BriefcaseIcon} title="New job" onPress={() => openRecord('job')} />
         )}
         {jobs.some(({ firstDay, lastDay }) => firstDay ?? lastDay) && (
           <ListRow icon={ListIcon} title="Job history" onPress={() => router.navigate('/jobs')} />

@@ -1,7 +1,6 @@
 import { toDayNumber, toIsoDate, type DayNumber, type IsoDate } from '@/domain/dates';
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import type { CrewLocation } from '@/domain/records/schedule';
-import { buildSchedule } from '@/domain/schedule/buildSchedule';
 import {
   findCrewChange,
   shouldShiftRelief,
@@ -12,12 +11,13 @@ import { isAboard } from '@/domain/schedule/dayKinds';
 import { canEndAbsence } from '@/domain/schedule/dayRecords';
 import { findLocationInterval } from '@/domain/schedule/locationIntervals';
 import { getDayStatus, resolveDay, type Schedule } from '@/domain/schedule/schedule';
+import { getSchedule } from '@/domain/schedule/scheduleCache';
 import { findInterval } from '@/domain/timeline';
 
 import { combineActions, removeItem, saveItem, type RecordsAction } from './action';
 import { formatErrorDate } from './conflictGuard';
 import { runForSchedule, setDayLocations } from './dayLocations';
-import { endAbsence, saveShift } from './events';
+import { endAbsence, saveOrRemoveShift } from './events';
 
 export interface CrewChangeMove {
   actualDate: IsoDate;
@@ -83,15 +83,15 @@ function moveAndShift(
   origin: RotationCrewChange,
   newDay: DayNumber,
 ): RecordsAction {
-  const actions = [moveWithEvents(destination, day, origin.day)];
-  const scheduledDate = origin.shift?.scheduledDate ?? toIsoDate(origin.day);
-  const actualDate = toIsoDate(newDay);
-  if (actualDate !== scheduledDate || newDay !== origin.dayWithoutShift) {
-    actions.push(saveShift({ id: origin.shift?.id, destination, scheduledDate, actualDate }));
-  } else if (origin.shift) {
-    actions.push(removeItem('shifts', origin.shift.id));
-  }
-  return combineActions(...actions);
+  return combineActions(
+    moveWithEvents(destination, day, origin.day),
+    saveOrRemoveShift({
+      id: origin.shift?.id,
+      destination,
+      scheduledDate: origin.shift?.scheduledDate ?? toIsoDate(origin.day),
+      actualDate: toIsoDate(newDay),
+    }),
+  );
 }
 
 /**
@@ -101,7 +101,7 @@ function moveAndShift(
 export function moveCrewChange(day: DayNumber, move: CrewChangeMove): RecordsAction {
   return (records, context) => {
     assertDateAllowed(move.actualDate, context.today, 'actualDate');
-    const schedule = buildSchedule(records);
+    const schedule = getSchedule(records);
     const crewChange = requireCrewChange(schedule, day);
     const newDay = toDayNumber(move.actualDate);
     const moveAction =
@@ -136,7 +136,7 @@ export function removeCrewChangeMove(day: DayNumber): RecordsAction {
 /** Postpones the relief on `day` by one day, the way that it or the last crew change was moved. */
 export function postponeRelief(day: DayNumber): RecordsAction {
   return (records, context) => {
-    const schedule = buildSchedule(records);
+    const schedule = getSchedule(records);
     const relief = requireCrewChange(schedule, day);
     const shiftsSchedule = shouldShiftRelief(schedule, records.events, relief);
     const ridesIntoNextHitch = !shiftsSchedule && isAboard(getDayStatus(schedule, day + 1));

@@ -6,7 +6,7 @@ import {
   type DayRange,
 } from '@/domain/dates';
 import type { CrewLocation, DayEvent, Shift } from '@/domain/records/schedule';
-import { buildSchedule, getEventRange } from '@/domain/schedule/buildSchedule';
+import { getEventRange } from '@/domain/schedule/buildSchedule';
 import { isAboard } from '@/domain/schedule/dayKinds';
 import type { ScheduleRecord } from '@/domain/schedule/dayRecords';
 import {
@@ -15,16 +15,17 @@ import {
   resolveDays,
   type Schedule,
 } from '@/domain/schedule/schedule';
+import { getSchedule } from '@/domain/schedule/scheduleCache';
 
 import { combineActions, removeItem, type RecordsAction } from './action';
-import { logEvent, removeEvent, removeEventDays, saveShift } from './events';
+import { logEvent, removeEvent, removeEventDays, saveOrRemoveShift } from './events';
 
 /** Runs the actions that `listActions` returns for the schedule of the records at that point. */
 export function runForSchedule(
   listActions: (schedule: Schedule) => RecordsAction[],
 ): RecordsAction {
   return (records, context) =>
-    combineActions(...listActions(buildSchedule(records)))(records, context);
+    combineActions(...listActions(getSchedule(records)))(records, context);
 }
 
 function cutEvents(events: (DayEvent | null)[], range: DayRange): RecordsAction[] {
@@ -54,12 +55,8 @@ function logRideOver(schedule: Schedule, range: DayRange): RecordsAction {
   return logEvent({ kind: 'rideOver', ...dates, rate, label, service });
 }
 
-/** Makes `day` the relief of the late relief `shift`, which removes a shift with no day left. */
-function shortenLateRelief(shift: Shift, day: DayNumber): RecordsAction {
-  const actualDate = toIsoDate(day);
-  return actualDate === shift.scheduledDate
-    ? removeItem('shifts', shift.id)
-    : saveShift({ ...shift, actualDate });
+function shortenLateRelief(shift: Shift, reliefDay: DayNumber): RecordsAction {
+  return saveOrRemoveShift({ ...shift, actualDate: toIsoDate(reliefDay) });
 }
 
 function setDaysAboard(range: DayRange): RecordsAction {

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import {
   intersectRanges,
   isInRange,
+  toDayNumber,
   toIsoDate,
   type DayNumber,
   type DayRange,
@@ -11,8 +12,11 @@ import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import { COLLECTIONS } from '@/domain/records';
 import { parseValue } from '@/domain/records/parsing';
 import type { DayEvent, Shift } from '@/domain/records/schedule';
-import { buildSchedule, getEventRange } from '@/domain/schedule/buildSchedule';
+import { getEventRange } from '@/domain/schedule/buildSchedule';
+import { getPhaseRange } from '@/domain/schedule/cycles';
 import { resolveDay, resolveDays, type Schedule } from '@/domain/schedule/schedule';
+import { getSchedule } from '@/domain/schedule/scheduleCache';
+import { findInterval } from '@/domain/timeline';
 
 import { combineActions, removeItem, upsertItem, type Draft, type RecordsAction } from './action';
 import { assertNoConflict, createConflictError } from './conflictGuard';
@@ -81,8 +85,10 @@ export function saveEvent(
     const { schema, noun } = COLLECTIONS.events;
     const event = parseValue(schema, fields, 'events', noun);
 
-    const otherEvents = records.events.filter((other) => other !== stored);
-    const schedule = buildSchedule({ ...records, events: otherEvents });
+    const otherEvents = stored
+      ? records.events.filter((other) => other !== stored)
+      : records.events;
+    const schedule = getSchedule({ ...records, events: otherEvents });
     const range = getEventRange(schedule, event);
     const remainingEvents = otherEvents.flatMap((other) =>
       isLoggedOver(schedule, other, event, range)
@@ -90,7 +96,7 @@ export function saveEvent(
         : other,
     );
     const events = [...remainingEvents, event];
-    const conflict = buildSchedule({ ...records, events }).conflicts.find(
+    const conflict = getSchedule({ ...records, events }).conflicts.find(
       ({ record }) => record === event,
     );
     if (conflict) {
@@ -116,7 +122,7 @@ function findMatchingEvent(schedule: Schedule, draft: EventDraft, day: DayNumber
 /** Logs a new event. If it continues a matching event, the two become one record. */
 export function logEvent(draft: Omit<EventDraft, 'id'>): RecordsAction {
   return (records, context) => {
-    const schedule = buildSchedule(records);
+    const schedule = getSchedule(records);
     const range = getEventRange(schedule, draft);
     const previous = findMatchingEvent(schedule, draft, range.from - 1);
     const next = findMatchingEvent(schedule, draft, range.to + 1);
@@ -135,7 +141,7 @@ export function logEvent(draft: Omit<EventDraft, 'id'>): RecordsAction {
 /** Takes the days of `range` out of event `id`, which shortens, splits or removes it. */
 export function removeEventDays(id: string, range: DayRange): RecordsAction {
   return (records, { createId }) => {
-    const schedule = buildSchedule(records);
+    const schedule = getSchedule(records);
     const events = records.events.flatMap((event) =>
       event.id === id ? cutEvent(schedule, event, range, createId) : event,
     );
@@ -147,7 +153,7 @@ export function removeEventDays(id: string, range: DayRange): RecordsAction {
 /** Ends the absence that holds `day`, so that `day` is the first day back aboard. */
 export function endAbsence(day: DayNumber): RecordsAction {
   return (records, context) => {
-    const { absence } = resolveDay(buildSchedule(records), day);
+    const { absence } = resolveDay(getSchedule(records), day);
     if (!absence) throw new ValidationError('You aren’t home early on this day.');
     return removeEventDays(absence.id, { from: day, to: Infinity })(records, context);
   };
@@ -171,5 +177,18 @@ export function saveShift(draft: Draft<Shift>): RecordsAction {
     const shifts = upsertItem(records.shifts, { ...draft, id });
     assertNoConflict({ ...records, shifts }, 'shifts', id, 'actualDate');
     return { shifts };
+  };
+}
+
+/** Like `saveShift`, but leaves no shift if the crew change falls on that date without one. */
+export function saveOrRemoveShift(draft: Draft<Shift>): RecordsAction {
+  return (records, context) => {
+    if (draft.actualDate === draft.scheduledDate) {
+      const shifts = records.shifts.filter(({ id }) => id !== draft.id);
+      const day = toDayNumber(draft.actualDate);
+      const cycle = findInterval(getSchedule({ ...records, shifts, events: [] }).cycles, day);
+      if (cycle && getPhaseRange(cycle, day).from === day) return { shifts };
+    }
+    return saveShift(draft)(records, context);
   };
 }

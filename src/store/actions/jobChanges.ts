@@ -3,7 +3,6 @@ import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import type { CollectionKey, Records } from '@/domain/records';
 import { JOB_COLLECTION_KEYS } from '@/domain/records/invariants';
 import type { Job, Rotation } from '@/domain/records/schedule';
-import { buildSchedule } from '@/domain/schedule/buildSchedule';
 import { listLoggableKinds } from '@/domain/schedule/dayRecords';
 import {
   filterByJob,
@@ -12,6 +11,7 @@ import {
   getJobRange,
   sortJobs,
 } from '@/domain/schedule/jobs';
+import { getSchedule } from '@/domain/schedule/scheduleCache';
 
 import { combineActions, removeItem, saveItem, type RecordsAction } from './action';
 import { formatErrorDate } from './conflictGuard';
@@ -42,7 +42,7 @@ export function reopenJob({ departureEventId, ...job }: Job): RecordsAction {
 function endJob({ departureEventId, ...job }: Job, lastDay: IsoDate): RecordsAction {
   const day = toDayNumber(lastDay);
   const leaveVessel: RecordsAction = (records, context) => {
-    if (!listLoggableKinds(buildSchedule(records), day).includes('homeEarly')) {
+    if (!listLoggableKinds(getSchedule(records), day).includes('homeEarly')) {
       return setDayLocations({ from: day, to: day }, 'home')(records, context);
     }
     const id = context.createId();
@@ -90,9 +90,12 @@ function saveJob({ id, firstDay, name, rotation }: JobChange): RecordsAction {
       date === undefined || date === stored?.firstDay ? (firstDay ?? date) : date;
     const startDate = followFirstDay(storedRotation?.startDate);
     const effectiveFrom = followFirstDay(storedRotation?.effectiveFrom);
-    if (rotation && startDate && effectiveFrom) {
+    if (rotation) {
+      if (!startDate || !effectiveFrom) throw new ValidationError('Enter a date.', 'firstDay');
       const fields = { ...storedRotation, ...rotation, jobId, startDate, effectiveFrom };
       actions.push(saveItem('rotations', { createdAt: context.timestamp, ...fields }));
+    } else if (storedRotation) {
+      actions.push(removeItem('rotations', storedRotation.id));
     }
     return combineActions(...actions)(records, context);
   };
