@@ -4,7 +4,9 @@ import http from 'node:http';
 
 import { createSentryReporter } from '@/services/crashReports/sentryAdapter';
 
-import { renderApp } from '../../support/renderApp';
+import { buildPayFields, buildRecords, US_LOCALE } from '../../support/builders';
+import { pressControl, renderApp } from '../../support/renderApp';
+import { createTestServices } from '../../support/testServices';
 
 const SECRETS = ['MMC-7654321', '412.75', 'chest pains'];
 const serverEvents = new EventEmitter();
@@ -21,6 +23,11 @@ function fetchOverHttp(url, { method, body }) {
   });
 }
 
+/** An envelope has two header lines, and then the event. */
+function parseEvent(envelope) {
+  return JSON.parse(envelope.split('\n')[2]);
+}
+
 function createSensitiveError() {
   const error = new TypeError(`${SECRETS[0]} at ${SECRETS[1]}\n    at ${SECRETS[2]} (note.js:1:2)`);
   return Object.assign(error, { note: SECRETS[2], cause: new Error(SECRETS[0]) });
@@ -29,12 +36,17 @@ function createSensitiveError() {
 /** Runs `trigger` and returns the request that it causes. The response is left open. */
 async function receiveReport(trigger) {
   const report = once(serverEvents, 'report');
-  trigger();
+  await trigger();
   return (await report)[0];
 }
 
+/** Waits until each request that this test has started gets a response or fails. */
+async function waitForRequests() {
+  await Promise.allSettled(fetch.mock.results.map(({ value }) => value));
+}
+
 beforeAll(async () => {
-  global.fetch = fetchOverHttp;
+  global.fetch = jest.fn(fetchOverHttp);
   server = http.createServer(async (request, response) => {
     serverEvents.emit('report', { body: (await request.toArray()).join(''), response });
   });
@@ -43,7 +55,14 @@ beforeAll(async () => {
   reporter = createSentryReporter(`http://key@127.0.0.1:${server.address().port}/1`);
 });
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
+/** Node's sockets need these three functions, which `renderApp` fakes along with the timers. */
+function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+}
+
+beforeEach(installFakeTimers);
+
+afterEach(() => serverEvents.removeAllListeners());
 
 afterAll(() => {
   server.closeAllConnections();
@@ -55,7 +74,7 @@ test('an accepted report holds only the allow-listed fields', async () => {
     reporter.captureException(createSensitiveError()),
   );
   response.end();
-  const event = JSON.parse(body.split('\n')[2]);
+  const event = parseEvent(body);
   expect(Object.keys(event).sort()).toEqual([
     'contexts',
     'event_id',
@@ -82,11 +101,26 @@ test.each([
   ).toEqual([]);
 });
 
-test('a stalled server does not delay a screen', async () => {
-  const { response } = await receiveReport(() => reporter.captureException(new Error()));
-  await renderApp('/');
+test('the crash screen returns to the app while the server stalls its report', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  // Formatting an amount for this language tag throws a RangeError while Home renders.
+  const locale = { ...US_LOCALE, languageTag: 'not a tag' };
+  const services = {
+    ...createTestServices(buildRecords(buildPayFields())),
+    localeSource: { getLocale: () => locale },
+    crashReporter: reporter,
+  };
+  const { body, response } = await receiveReport(async () => {
+    await renderApp('/', services);
+    installFakeTimers();
+  });
+  locale.languageTag = 'en-US';
+  await pressControl('Try again');
+  consoleError.mockRestore();
+
+  expect(body).toContain('RangeError');
+  expect(response.closed).toBe(false);
   expect(screen.getByTestId('home-day')).toHaveTextContent('Day 10 of 28');
-  expect(response.writableEnded).toBe(false);
 });
 
 test('a fatal error reaches the default handler while the server stalls', async () => {
@@ -100,11 +134,19 @@ test.each([
   ['refused', (response) => response.writeHead(403).end()],
   ['disconnected', (response) => response.destroy()],
 ])('a %s report is dropped, not sent again', async (_name, failResponse) => {
-  failResponse((await receiveReport(() => reporter.captureException(new SyntaxError()))).response);
-  await jest.advanceTimersByTimeAsync(600_000);
-  const { body, response } = await receiveReport(() => reporter.captureException(new URIError()));
-  response.end();
-  expect(body).toContain('URIError');
+  const receivedTypes = [];
+  serverEvents.on('report', ({ body, response }) => {
+    receivedTypes.push(parseEvent(body).exception.values[0].type);
+    failResponse(response);
+  });
+  // A retry could start on a timer or with the next report, so both get their chance.
+  for (const error of [new SyntaxError(), new URIError()]) {
+    await receiveReport(() => reporter.captureException(error));
+    await waitForRequests();
+    await jest.advanceTimersByTimeAsync(600_000);
+    await waitForRequests();
+  }
+  expect(receivedTypes).toEqual(['SyntaxError', 'URIError']);
 });
 
 test('without a DSN, no error handler is installed', () => {
