@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import type { Widget as AndroidWidget } from 'react-native-android-widget';
 
 import { version } from './package.json';
 
@@ -28,6 +29,44 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_READ',
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
+
+const WIDGET_DESCRIPTION = 'Your hitch day, the days remaining and the next crew change.';
+
+const IOS_WIDGETS = {
+  bundleIdentifier: 'app.hitchlight.widget',
+  groupIdentifier: 'group.app.hitchlight',
+  widgets: [
+    {
+      name: 'HitchWidget',
+      displayName: 'Hitch',
+      description: WIDGET_DESCRIPTION,
+      ios: { supportedFamilies: ['systemSmall', 'systemMedium'], contentMarginsDisabled: true },
+    },
+  ],
+};
+
+const SMALL_ANDROID_WIDGET: AndroidWidget = {
+  name: 'HitchSmall',
+  label: 'Hitch',
+  description: WIDGET_DESCRIPTION,
+  previewImage: './assets/widget-small.png',
+  minWidth: '110dp',
+  minHeight: '110dp',
+  targetCellWidth: 2,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  // The shortest period that Android allows. The library has no trigger at midnight.
+  updatePeriodMillis: 30 * 60 * 1000,
+};
+
+const MEDIUM_ANDROID_WIDGET: AndroidWidget = {
+  ...SMALL_ANDROID_WIDGET,
+  name: 'HitchMedium',
+  label: 'Hitch, wide',
+  previewImage: './assets/widget-medium.png',
+  minWidth: '250dp',
+  targetCellWidth: 4,
+};
 
 const config: ExpoConfig = {
   name: 'Hitchlight',
@@ -60,6 +99,8 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-localization',
+    ['expo-widgets', IOS_WIDGETS],
+    ['react-native-android-widget', { widgets: [SMALL_ANDROID_WIDGET, MEDIUM_ANDROID_WIDGET] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#16A34A' }],
     [
       'expo-splash-screen',

@@ -3,10 +3,12 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 function createNativeProject(platform) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

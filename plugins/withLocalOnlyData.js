@@ -32,6 +32,14 @@ const EXCLUDE_FROM_BACKUP_SWIFT = `    // react-native-mmkv keeps its files in D
     try? FileManager.default.createDirectory(at: storeDirectory, withIntermediateDirectories: true)
     try? storeDirectory.setResourceValues(storeValues)
 
+    // expo-widgets keeps the widget's plan in the app group's preferences.
+    if let groupIdentifier = Bundle.main.object(forInfoDictionaryKey: "ExpoWidgetsAppGroupIdentifier") as? String,
+      let groupDirectory = FileManager.default.containerURL(forSecurityApplicationGroupIdentifier: groupIdentifier) {
+      var planDirectory = groupDirectory.appendingPathComponent("Library/Preferences", isDirectory: true)
+      try? FileManager.default.createDirectory(at: planDirectory, withIntermediateDirectories: true)
+      try? planDirectory.setResourceValues(storeValues)
+    }
+
 `;
 
 /** From Android 12, `allowBackup="false"` no longer stops device-to-device transfer. */
@@ -68,7 +76,7 @@ function withICloudExclusion(config) {
   });
 }
 
-/** Keeps the stored records out of cloud backups and device transfers. */
+/** Keeps the stored records and the widget's plan out of cloud backups and device transfers. */
 module.exports = function withLocalOnlyData(config) {
   return withPlugins(config, [
     withExtractionRulesAttribute,

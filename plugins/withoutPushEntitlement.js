@@ -1,8 +1,8 @@
 const { withEntitlementsPlist } = require('expo/config-plugins');
 
 /**
- * Removes the push entitlement that expo-notifications adds; local reminders do not need it.
- * Mods run in reverse order, so this plugin must be listed before expo-notifications.
+ * Removes the push entitlement that expo-notifications and expo-widgets add; the app uses no push.
+ * Mods run in reverse order, so this plugin must be listed before both.
  */
 module.exports = function withoutPushEntitlement(config) {
   return withEntitlementsPlist(config, (mod) => {

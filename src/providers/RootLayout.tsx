@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useReminderTaps } from '@/hooks/useReminderTaps';
+import { useWidgetSync } from '@/hooks/useWidgetSync';
 import { LockedStorageScreen } from '@/screens/errors/LockedStorageScreen';
 import { RecoveryNotice } from '@/screens/errors/RecoveryNotice';
 import { useAppState } from '@/store/AppProvider';
@@ -19,6 +20,7 @@ function RootStack() {
 export function RootLayout() {
   const storageStatus = useAppState((state) => state.storageStatus);
   useAppLifecycle();
+  useWidgetSync();
   return (
     <AppShell>
       {isStorageLocked(storageStatus) ? <LockedStorageScreen /> : <RootStack />}

@@ -4,6 +4,7 @@ import { deviceFiles } from './files/filesAdapter';
 import { deviceHaptics } from './haptics/hapticsAdapter';
 import { deviceLocaleSource } from './locale/localeAdapter';
 import { createMmkvRepositories } from './storage/mmkvAdapter';
+import { createHomeWidget } from './widget/widgetAdapter';
 
 /** Builds the services that need no permission and no network. */
 export function createDeviceServices(): Omit<Services, 'notifications' | 'crashReporter'> {
@@ -13,5 +14,6 @@ export function createDeviceServices(): Omit<Services, 'notifications' | 'crashR
     clock: systemClock,
     localeSource: deviceLocaleSource,
     haptics: deviceHaptics,
+    widget: createHomeWidget(systemClock),
   };
 }

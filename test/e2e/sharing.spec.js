@@ -1,4 +1,8 @@
+const { addDays } = require('date-fns/addDays');
+const { sync: independentParser } = require('node-ical');
+
 const { test, expect, createDriver } = require('./fixtures');
+const { backup: plainBackup } = require('../fixtures/cases/v1/plain-28-14.json');
 
 test('a salaried 14/14 engineer sends the schedule home and moves to a new phone', async ({
   app,
@@ -54,4 +58,53 @@ test('a salaried 14/14 engineer sends the schedule home and moves to a new phone
     await expect(newPage.getByTestId('pay-year-net')).toHaveText('$108,000.00');
     await newPage.close();
   });
+});
+
+test('a calendar file sent after a shift updates every event of the first', async ({
+  app,
+  page,
+}) => {
+  async function shareEvents() {
+    await page.goto('/calendar');
+    await app.pressControl('Share schedule');
+    const entries = independentParser.parseICS(await app.downloadText('Calendar file'));
+    return Object.values(entries).filter(({ type }) => type === 'VEVENT');
+  }
+
+  await app.restoreBackup(plainBackup);
+  await page.goto('/settings');
+  const backup = JSON.parse(await app.downloadText('Export all data'));
+  const firstEvents = await shareEvents();
+
+  const shift = {
+    id: 'late',
+    destination: 'home',
+    scheduledDate: '2027-01-29',
+    actualDate: '2027-02-01',
+  };
+  await page.goto('/settings');
+  await app.pickBackupFile(JSON.stringify({ ...backup, shifts: [shift] }));
+  await app.pressControl('Restore');
+  await page.getByText('Backup restored.').waitFor();
+
+  expect(await shareEvents()).toMatchObject(
+    firstEvents.map(({ uid, sequence, end }) => ({
+      uid,
+      sequence: String(Number(sequence) + 1),
+      end: addDays(end, 3),
+    })),
+  );
+});
+
+test('a deckhand who goes home early tells home in one tap', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.restoreBackup(plainBackup);
+  await page.goto('/day/2027-01-20');
+  await app.pressControl('Go home early');
+  await app.pressControl('Save');
+  await app.pressControl('Tell home');
+  await page.getByText('Copied.').waitFor();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'Now home Wed Jan 20 (was Fri Jan 29). Back Feb 12.',
+  );
 });

@@ -5,6 +5,7 @@ import { buildRecords, US_LOCALE } from './builders';
 import { createFakeCrashReporter } from '../standIns/fakeCrashReporter';
 import { createFakeFiles } from '../standIns/fakeFiles';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
+import { createFakeWidget } from '../standIns/fakeWidget';
 import { createMemoryRepository } from '../standIns/memoryRepository';
 
 /** The clock reads noon on 2027-01-10 in Chicago. Without `records`, storage is a fresh install. */
@@ -25,6 +26,7 @@ export function createTestServices(records) {
     files: createFakeFiles(),
     localeSource: { getLocale: () => US_LOCALE },
     haptics: { signalSuccess: jest.fn() },
+    widget: createFakeWidget(),
   };
 }
 

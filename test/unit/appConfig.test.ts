@@ -3,6 +3,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+import { HOME_URL, WIDGET_NAMES } from '@/services/widget/homeWidget';
+
 const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'hitchlight-prebuild-'));
 
 function readGeneratedFile(relativePath) {
@@ -56,9 +58,16 @@ test('the Android manifest keeps only the permissions for crash reports and hapt
   expect(permissions).toEqual(['android.permission.INTERNET', 'android.permission.VIBRATE']);
 });
 
-test('iOS has no entitlements', () => {
-  expect(readGeneratedFile('ios/Hitchlight/Hitchlight.entitlements')).not.toContain('<key>');
-});
+test.each(['Hitchlight', 'ExpoWidgetsTarget'])(
+  'the only entitlement of %s is the app group',
+  (target) => {
+    const entitlements = readGeneratedFile(`ios/${target}/${target}.entitlements`);
+    expect(entitlements.match(/(?<=<(key|string)>)[^<]+/g)).toEqual([
+      'com.apple.security.application-groups',
+      'group.app.hitchlight',
+    ]);
+  },
+);
 
 test('iOS excludes the store from backup before React Native starts', () => {
   expect(readGeneratedFile('ios/Hitchlight/AppDelegate.swift')).toMatch(
@@ -66,8 +75,8 @@ test('iOS excludes the store from backup before React Native starts', () => {
   );
 });
 
-test('iOS has no app group, which would move the store', () => {
-  expect(readGeneratedFile('ios/Hitchlight/Info.plist')).not.toContain('AppGroupIdentifier');
+test('iOS does not name the app group to MMKV, which would move the store', () => {
+  expect(readGeneratedFile('ios/Hitchlight/Info.plist')).not.toContain('<key>AppGroup');
 });
 
 test('iOS uses the scene life cycle', () => {
@@ -78,4 +87,95 @@ test('iOS declares no non-exempt encryption', () => {
   expect(readGeneratedFile('ios/Hitchlight/Info.plist')).toMatch(
     /ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/,
   );
+});
+
+describe('the iOS widget', () => {
+  test('has the kind that the adapter updates, in small and medium', () => {
+    expect(readGeneratedFile(`ios/ExpoWidgetsTarget/${WIDGET_NAMES.ios}.swift`)).toContain(
+      '.supportedFamilies([.systemSmall, .systemMedium])',
+    );
+  });
+
+  test('is a target of the Xcode project', () => {
+    expect(readGeneratedFile('ios/Hitchlight.xcodeproj/project.pbxproj')).toContain(
+      'PRODUCT_BUNDLE_IDENTIFIER = "app.hitchlight.widget"',
+    );
+  });
+
+  test.each(['Hitchlight', 'ExpoWidgetsTarget'])(
+    'finds the app group in the Info.plist of %s',
+    (target) => {
+      const source = fs.readFileSync('node_modules/expo-widgets/ios/WidgetsStorage.swift', 'utf8');
+      const [, key] = /forInfoDictionaryKey: "(\w+)"/.exec(source);
+      expect(readGeneratedFile(`ios/${target}/Info.plist`).replace(/\s/g, '')).toContain(
+        `<key>${key}</key><string>group.app.hitchlight</string>`,
+      );
+    },
+  );
+
+  test('has its plan excluded from backup', () => {
+    expect(readGeneratedFile('ios/Hitchlight/AppDelegate.swift')).toMatch(
+      /"ExpoWidgetsAppGroupIdentifier".*"Library\/Preferences".*setResourceValues/s,
+    );
+  });
+});
+
+describe.each(WIDGET_NAMES.android)('the Android widget %s', (name) => {
+  const resourceName = name.toLowerCase();
+
+  test('has a receiver that is not exported', () => {
+    expect(readGeneratedFile('android/app/src/main/AndroidManifest.xml')).toContain(
+      `<receiver android:name=".widget.${name}" android:exported="false"`,
+    );
+  });
+
+  test('has a class that extends the library’s provider', () => {
+    expect(
+      readGeneratedFile(`android/app/src/main/java/app/hitchlight/widget/${name}.java`),
+    ).toContain(`class ${name} extends RNWidgetProvider`);
+  });
+
+  test('refreshes every 30 minutes', () => {
+    expect(
+      readGeneratedFile(`android/app/src/main/res/xml/widgetprovider_${resourceName}.xml`),
+    ).toContain('android:updatePeriodMillis="1800000"');
+  });
+
+  test('has a picture for the widget picker', () => {
+    expect(
+      readGeneratedFile(`android/app/src/main/res/drawable/${resourceName}_preview.png`),
+    ).toMatch(/^.PNG/);
+  });
+});
+
+describe('the scheme of the widget’s URL', () => {
+  const [scheme] = HOME_URL.split(':');
+
+  test('is registered on Android', () => {
+    expect(readGeneratedFile('android/app/src/main/AndroidManifest.xml')).toContain(
+      `android:scheme="${scheme}"`,
+    );
+  });
+
+  test('is registered on iOS', () => {
+    expect(readGeneratedFile('ios/Hitchlight/Info.plist').replace(/\s/g, '')).toContain(
+      `<key>CFBundleURLSchemes</key><array><string>${scheme}</string>`,
+    );
+  });
+});
+
+// Its Android side is an unused stub that would add Jetpack Glance to the app.
+test.each([
+  ['apple', true],
+  ['android', false],
+])('whether expo-widgets is linked on %s is %s', (platform, expected) => {
+  const output = execFileSync(process.execPath, [
+    'node_modules/expo/bin/autolinking',
+    'resolve',
+    '--platform',
+    platform,
+    '--json',
+  ]);
+  const packageNames = JSON.parse(output).modules.map(({ packageName }) => packageName);
+  expect(packageNames.includes('expo-widgets')).toBe(expected);
 });

@@ -92,7 +92,7 @@ function PersonalDateForm({ record }: { record?: PersonalDate }) {
       {suggestsYearly && (
         <Banner
           tone="info"
-          message="That looks like a past date. Is it a birthday or an anniversary?"
+          message="Is this a birthday or an anniversary?"
           actions={[{ label: 'Repeat every year', onPress: () => form.setField('isYearly', true) }]}
         />
       )}

@@ -1,4 +1,5 @@
 import InfoIcon from 'lucide-react-native/icons/info';
+import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import LockIcon from 'lucide-react-native/icons/lock';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
@@ -19,6 +20,12 @@ const STATEMENTS = [
     title: 'Only you send them anywhere',
     subtitle:
       'Records leave this device only when you export or share them. They stay out of cloud backups, so export before you change phones.',
+  },
+  {
+    icon: LayoutGridIcon,
+    title: 'Home-screen widget',
+    subtitle:
+      'Touch and hold your phone’s home screen to add it. It shows your hitch day and next crew change, and never pay, credentials or sick days.',
   },
   {
     icon: TriangleAlertIcon,
