@@ -96,6 +96,29 @@ test.each([
   },
 );
 
+test('a raise keeps a salaried sick day paid in full', async () => {
+  const salary = { basis: 'salary', annualSalary: '72900.00', absenceRate: '300.00' };
+  const services = await renderInJuly(
+    '/pay-rate/new',
+    buildPayFields({ ...salary, sickRate: '300.00' }),
+  );
+  await fillFields({ 'Yearly salary': '77,760' });
+  await pressControl('Save');
+  expect(readStoredRecords(services).payTerms[1]).toMatchObject({
+    absenceRate: '320.00',
+    sickRate: '320.00',
+  });
+});
+
+test('ending a deduction drops the planned amount that would restart it', async () => {
+  const loan = buildDeduction(1, '180.00');
+  loan.amounts.push({ ...loan.amounts[0], from: '2027-08-01', value: '215.00' });
+  const services = await renderInJuly('/deduction/deduction-1', { deductions: [loan] });
+  await setSwitch('Take this deduction', false);
+  await pressControl('Save');
+  expect(readNetByPayday(services)['2027-09-03']).toBe('4200.00');
+});
+
 test('correcting the first rate leaves the raise after it', async () => {
   const services = await renderInJuly('/pay-rate/new', {
     payTerms: [buildPayTerms(), buildPayTerms({ from: '2027-03-01', dayRate: '120.00' })],

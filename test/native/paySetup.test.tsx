@@ -194,6 +194,7 @@ describe('after the rate and the paydays', () => {
     const services = await reachThirdStep();
     await pressControl('Back');
     await submitStep({ Payday: '1/21/27' });
+    await pressControl('Change');
     expect(readStoredRecords(services).payCalendars).toMatchObject([
       { firstPayday: '2027-01-21', periodAnchor: '2027-01-01' },
     ]);
@@ -228,6 +229,19 @@ describe('with a job that has not started', () => {
     const { payTerms, payCalendars, withholdings, deductions } = readStoredRecords(services);
     const added = [payTerms[1], payCalendars[1], withholdings[0], deductions[0]];
     expect(added.map(({ jobId }) => jobId)).toEqual(['next', 'next', 'next', 'next']);
+  });
+
+  test('“Same rotation” extends that job’s own rotation', async () => {
+    const rotations = [buildRotation(), buildRotation({ jobId: 'next', startDate: '2027-03-08' })];
+    const services = await renderWithRecords('/pay-setup?job=next', { ...recordFields, rotations });
+    await submitStep({ 'Day rate': '400' });
+    await submitStep({ Payday: '3/19/27', 'Last day that check covers': '3/14/27' }, [
+      'Same rotation',
+    ]);
+    expect(readStoredRecords(services).rotations).toMatchObject([
+      { effectiveFrom: '2027-01-01' },
+      { effectiveFrom: '2027-03-01' },
+    ]);
   });
 
   test('the old job’s rate can still be corrected once it has started', async () => {

@@ -15,8 +15,8 @@ export function renderOnDate(today, url, recordFields) {
   return renderApp(url, services);
 }
 
-export async function setSwitch(name, value) {
-  await act(async () => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
+export async function setSwitch(label, value) {
+  await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value));
 }
 
 /** Fills in a step of pay set-up, picks its `choices` and goes to the next step. */

@@ -40,6 +40,13 @@ test('a correction reaches only the later values that were inherited', () => {
   expect(payTerms[1]).toMatchObject({ dayRate: '120.00', rideOverRate: '160.00' });
 });
 
+test('a first rate that was mistyped as the raise is corrected without the raise', () => {
+  const { payTerms } = dispatchAction(savePayTerms(buildPayTerms()), {
+    payTerms: [buildPayTerms({ dayRate: RAISE.dayRate }), RAISE],
+  });
+  expect(payTerms).toMatchObject([{ dayRate: '100.00' }, { dayRate: '120.00' }]);
+});
+
 test('a change before a planned raise outlasts the raise', () => {
   const change = savePayTerms(buildPayTerms({ from: '2027-01-15', sickRate: '80.00' }));
   const { payTerms } = dispatchAction(change, { payTerms: [buildPayTerms(), RAISE] });

@@ -105,13 +105,14 @@ function ExtraPayRows({ check }: { check: Paycheck }) {
 function CheckDetails({ check }: { check: Paycheck }) {
   const { formatMoney, formatRange } = useAppState(selectFormatters);
   const today = useAppState(selectToday);
+  const jobName = useJobName(check.jobId);
   const { stub } = check;
   return (
     <>
       <HeadlineFigure
         label={stub ? 'Net on your stub' : 'Estimated net'}
         value={formatMoney(check.effectiveNet)}
-        detail={joinDetails([useJobName(check.jobId), `For ${formatRange(check, 'short')}`])}
+        detail={joinDetails([jobName, `For ${formatRange(check, 'short')}`])}
       />
       {stub ? (
         <StubCard check={check} stub={stub} />

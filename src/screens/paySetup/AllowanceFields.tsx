@@ -45,7 +45,7 @@ export function AllowanceFields({ form: { control, values } }: { form: TermsForm
             options={UNIT_OPTIONS}
             hint={
               values.allowances[index]?.per === 'crewChange'
-                ? 'Once when you board, and once when you get off.'
+                ? 'Both when you board and when you get off.'
                 : undefined
             }
           />

@@ -98,6 +98,7 @@ export function DeductionFields({ form, isNew, hasTaxes }: DeductionFieldsProps)
           control={control}
           name="value"
           label="Percentage"
+          hint={values.limit === 'retirement' ? 'Stops at each year’s 401(k) limit.' : undefined}
           inputMode="decimal"
           accessory={
             <StubPercentButton
@@ -111,7 +112,7 @@ export function DeductionFields({ form, isNew, hasTaxes }: DeductionFieldsProps)
       )}
       {hasTaxes && treatmentField}
       {!isNew && <FormSwitchRow control={control} name="active" label="Take this deduction" />}
-      <Disclosure shouldExpand={values.limit !== 'none'}>
+      <Disclosure shouldExpand={values.limit === 'custom'}>
         {!hasTaxes && treatmentField}
         <LimitFields form={form} />
       </Disclosure>

@@ -104,13 +104,14 @@ function TopicSection({ topic: { title, entries, onAdd } }: { topic: Topic }) {
 }
 
 function JobHistory({ jobId }: { jobId: string }) {
+  const jobName = useJobName(jobId);
   const topicKey = useRouteParam('topic');
   const topics = useTopics(jobId).filter(({ entries }) => entries.length > 0);
   const requested = topics.filter(({ key }) => key === topicKey);
   return (
     <Screen
       title="Pay history"
-      subtitle={joinDetails([useJobName(jobId), 'Tap one to correct it'])}
+      subtitle={joinDetails([jobName, 'Tap one to correct it'])}
       onBack={() => goBack(getSetupPath(jobId))}
     >
       {(requested.length > 0 ? requested : topics).map((topic) => (

@@ -9,24 +9,69 @@ import { sortByText } from '@/lib/sorting';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
+import { toOptions } from './payLabels';
 import type { TermsFormState } from './termsFormSchema';
 import { useJobRecords } from './useJobRecords';
 
-const BASIS_OPTIONS = [
-  { value: 'dayRate', label: 'By the day' },
-  { value: 'salary', label: 'Salary' },
-] as const;
+const BASIS_OPTIONS = toOptions({ dayRate: 'By the day', salary: 'Salary' });
 
-interface RateFieldsProps {
-  form: TermsFormState;
-  jobId: string | undefined;
-}
+type RateName = 'rideOverRate' | 'sickRate' | 'absenceRate';
 
-/** The ride-over rate follows the day rate that it equals, until the user types one of its own. */
-function DayRateFields({ form: { control, values, setField } }: { form: TermsFormState }) {
+/** Makes the rate `name` follow `sourceText` if it equals it, until the user types one of its own. */
+function useRateLink({ values, setField }: TermsFormState, name: RateName, sourceText: string) {
   const fields = useFieldSchemas();
   const parseRate = (text: string) => fields.amountPer.day.safeParse(text).data;
-  const isLinked = useRef(parseRate(values.rideOverRate) === parseRate(values.dayRate));
+  const isLinked = useRef(!values[name] || parseRate(values[name]) === parseRate(sourceText));
+  return {
+    /** Returns whether the rate followed. */
+    followSource(text = sourceText): boolean {
+      if (isLinked.current) setField(name, text);
+      return isLinked.current;
+    },
+    removeLink() {
+      isLinked.current = false;
+    },
+  };
+}
+
+interface SickPayFieldsProps {
+  form: TermsFormState;
+  link: ReturnType<typeof useRateLink>;
+  hint?: string;
+}
+
+function SickPayFields({ form: { control, values, setField }, link, hint }: SickPayFieldsProps) {
+  function setSickPaid(isPaid: boolean) {
+    setField('sickPaid', isPaid);
+    if (isPaid) link.followSource();
+  }
+  return (
+    <>
+      <SwitchRow label="Sick days are paid" value={values.sickPaid} onChange={setSickPaid} />
+      {values.sickPaid && (
+        <FormAmountField
+          control={control}
+          name="sickRate"
+          unit="day"
+          label="Sick-day rate"
+          hint={hint}
+          onChangeText={link.removeLink}
+        />
+      )}
+    </>
+  );
+}
+
+function DayRateFields({ form }: { form: TermsFormState }) {
+  const { control, values } = form;
+  const rideOverLink = useRateLink(form, 'rideOverRate', values.dayRate);
+  const sickLink = useRateLink(form, 'sickRate', values.dayRate);
+
+  function updateLinkedRates(dayRate: string) {
+    rideOverLink.followSource(dayRate);
+    if (values.sickPaid) sickLink.followSource(dayRate);
+  }
+
   return (
     <>
       <FormAmountField
@@ -34,7 +79,7 @@ function DayRateFields({ form: { control, values, setField } }: { form: TermsFor
         name="dayRate"
         unit="day"
         label="Day rate"
-        onChangeText={(text) => isLinked.current && setField('rideOverRate', text)}
+        onChangeText={updateLinkedRates}
       />
       <FormAmountField
         control={control}
@@ -42,14 +87,20 @@ function DayRateFields({ form: { control, values, setField } }: { form: TermsFor
         unit="day"
         label="Ride-over rate"
         hint="The whole pay for an extra day aboard."
-        onChangeText={() => (isLinked.current = false)}
+        onChangeText={rideOverLink.removeLink}
       />
+      <SickPayFields form={form} link={sickLink} />
     </>
   );
 }
 
-/** The cost of a missed day follows the suggestion that it equals, until the user types another. */
-function SalaryFields({ form: { control, values, setField }, jobId }: RateFieldsProps) {
+interface RateFieldsProps {
+  form: TermsFormState;
+  jobId: string | undefined;
+}
+
+function SalaryFields({ form, jobId }: RateFieldsProps) {
+  const { control, values } = form;
   const fields = useFieldSchemas();
   const { formatDecimal, formatMoney } = useAppState(selectFormatters);
   const rotations = sortByText(useJobRecords('rotations', jobId), (item) => item.effectiveFrom);
@@ -61,7 +112,20 @@ function SalaryFields({ form: { control, values, setField }, jobId }: RateFields
   }
 
   const suggestion = getSuggestion(values.annualSalary);
-  const isLinked = useRef(fields.amountPer.day.safeParse(values.absenceRate).data === suggestion);
+  const absenceLink = useRateLink(form, 'absenceRate', formatDecimal(suggestion));
+  const sickLink = useRateLink(form, 'sickRate', values.absenceRate);
+
+  function updateLinkedRates(salaryText: string) {
+    const absenceRate = formatDecimal(getSuggestion(salaryText));
+    if (absenceLink.followSource(absenceRate) && values.sickPaid)
+      sickLink.followSource(absenceRate);
+  }
+
+  function changeAbsenceRate(absenceRate: string) {
+    absenceLink.removeLink();
+    if (values.sickPaid) sickLink.followSource(absenceRate);
+  }
+
   const suggestionText = suggestion
     ? `Your salary over ${workDayCount} days on is ${formatMoney(toCents(suggestion))} a day. `
     : '';
@@ -72,9 +136,7 @@ function SalaryFields({ form: { control, values, setField }, jobId }: RateFields
         name="annualSalary"
         unit="year"
         label="Yearly salary"
-        onChangeText={(text) =>
-          isLinked.current && setField('absenceRate', formatDecimal(getSuggestion(text)))
-        }
+        onChangeText={updateLinkedRates}
       />
       <FormAmountField
         control={control}
@@ -82,7 +144,7 @@ function SalaryFields({ form: { control, values, setField }, jobId }: RateFields
         unit="day"
         label="A missed day costs"
         hint={`${suggestionText}Enter 0 if you aren’t docked.`}
-        onChangeText={() => (isLinked.current = false)}
+        onChangeText={changeAbsenceRate}
       />
       <FormAmountField
         control={control}
@@ -91,32 +153,20 @@ function SalaryFields({ form: { control, values, setField }, jobId }: RateFields
         label="Ride-over rate"
         hint="Per extra day, on top of salary. Enter 0 for none."
       />
+      <SickPayFields form={form} link={sickLink} hint="Gives back up to what a missed day costs." />
     </>
   );
 }
 
 export function RateFields({ form, jobId }: RateFieldsProps) {
-  const { control, values, setField } = form;
-  const isSalary = values.basis === 'salary';
-
-  function setSickPaid(isPaid: boolean) {
-    setField('sickPaid', isPaid);
-    if (!values.sickRate) setField('sickRate', isSalary ? values.absenceRate : values.dayRate);
-  }
-
+  const { control, values } = form;
   return (
     <>
       <FormChoiceField control={control} name="basis" label="I’m paid" options={BASIS_OPTIONS} />
-      {isSalary ? <SalaryFields form={form} jobId={jobId} /> : <DayRateFields form={form} />}
-      <SwitchRow label="Sick days are paid" value={values.sickPaid} onChange={setSickPaid} />
-      {values.sickPaid && (
-        <FormAmountField
-          control={control}
-          name="sickRate"
-          unit="day"
-          label="Sick-day rate"
-          hint={isSalary ? 'Gives back up to what a missed day costs.' : undefined}
-        />
+      {values.basis === 'salary' ? (
+        <SalaryFields form={form} jobId={jobId} />
+      ) : (
+        <DayRateFields form={form} />
       )}
     </>
   );

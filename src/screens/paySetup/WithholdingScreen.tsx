@@ -52,7 +52,7 @@ export function WithholdingForm({ job, record, step }: WithholdingFormProps) {
       appliesPresets: true,
     },
     parentPath: getSetupPath(job.id),
-    isLog: !!step,
+    isLog: !!step && !stored,
     buildAction({ w4, from, isCorrection, otherTaxIds, appliesPresets }) {
       if (!w4) return stored ? removeWithholding(stored.id) : combineActions();
       const draft = { ...w4, jobId: job.id, from };

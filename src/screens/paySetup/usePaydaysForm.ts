@@ -121,7 +121,7 @@ export function usePaydaysForm({ job, record, step, periodEnd }: PaydaysFormProp
       firstDay: firstCycle ? formatters.formatDate(firstCycle.from) : '',
     },
     parentPath: getSetupPath(job.id),
-    isLog: !!step,
+    isLog: !stored,
     buildAction(output) {
       const { calendar, unscheduledDays } = planSave(output);
       return unscheduledDays

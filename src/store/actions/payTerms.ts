@@ -22,7 +22,9 @@ function updateInheritedValues(
   );
   let keys = listChangedKeys(oldTerms, newTerms);
   let result = all;
-  for (const terms of laterTerms) {
+  for (const [index, terms] of laterTerms.entries()) {
+    // Every entry changed something, so one that equals its predecessor does so by chance.
+    if (listChangedKeys(laterTerms[index - 1] ?? oldTerms, terms).length === 0) break;
     const ownKeys = listChangedKeys(oldTerms, terms);
     keys = keys.filter((key) => !ownKeys.includes(key));
     if (keys.length === 0) break;
