@@ -16,17 +16,15 @@ test('a salaried 14/14 engineer sends the schedule home and moves to a new phone
     await app.chooseOption('Type', 'TWIC');
     await app.submitForm({ 'Expiry date': '2/1/2028' });
     await app.pressControl('Set up your pay');
-    await app.submitForm(
-      {
-        'Yearly salary': '104,000',
-        'Ride-over rate': '500',
-        Payday: '1/1/27',
-        'Last day that check covers': '12/25/26',
-      },
-      ['Salary'],
-    );
-    await app.pressControl('See my checks');
-    await expect(page.getByTestId('pay-year-net')).toHaveText('$108,000.00');
+    await app.pressControl('Salary', 'radio');
+    await app.fillFields({ 'Yearly salary': '104,000', 'Ride-over rate': '500' });
+    await app.pressControl('Next');
+    await app.fillFields({ Payday: '1/1/27', 'Last day that check covers': '12/25/26' });
+    await app.pressControl('Next');
+    await page.getByRole('radio', { name: 'Married' }).waitFor();
+    await page.goto('/pay');
+    // New Year's Day moves the first of 27 paydays into 2026.
+    await expect(page.getByTestId('pay-year-net')).toHaveText('$104,000.00');
   });
 
   await test.step('checks an anniversary', async () => {
@@ -55,7 +53,7 @@ test('a salaried 14/14 engineer sends the schedule home and moves to a new phone
     await newApp.restoreBackup(backup);
     await expect(newPage.getByRole('button', { name: /TWIC card/ })).toContainText('Due soon');
     await newApp.pressControl('Pay', 'tab');
-    await expect(newPage.getByTestId('pay-year-net')).toHaveText('$108,000.00');
+    await expect(newPage.getByTestId('pay-year-net')).toHaveText('$104,000.00');
     await newPage.close();
   });
 });
