@@ -72,9 +72,7 @@ const WeekdayRow = memo(function WeekdayRow({ cellWidth }: { cellWidth: number }
   );
 });
 
-export interface DayGridProps {
-  grid: MonthGrid;
-  schedule: Schedule;
+export interface DayGridOptions {
   width: number;
   marks?: DayMark[];
   /** Extra height for each week. */
@@ -83,6 +81,11 @@ export interface DayGridProps {
   highlightedDay?: DayNumber;
   testIdPrefix?: string;
   onSelectDay(day: DayNumber): void;
+}
+
+interface DayGridProps extends DayGridOptions {
+  grid: MonthGrid;
+  schedule: Schedule;
 }
 
 /** One SVG draws the shapes of the grid's days, under a button for each day. */

@@ -3,9 +3,9 @@ import { buildMonthGrid, MAX_ROW_COUNT } from '@/domain/monthGrid';
 import { useAppState } from '@/store/AppProvider';
 import { selectFirstWeekday, selectSchedule } from '@/store/selectors';
 
-import { DayGrid, type DayGridProps } from './DayGrid';
+import { DayGrid, type DayGridOptions } from './DayGrid';
 
-interface MonthCalendarProps extends Omit<DayGridProps, 'grid' | 'schedule'> {
+interface MonthCalendarProps extends DayGridOptions {
   /** Any day of the month. */
   monthDay: DayNumber;
   /** Reserves the height of the longest month, so that the controls around the grid stay still. */

@@ -24,6 +24,8 @@ export interface Deletion {
   noun: string;
   /** States the effect of the deletion. */
   message: string;
+  /** Listed under the message, as for the other records that go with this one. */
+  details?: string[];
 }
 
 interface FormScreenProps<Input extends FieldValues, Output> {
@@ -65,10 +67,11 @@ export function FormScreen<Input extends FieldValues, Output>({
     findFirstMessage(form.errors),
   );
 
-  async function deleteRecord({ action, verb = 'Delete', noun, message }: Deletion) {
+  async function deleteRecord({ action, verb = 'Delete', noun, message, details }: Deletion) {
     const confirmation = {
       title: `${verb} this ${noun}?`,
       message,
+      details,
       confirmLabel: verb,
       isDestructive: true,
     };

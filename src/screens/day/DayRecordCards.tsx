@@ -61,7 +61,7 @@ function RecordCard({ day, commands, entry, isPrimary }: RecordCardProps) {
       ? presentEvent(entry.record, log, formatters)
       : presentShift(entry.record, range, formatters);
   const isTrade = entry.key === 'events' && entry.record.tradeId !== null;
-  const rangeScope = dayCount > 1 ? `All ${dayCount} days` : undefined;
+  const rangeScope = dayCount > 1 ? 'Every day of it' : undefined;
 
   return (
     <RowGroup>

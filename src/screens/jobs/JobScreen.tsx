@@ -29,12 +29,12 @@ function getDeletion(records: Records, job?: Job, previous?: Job): Deletion | un
     return { action: reopenJob(previous), verb, noun: 'job change', message: reopenMessage };
 
   const isLast = findPreviousJob(records.jobs, undefined) === job;
-  const counts = listJobRecords(records, job)
+  const details = listJobRecords(records, job)
     .filter(([, items]) => items.length > 0)
     .map(([key, items]) => formatCount(items.length, COLLECTIONS[key].noun));
   const sentences = [isLast ? reopenMessage : 'Its days become time between jobs.'];
-  if (counts.length > 0) sentences.push(`These go with it: ${counts.join(', ')}.`);
-  return { action: removeJob(job.id), verb, noun: 'job', message: sentences.join(' ') };
+  if (details.length > 0) sentences.push('The records listed below are removed.');
+  return { action: removeJob(job.id), verb, noun: 'job', message: sentences.join(' '), details };
 }
 
 function JobForm({ record: job }: { record?: Job }) {
