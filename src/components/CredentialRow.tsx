@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import AnchorIcon from 'lucide-react-native/icons/anchor';
 import AwardIcon from 'lucide-react-native/icons/award';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import {
   countDaysLeft,
@@ -11,17 +13,19 @@ import {
   getCredentialStatus,
   type CredentialStatus,
 } from '@/domain/credentials';
-import { toDayNumber } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatting';
 import type { Credential, CredentialType } from '@/domain/records/credentials';
 import { openRecord } from '@/hooks/navigation';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { CREDENTIAL_TYPE_LABELS } from '@/registry/credentials';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
-import type { BadgeProps } from './ui/Badge';
-import type { IconComponent } from './ui/Icon';
-import { ListRow } from './ui/ListRow';
+import { Badge, type BadgeProps } from './ui/Badge';
+import { IconTile, type IconComponent } from './ui/Icon';
+import { useRowClasses } from './ui/ListRow';
+import { Pressable } from './ui/Pressable';
+import { Text } from './ui/Text';
 
 const STATUS_BADGES: Record<CredentialStatus, BadgeProps> = {
   valid: { label: 'Valid', tone: 'positive' },
@@ -44,25 +48,39 @@ interface CredentialRowProps {
 }
 
 export function CredentialRow({ credential, testID, children }: CredentialRowProps) {
-  const { formatDate } = useAppState(selectFormatters);
+  const { formatIsoDate } = useAppState(selectFormatters);
+  const { isStacked } = useScreenLayout();
+  const { id, type, name, expiryDate } = credential;
   const daysLeft = countDaysLeft(credential, useAppState(selectToday));
   const badge = STATUS_BADGES[getCredentialStatus(daysLeft)];
-  const details = [
-    CREDENTIAL_TYPE_LABELS[credential.type],
-    formatDate(toDayNumber(credential.expiryDate)),
-    formatDaysLeft(daysLeft),
-  ];
+  const lineClasses = isStacked
+    ? 'items-start gap-1'
+    : 'flex-row items-center justify-between gap-2';
   return (
-    <ListRow
+    <Pressable
+      role="button"
       testID={testID}
-      icon={TYPE_ICONS[credential.type]}
-      tone={badge.tone}
-      title={credential.name}
-      badge={badge}
-      subtitle={joinDetails(details)}
-      onPress={() => openRecord('credential', credential.id)}
+      onPress={() => openRecord('credential', id)}
+      className={clsx(useRowClasses(), 'active:opacity-60')}
     >
-      {children}
-    </ListRow>
+      {!isStacked && <IconTile icon={TYPE_ICONS[type]} tone={badge.tone} size="small" />}
+      <View className="flex-1 gap-1">
+        <View className={lineClasses}>
+          <Text weight="semibold" className="max-w-full shrink">
+            {name}
+          </Text>
+          <Badge {...badge} />
+        </View>
+        <View className={lineClasses}>
+          <Text size="small" color="secondary" className="max-w-full shrink">
+            {joinDetails([CREDENTIAL_TYPE_LABELS[type], formatIsoDate(expiryDate)])}
+          </Text>
+          <Text size="small" weight="semibold">
+            {formatDaysLeft(daysLeft)}
+          </Text>
+        </View>
+        {children}
+      </View>
+    </Pressable>
   );
 }

@@ -1,6 +1,6 @@
-import { sortByText } from '@/lib/sorting';
+import { groupItems } from '@/lib/grouping';
 
-import { toDayNumber, type DayNumber, type DayRange } from './dates';
+import { isInRange, toDayNumber, type DayNumber, type DayRange, type IsoDate } from './dates';
 import { formatCount } from './formatting';
 import type { Credential } from './records/credentials';
 import { isAboard } from './schedule/dayKinds';
@@ -8,15 +8,16 @@ import { countDaysByLocation, findLocationInterval } from './schedule/locationIn
 import { getDayStatus, type Schedule } from './schedule/schedule';
 
 const DUE_SOON_DAYS = 90;
+const ALL_DAYS = { from: -Infinity, to: Infinity };
 
 export type CredentialStatus = 'valid' | 'dueSoon' | 'expired';
 
-/** Returns 0 on the day of expiry, and a negative number after it. */
+/** Returns 0 on the day of expiry, a negative number after it, and Infinity without one. */
 export function countDaysLeft(
-  credential: Pick<Credential, 'expiryDate'>,
+  { expiryDate }: Pick<Credential, 'expiryDate'>,
   today: DayNumber,
 ): number {
-  return toDayNumber(credential.expiryDate) - today;
+  return expiryDate === null ? Infinity : toDayNumber(expiryDate) - today;
 }
 
 export function getCredentialStatus(daysLeft: number): CredentialStatus {
@@ -25,28 +26,51 @@ export function getCredentialStatus(daysLeft: number): CredentialStatus {
 }
 
 export function formatDaysLeft(daysLeft: number): string {
+  if (daysLeft === Infinity) return 'No expiry';
   if (daysLeft === 0) return 'Expires today';
   return daysLeft > 0
     ? `${formatCount(daysLeft, 'day')} left`
     : `${formatCount(-daysLeft, 'day')} ago`;
 }
 
+/** Returns the expiries in `range`, soonest first. */
+export function listExpiries(credentials: readonly Credential[], range: DayRange) {
+  return credentials
+    .flatMap((credential) =>
+      credential.expiryDate ? { day: toDayNumber(credential.expiryDate), credential } : [],
+    )
+    .filter(({ day }) => isInRange(day, range))
+    .sort((left, right) => left.day - right.day);
+}
+
+/** Credentials without an expiry come last. */
 export function sortByExpiry(credentials: readonly Credential[]): Credential[] {
-  return sortByText(credentials, (credential) => credential.expiryDate);
+  return [
+    ...listExpiries(credentials, ALL_DAYS).map(({ credential }) => credential),
+    ...credentials.filter(({ expiryDate }) => expiryDate === null),
+  ];
 }
 
-/** Returns the expired credentials and the next one that is due soon. */
+/** Returns the credentials that are expired and those that are due soon, each soonest first. */
 export function listUrgentCredentials(credentials: readonly Credential[], today: DayNumber) {
-  const listByStatus = (status: CredentialStatus) =>
-    sortByExpiry(
-      credentials.filter((item) => getCredentialStatus(countDaysLeft(item, today)) === status),
-    );
-  return { expired: listByStatus('expired'), nextDue: listByStatus('dueSoon')[0] };
+  const byStatus = groupItems(sortByExpiry(credentials), (credential) =>
+    getCredentialStatus(countDaysLeft(credential, today)),
+  );
+  return { expired: byStatus.get('expired') ?? [], dueSoon: byStatus.get('dueSoon') ?? [] };
 }
 
-/** Returns the MMC that expires last. */
-export function findCurrentMmc(credentials: readonly Credential[]): Credential | undefined {
-  return sortByExpiry(credentials.filter(({ type }) => type === 'mmc')).at(-1);
+/** Returns the expiry date of the MMC that expires last, or null. */
+export function findMmcExpiryDate(credentials: readonly Credential[]): IsoDate | null {
+  const mmcs = credentials.filter(({ type }) => type === 'mmc');
+  return listExpiries(mmcs, ALL_DAYS).at(-1)?.credential.expiryDate ?? null;
+}
+
+/** Returns whether the expiry is within the reminder's lead or 90 days, whichever is longer. */
+export function isRenewalNear(
+  credential: Pick<Credential, 'expiryDate' | 'reminderDays'>,
+  today: DayNumber,
+): boolean {
+  return countDaysLeft(credential, today) <= Math.max(credential.reminderDays, DUE_SOON_DAYS);
 }
 
 export interface RenewalWindow {

@@ -1,14 +1,16 @@
-import { getNextTwelveMonths, toDayNumber, toIsoDate, type DayNumber } from './dates';
+import {
+  getFirstReminderDay,
+  getPublicName,
+  listCredentialReminders,
+  REMINDER_HOUR,
+} from './credentialReminders';
+import { getNextTwelveMonths, toIsoDate, type DayNumber } from './dates';
 import { formatCount, type Formatters } from './formatting';
 import type { Records } from './records';
-import type { Credential } from './records/credentials';
 import { listCrewChanges } from './schedule/crewChanges';
 import type { Schedule } from './schedule/schedule';
 import { getLocalDay, getLocalInstant } from './timeZones';
 
-export const REMINDER_TIME = '09:00';
-const REMINDER_HOUR = Number(REMINDER_TIME.slice(0, 2));
-const FOLLOW_UP_LEAD_DAYS = [30, 7];
 /** iOS keeps only 64 pending notifications. */
 const MAX_PENDING_REMINDERS = 60;
 
@@ -55,46 +57,23 @@ export function parseCredentialId(reminderId: string): string | null {
   return /^(?:credential|follow-up-\d+):(.+)$/.exec(reminderId)?.[1] ?? null;
 }
 
-/** Returns the first day whose reminder time is after `now`. */
-function getFirstReminderDay(now: number, timeZone: string): DayNumber {
-  const today = getLocalDay(now, timeZone);
-  return getLocalInstant(today, REMINDER_HOUR, timeZone) > now ? today : today + 1;
-}
-
-/** Returns the day of the credential's reminder, or null if its time is not after `now`. */
-export function findUpcomingReminderDay(
-  { expiryDate, reminderDays }: Pick<Credential, 'expiryDate' | 'reminderDays'>,
-  now: number,
-  timeZone: string,
-): DayNumber | null {
-  const day = toDayNumber(expiryDate) - reminderDays;
-  return day >= getFirstReminderDay(now, timeZone) ? day : null;
-}
-
-/** Removes the credential's number from its name, in case the user typed it there too. */
-function getLockScreenName({ name, number }: Credential): string {
-  return (number ? name.replaceAll(number, '').trim() : name) || 'A credential';
-}
-
-function listCredentialCandidates(credential: Credential, { records, formatters }: PlanInput) {
-  const expiryDay = toDayNumber(credential.expiryDate);
-  const createCandidate = (id: string, leadDays: number): Candidate => ({
-    id,
-    day: expiryDay - leadDays,
-    buildText: () => ({
-      title: `${getLockScreenName(credential)} expires ${leadDays === 0 ? 'today' : `in ${formatCount(leadDays, 'day')}`}`,
-      body: `Renew it by ${formatters.formatDate(expiryDay)}.`,
-    }),
-  });
-  const followUpLeads = records.settings.followUpReminders
-    ? FOLLOW_UP_LEAD_DAYS.filter((leadDays) => leadDays !== credential.reminderDays)
-    : [];
-  return [
-    createCandidate(getCredentialReminderId(credential.id), credential.reminderDays),
-    ...followUpLeads.map((leadDays) =>
-      createCandidate(`follow-up-${leadDays}:${credential.id}`, leadDays),
-    ),
-  ];
+function listCredentialCandidates(
+  today: DayNumber,
+  { records, formatters, timeZone }: PlanInput,
+): Candidate[] {
+  const options = { followUpReminders: records.settings.followUpReminders, timeZone };
+  return records.credentials.flatMap((credential) =>
+    listCredentialReminders(credential, today, options).map(({ day, leadDays, isFollowUp }) => ({
+      id: isFollowUp
+        ? `follow-up-${leadDays}:${credential.id}`
+        : getCredentialReminderId(credential.id),
+      day,
+      buildText: () => ({
+        title: `${getPublicName(credential)} expires ${leadDays === 0 ? 'today' : `in ${formatCount(leadDays, 'day')}`}`,
+        body: `Renew it by ${formatters.formatDate(day + leadDays)}.`,
+      }),
+    })),
+  );
 }
 
 function listCrewChangeCandidates(
@@ -118,7 +97,7 @@ export function planReminders(input: PlanInput): ReminderPlan {
   const today = getLocalDay(input.now, input.timeZone);
   const firstDay = getFirstReminderDay(input.now, input.timeZone);
   const groups = [
-    input.records.credentials.flatMap((credential) => listCredentialCandidates(credential, input)),
+    listCredentialCandidates(today, input),
     listCrewChangeCandidates(firstDay, input),
   ];
   const upcoming = groups
@@ -132,6 +111,9 @@ export function planReminders(input: PlanInput): ReminderPlan {
       fireDate: getLocalInstant(day, REMINDER_HOUR, input.timeZone),
       ...buildText(),
     }));
-  const elapsedToday = groups.flat().filter(({ day }) => day === today && day < firstDay);
+  const elapsedToday = groups
+    .flat()
+    .filter(({ day }) => day === today && day < firstDay)
+    .map(({ id, day }) => ({ id, day }));
   return { upcoming, elapsedToday };
 }

@@ -7,6 +7,8 @@ export interface CredentialPreset {
   reminderDays: number;
   /** The usual terms of validity. The form offers them and never assumes one. */
   validityYears: number[];
+  /** Says which date to enter, for a card that shows several. */
+  expiryNote?: string;
 }
 
 /** An MMC renewal can be post-dated by up to 8 months. Any 8 months have at least 242 days. */
@@ -38,6 +40,24 @@ export const CREDENTIAL_PRESETS: CredentialPreset[] = [
     type: 'medical',
     reminderDays: 90,
     validityYears: [5, 2],
+    expiryNote:
+      'The card shows three expiry dates. On inland waters, use the National one. If you need the STCW or pilot date too, add it as its own type.',
+  },
+  {
+    label: 'Medical (STCW)',
+    name: 'Medical (STCW)',
+    type: 'medical',
+    reminderDays: 90,
+    validityYears: [2],
+    expiryNote: 'Use the STCW date on the card.',
+  },
+  {
+    label: 'Medical (pilot)',
+    name: 'Medical (pilot)',
+    type: 'medical',
+    reminderDays: 90,
+    validityYears: [],
+    expiryNote: 'Use the pilot date on the card.',
   },
   {
     label: 'Tankerman',

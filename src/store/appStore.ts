@@ -14,8 +14,8 @@ import type { Services } from '@/services';
 import { applyAction, type ActionContext, type RecordsAction } from './actions/action';
 import { stampChange } from './actions/settings';
 import { revertChanges } from './actions/undo';
-import { syncReminders, type ReminderStatus } from './reminderSync';
-import { selectFormatters, selectSchedule } from './selectors';
+import { createReminderQueue, type ReminderStatus } from './reminderSync';
+import { selectFormatters, selectReminderInputs, selectSchedule } from './selectors';
 import { createRecordStorage } from './storage/recordStorage';
 import { isStorageLocked, type StorageStatus } from './storage/revision';
 
@@ -39,7 +39,6 @@ export type AppStore = ReturnType<typeof createAppStore>;
 export function createAppStore(services: Services) {
   const { clock, localeSource, notifications, files } = services;
   const storage = createRecordStorage(services.repositories);
-  let reminderQueue = Promise.resolve();
 
   function readClock() {
     const timeZone = clock.getTimeZone();
@@ -63,28 +62,28 @@ export function createAppStore(services: Services) {
     reminderStatus: null,
   }));
 
-  /** Runs after any rebuild in progress, and reads the records only when it starts. */
-  function rebuildReminders(): Promise<void> {
-    async function runRebuild() {
+  const reminders = createReminderQueue(notifications, {
+    buildPlan() {
       const state = store.getState();
       // Locked storage presents no records, which must not cancel the pending reminders.
-      if (isStorageLocked(state.storageStatus)) return;
-      const plan = planReminders({
+      if (isStorageLocked(state.storageStatus)) return null;
+      return planReminders({
         records: state.records,
         schedule: selectSchedule(state),
         formatters: selectFormatters(state),
         now: clock.getNow(),
         timeZone: clock.getTimeZone(),
       });
-      store.setState({ reminderStatus: await syncReminders(notifications, plan) });
-    }
-    reminderQueue = reminderQueue.then(runRebuild, runRebuild);
-    return reminderQueue;
-  }
+    },
+    onStatus: (reminderStatus) => store.setState({ reminderStatus }),
+  });
 
   function publishStorage(): void {
-    store.setState(readStorage(store.getState().figures));
-    void rebuildReminders();
+    const previous = store.getState();
+    store.setState(readStorage(previous.figures));
+    if (!shallow(selectReminderInputs(previous), selectReminderInputs(store.getState()))) {
+      void reminders.syncChanges();
+    }
   }
 
   /** Returns the stored records, which another browser window may have changed. */
@@ -106,7 +105,8 @@ export function createAppStore(services: Services) {
     getState: store.getState,
     getInitialState: store.getInitialState,
     subscribe: store.subscribe,
-    rebuildReminders,
+    rebuildReminders: reminders.rebuildAll,
+    requestReminderPermission: reminders.requestPermission,
     hasQuarantinedValues: storage.hasQuarantinedValues,
     dumpStoredData: storage.dumpStoredData,
     readIntactRecords: storage.readIntactRecords,
@@ -151,15 +151,9 @@ export function createAppStore(services: Services) {
       } finally {
         publishStorage();
       }
-      await reminderQueue;
+      await reminders.syncChanges();
       await notifications.cancelAll();
       files.deleteCachedFiles();
-    },
-
-    async requestReminderPermission(): Promise<void> {
-      // The rebuild reads the permission again, so a failed prompt shows in `reminderStatus`.
-      await notifications.requestPermission().catch(() => {});
-      await rebuildReminders();
     },
 
     reloadStorage(): void {
@@ -173,6 +167,8 @@ export function createAppStore(services: Services) {
       if (!shallow(locale, store.getState().locale)) store.setState({ locale });
       store.setState(readClock());
       storage.reloadIfStale();
+      // It is queued first, so that `publishStorage` finds no change left to sync.
+      void reminders.rebuildAll();
       publishStorage();
     },
 
@@ -182,7 +178,7 @@ export function createAppStore(services: Services) {
       const current = readClock();
       if (shallow(current, { today, timeZone })) return;
       store.setState(current);
-      void rebuildReminders();
+      void reminders.rebuildAll();
     },
   };
 }

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { ReminderPlan } from '@/domain/reminders';
 import type {
   NotificationPermission,
@@ -14,7 +16,7 @@ export interface ReminderStatus {
  * Makes the pending notifications match the plan. Never prompts and never rejects.
  * It does not start with `cancelAll`, so an interrupted run loses no reminder.
  */
-export async function syncReminders(
+async function syncReminders(
   scheduler: NotificationScheduler,
   { upcoming, elapsedToday }: ReminderPlan,
 ): Promise<ReminderStatus> {
@@ -43,4 +45,45 @@ export async function syncReminders(
     }
   }
   return { permission, failedIds };
+}
+
+interface ReminderQueueOptions {
+  /** Returns null if the pending notifications must stay as they are. */
+  buildPlan(): ReminderPlan | null;
+  onStatus(status: ReminderStatus): void;
+}
+
+/** Runs one sync at a time. Each builds its plan only when it starts. */
+export function createReminderQueue(
+  scheduler: NotificationScheduler,
+  { buildPlan, onStatus }: ReminderQueueOptions,
+) {
+  let queue = Promise.resolve();
+  let lastSync: (ReminderStatus & { plan: ReminderPlan }) | undefined;
+
+  function enqueueSync({ isForced }: { isForced: boolean }): Promise<void> {
+    async function runSync() {
+      const plan = buildPlan();
+      const isCurrent = lastSync?.failedIds.length === 0 && isEqual(plan, lastSync.plan);
+      if (!plan || (isCurrent && !isForced)) return;
+      const status = await syncReminders(scheduler, plan);
+      lastSync = { ...status, plan };
+      onStatus(status);
+    }
+    queue = queue.then(runSync, runSync);
+    return queue;
+  }
+
+  return {
+    /** Schedules every reminder again, because the system may have dropped some. */
+    rebuildAll: () => enqueueSync({ isForced: true }),
+    /** Calls the scheduler only if the plan differs from the one that was last synced. */
+    syncChanges: () => enqueueSync({ isForced: false }),
+
+    async requestPermission(): Promise<void> {
+      // The sync reads the permission again, so a failed prompt shows in its status.
+      await scheduler.requestPermission().catch(() => {});
+      await enqueueSync({ isForced: lastSync?.permission !== 'granted' });
+    },
+  };
 }

@@ -81,7 +81,15 @@ export function selectShowHolidays({ records, locale }: AppState) {
 }
 
 export function selectHasReminders({ records }: AppState) {
-  return records.credentials.length > 0 || records.settings.crewChangeReminders;
+  const hasExpiries = records.credentials.some(({ expiryDate }) => expiryDate !== null);
+  return hasExpiries || records.settings.crewChangeReminders;
+}
+
+/** Returns the stored values on which the reminders depend, for a shallow comparison. */
+export function selectReminderInputs({ records, figures, storageStatus }: AppState) {
+  const { followUpReminders, crewChangeReminders } = records.settings;
+  const schedule = crewChangeReminders ? figures.schedule : null;
+  return { credentials: records.credentials, followUpReminders, schedule, storageStatus };
 }
 
 export function selectPaperSize({ locale }: AppState) {

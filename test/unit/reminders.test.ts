@@ -2,16 +2,20 @@ import * as fc from 'fast-check';
 
 import { serializeBackup } from '@/domain/backup';
 import { toDayNumber, toIsoDate } from '@/domain/dates';
-import { removeItem } from '@/store/actions/action';
+import { removeItem, saveItem } from '@/store/actions/action';
 import { saveCredential } from '@/store/actions/credentials';
+import { updateSettings } from '@/store/actions/settings';
 import { createAppStore } from '@/store/appStore';
 import { parseRestoreFile } from '@/store/storage/restoreFile';
 
 import { dayArbitrary } from '../support/arbitraries';
-import { buildCredential, TIMESTAMP } from '../support/builders';
+import { buildCredential, buildEvent, TIMESTAMP } from '../support/builders';
 import { createTestStore, injectWriteFailures } from '../support/testServices';
 
-async function launchWithCredential(credentialFields, settings) {
+const WITHOUT_FOLLOW_UPS = { followUpReminders: false };
+const DEFAULT_SETTINGS = {};
+
+async function launchWithCredential(credentialFields, settings = WITHOUT_FOLLOW_UPS) {
   const app = createTestStore({ credentials: [buildCredential(credentialFields)], settings });
   await app.store.rebuildReminders();
   return app;
@@ -104,6 +108,64 @@ test('reminder text omits the credential number, even where the name repeats it'
   ]);
 });
 
+test.each([
+  ['Master 100 GRT', '100', 'Master 100 GRT'],
+  ['Radar #ab-12.345 course', 'AB-12.345', 'Radar course'],
+])('the name %j with the number %j reads %j in a reminder', async (name, number, expected) => {
+  const { services } = await launchWithCredential({ name, number });
+  expect(services.notifications.pending[0].title).toBe(`${expected} expires in 90 days`);
+});
+
+test('by default, a reminder is followed up 30 and 7 days before expiry', async () => {
+  const { services } = await launchWithCredential({}, DEFAULT_SETTINGS);
+  expect(await listFireDates(services)).toEqual([
+    '2027-06-03T14:00:00.000Z',
+    '2027-08-02T14:00:00.000Z',
+    '2027-08-25T14:00:00.000Z',
+  ]);
+});
+
+test.each([
+  [false, 0],
+  [true, 2],
+])(
+  'a reminder that was past on save, with followUpsRequested %s, has %d follow-ups',
+  async (followUpsRequested, expected) => {
+    const { services } = await launchWithCredential(
+      { expiryDate: '2027-03-01', followUpsRequested },
+      DEFAULT_SETTINGS,
+    );
+    expect(await listFireDates(services)).toHaveLength(expected);
+  },
+);
+
+test('renaming a credential after its reminder keeps its follow-ups', async () => {
+  const { store, services } = await launchWithCredential({}, DEFAULT_SETTINGS);
+  services.clock.now = Date.parse('2027-07-01T18:00:00Z');
+  store.dispatch(saveCredential(buildCredential({ name: 'Port card' })));
+  expect(await listFireDates(services)).toHaveLength(2);
+});
+
+test.each([
+  ['a change of theme', updateSettings({ theme: 'dark' })],
+  ['a sick day', saveItem('events', buildEvent('2027-01-12', 'sick'))],
+])('%s makes no call to the scheduler', async (_, action) => {
+  const { store, services } = await launchWithCredential({}, { crewChangeReminders: true });
+  const spies = ['listPending', 'getPermission', 'scheduleReminder', 'cancelReminder'].map((name) =>
+    jest.spyOn(services.notifications, name),
+  );
+  store.dispatch(action);
+  await listFireDates(services);
+  expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});
+
+test('a return to the foreground restores a reminder that the system dropped', async () => {
+  const { store, services } = await launchWithCredential();
+  services.notifications.pending = [];
+  store.refreshAll();
+  expect(await listFireDates(services)).toHaveLength(1);
+});
+
 test('follow-ups do not duplicate a reminder with the same lead', async () => {
   const { services } = await launchWithCredential(
     { reminderDays: 30 },
@@ -116,7 +178,10 @@ test('follow-ups do not duplicate a reminder with the same lead', async () => {
 });
 
 test('crew-change reminders fire the day before each crew change', async () => {
-  const { services } = await launchWithCredential({}, { crewChangeReminders: true });
+  const { services } = await launchWithCredential(
+    {},
+    { ...WITHOUT_FOLLOW_UPS, crewChangeReminders: true },
+  );
   expect(services.notifications.pending.slice(1, 3)).toMatchObject([
     { title: 'Relief comes tomorrow', fireDate: Date.parse('2027-01-28T15:00:00Z') },
     { title: 'Back aboard tomorrow', fireDate: Date.parse('2027-02-11T15:00:00Z') },
@@ -155,7 +220,7 @@ test('after any sequence of events, a rebuild leaves exactly the soonest 60 due 
         const credentials = Array.from({ length: credentialCount }, (_, index) =>
           buildCredential({ id: `id-${index}`, expiryDate: toIsoDate(firstExpiryDay + index) }),
         );
-        let { store, services } = createTestStore({ credentials });
+        let { store, services } = createTestStore({ credentials, settings: WITHOUT_FOLLOW_UPS });
         for (const { action, notificationState, failsWrites, relaunches } of events) {
           Object.assign(services.notifications, notificationState);
           if (failsWrites !== undefined) injectWriteFailures(services, () => failsWrites);

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import {
   allowMissing,
+  allowMissingFlag,
   createIntegerSchema,
   createNameSchema,
   idSchema,
@@ -16,14 +17,22 @@ export const credentialFieldsSchema = z.object({
   name: createNameSchema('Enter a name.'),
   number: allowMissing(shortTextSchema),
   issueDate: allowMissing(isoDateSchema),
-  expiryDate: isoDateSchema,
+  /** Null if it never expires. */
+  expiryDate: allowMissing(isoDateSchema),
+  /** Whether `expiryDate` is kept equal to that of the current MMC. */
+  followsMmc: allowMissingFlag(),
   reminderDays: createIntegerSchema(0, 365),
+  /** Whether the user asked for follow-ups to a reminder that was already past. */
+  followUpsRequested: allowMissingFlag(),
+  /** When `expiryDate` or `reminderDays` last changed. Null means at `updatedAt`. */
+  datesSavedAt: allowMissing(timestampSchema),
   notificationId: allowMissing(z.string()),
   updatedAt: timestampSchema,
 });
 
 export const credentialSchema = credentialFieldsSchema.refine(
-  ({ issueDate, expiryDate }) => issueDate === null || issueDate <= expiryDate,
+  ({ issueDate, expiryDate }) =>
+    issueDate === null || expiryDate === null || issueDate <= expiryDate,
   {
     path: ['issueDate'],
     message: 'The issue date can’t be after the expiry date.',

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import {
   allowMissing,
+  allowMissingFlag,
   createIntegerSchema,
   currencySchema,
   idSchema,
@@ -16,10 +17,11 @@ export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   firstWeekday: allowMissing(createIntegerSchema(0, 6)),
   showHolidays: allowMissing(z.boolean()),
-  followUpReminders: z.boolean().default(false),
+  followUpReminders: allowMissing(z.boolean()).transform((isEnabled) => isEnabled ?? true),
   crewChangeReminders: z.boolean().default(false),
   checklistDismissed: z.boolean().default(false),
   taxOfferDismissed: z.boolean().default(false),
+  hibernationAdviceDismissed: allowMissingFlag(),
   letterSuggestionDismissedOn: allowMissing(isoDateSchema),
   /** The job for whose end the suggestion to ask for a letter was dismissed. */
   letterSuggestionDismissedJobId: allowMissing(idSchema),

@@ -5,6 +5,7 @@ import { MARK_ICONS, STATUS_ICONS, LOCATION_BADGES } from '@/components/dayPrese
 import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { listExpiries } from '@/domain/credentials';
 import { getNextTwelveMonths, toIsoDate } from '@/domain/dates';
 import { getDayLocation, listOccasions } from '@/domain/planning/occasions';
 import { listCrewChanges } from '@/domain/schedule/crewChanges';
@@ -23,6 +24,7 @@ export function ComingUp() {
   const schedule = useAppState(selectSchedule);
   const range = getNextTwelveMonths(useAppState(selectToday));
   const sources = useOccasionSources();
+  const credentials = useAppState((state) => state.records.credentials);
   const { formatNearDate } = useAppState(selectFormatters);
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -35,6 +37,11 @@ export function ComingUp() {
       day,
       title: label,
       ...MARK_ICONS[kind],
+    })),
+    ...listExpiries(credentials, range).map(({ day, credential }) => ({
+      day,
+      title: `${credential.name} expires`,
+      ...MARK_ICONS.expiry,
     })),
   ].sort((left, right) => left.day - right.day);
   if (events.length === 0) return null;

@@ -5,78 +5,112 @@ import { useParsedDate } from '@/components/form/DateField';
 import { FormDateField } from '@/components/form/fields';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { findCurrentMmc } from '@/domain/credentials';
-import { addMonths, toDayNumber } from '@/domain/dates';
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { Text } from '@/components/ui/Text';
+import { findMmcExpiryDate } from '@/domain/credentials';
+import { addMonths } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
 import type { Credential } from '@/domain/records/credentials';
+import type { CredentialPreset } from '@/registry/credentials';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
-import type { CredentialFormState } from './credentialFormSchema';
-import { RenewalWindowText } from './RenewalWindowText';
+import type { CredentialFormState, ExpirySource } from './credentialFormSchema';
+
+const SOURCE_OPTIONS: { value: ExpirySource; label: string }[] = [
+  { value: 'date', label: 'On a date' },
+  { value: 'mmc', label: 'Same as MMC' },
+  { value: 'none', label: 'No expiry' },
+];
 
 interface CredentialDatesProps {
   form: CredentialFormState;
   record?: Credential;
-  validityYears: number[];
+  preset?: CredentialPreset;
 }
 
-export function CredentialDates({ form, record, validityYears }: CredentialDatesProps) {
+/** Offers the expiry dates that the issue date and the preset's usual terms give. */
+function ExpirySuggestions({ form, preset }: CredentialDatesProps) {
+  const { formatDate } = useAppState(selectFormatters);
+  const issueDay = useParsedDate(form.values.issueDate);
+  const expiryDay = useParsedDate(form.values.expiryDate);
+  if (!preset || !issueDay.ok) return null;
+  const suggestions = preset.validityYears
+    .map((yearCount) => ({ yearCount, day: addMonths(issueDay.value, 12 * yearCount) }))
+    .filter(({ day }) => !expiryDay.ok || day !== expiryDay.value);
+  if (suggestions.length === 0) return null;
+  return (
+    <ChipRow>
+      {suggestions.map(({ yearCount, day }) => (
+        <Chip
+          key={yearCount}
+          label={`${formatCount(yearCount, 'year')}: ${formatDate(day)}`}
+          onPress={() => form.setField('expiryDate', formatDate(day))}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+export function CredentialDates({ form, record, preset }: CredentialDatesProps) {
   const today = useAppState(selectToday);
-  const mmc = useAppState((state) => findCurrentMmc(state.records.credentials));
+  const credentials = useAppState((state) => state.records.credentials);
   const { formatDate, formatIsoDate } = useAppState(selectFormatters);
   const [isRenewing, setIsRenewing] = useState(false);
-  const { control, values } = form;
-  const issueDay = useParsedDate(values.issueDate);
-  const expiryDay = useParsedDate(values.expiryDate);
+  const { control, values, errors } = form;
+  const followsMmc = values.expirySource === 'mmc';
+  const hasOwnDate = values.expirySource === 'date';
+  const others = credentials.filter(({ id }) => id !== record?.id);
+  const mmcExpiryDate = values.type === 'endorsement' ? findMmcExpiryDate(others) : null;
+  const followers = values.type === 'mmc' ? others.filter((other) => other.followsMmc) : [];
 
-  const suggestions = issueDay.ok
-    ? validityYears.map((yearCount) => ({
-        label: formatCount(yearCount, 'year'),
-        day: addMonths(issueDay.value, 12 * yearCount),
-      }))
-    : [];
-  if (mmc && values.type === 'endorsement') {
-    suggestions.unshift({ label: 'Same as MMC', day: toDayNumber(mmc.expiryDate) });
+  function chooseSource(source: ExpirySource) {
+    form.setField('expirySource', source);
+    if (source === 'mmc') form.setField('expiryDate', formatIsoDate(mmcExpiryDate));
   }
-  const unusedSuggestions = suggestions.filter(
-    ({ day }) => !expiryDay.ok || day !== expiryDay.value,
-  );
 
   function startRenewal() {
     form.setField('issueDate', formatDate(today));
     form.setField('expiryDate', '');
+    form.setField('followUpsRequested', false);
     setIsRenewing(true);
   }
 
   return (
     <>
-      {record && !isRenewing && (
+      {!!record?.expiryDate && hasOwnDate && !isRenewing && (
         <Button label="Renewed" icon={RefreshCwIcon} onPress={startRenewal} />
       )}
       <FormDateField control={control} name="issueDate" label="Issue date (optional)" />
-      <FormDateField
-        control={control}
-        name="expiryDate"
-        label="Expiry date"
-        hint={
-          isRenewing
-            ? `Enter the new date. It was ${formatIsoDate(record?.expiryDate)}.`
-            : 'As printed on the credential.'
-        }
+      <ChoiceField
+        label="Expires"
+        options={SOURCE_OPTIONS.filter(({ value }) => value !== 'mmc' || mmcExpiryDate)}
+        value={values.expirySource}
+        hint={followsMmc ? `${values.expiryDate}. It moves when you renew your MMC.` : undefined}
+        error={followsMmc ? errors.expiryDate?.message : undefined}
+        onChange={chooseSource}
       />
-      {unusedSuggestions.length > 0 && (
-        <ChipRow>
-          {unusedSuggestions.map(({ label, day }) => (
-            <Chip
-              key={label}
-              label={`${label}: ${formatDate(day)}`}
-              onPress={() => form.setField('expiryDate', formatDate(day))}
-            />
-          ))}
-        </ChipRow>
+      {hasOwnDate && (
+        <>
+          <FormDateField
+            control={control}
+            name="expiryDate"
+            label="Expiry date"
+            hint={isRenewing ? `It was ${formatIsoDate(record?.expiryDate)}.` : undefined}
+          />
+          <ExpirySuggestions form={form} preset={preset} />
+          {!!preset?.expiryNote && (
+            <Text size="small" color="secondary">
+              {preset.expiryNote}
+            </Text>
+          )}
+          {followers.length > 0 && (
+            <Text size="small" color="secondary">
+              This date also applies to {followers.map(({ name }) => name).join(', ')}.
+            </Text>
+          )}
+        </>
       )}
-      {expiryDay.ok && <RenewalWindowText expiryDay={expiryDay.value} />}
     </>
   );
 }

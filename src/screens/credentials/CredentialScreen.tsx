@@ -5,32 +5,42 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { RecordRoute } from '@/components/form/RecordRoute';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { ChoiceField } from '@/components/ui/ChoiceField';
+import { findMmcExpiryDate } from '@/domain/credentials';
 import type { Credential } from '@/domain/records/credentials';
 import { goBack } from '@/hooks/navigation';
 import { CREDENTIAL_PRESETS, type CredentialPreset } from '@/registry/credentials';
-import { removeItem } from '@/store/actions/action';
-import { saveCredential } from '@/store/actions/credentials';
+import { removeCredential, saveCredential } from '@/store/actions/credentials';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
 import { CredentialDates } from './CredentialDates';
-import { createCredentialFormSchema } from './credentialFormSchema';
+import {
+  createCredentialFormSchema,
+  DEFAULT_REMINDER_DAYS,
+  type ExpirySource,
+} from './credentialFormSchema';
 import { ReminderFields } from './ReminderFields';
 import { useReminderOutcome } from './useReminderOutcome';
 
-const DEFAULT_REMINDER_DAYS = 90;
 const PARENT_PATH = '/credentials';
 const PRESET_OPTIONS = CREDENTIAL_PRESETS.map((preset) => ({ value: preset, label: preset.label }));
 
-/** Matches by type and name, and falls back to the last preset of the type, which is its custom one. */
+/** Matches by type and name, and falls back to the type's custom preset or its first one. */
 function findPreset({ type, name }: Credential): CredentialPreset | undefined {
   const presets = CREDENTIAL_PRESETS.filter((preset) => preset.type === type);
-  return presets.find((preset) => preset.name === name) ?? presets.at(-1);
+  const findByName = (text: string) => presets.find((preset) => preset.name === text);
+  return findByName(name) ?? findByName('') ?? presets[0];
+}
+
+function getExpirySource(record: Credential | undefined, credentials: Credential[]): ExpirySource {
+  if (record?.expiryDate === null) return 'none';
+  return record?.followsMmc && findMmcExpiryDate(credentials) ? 'mmc' : 'date';
 }
 
 function CredentialForm({ record }: { record?: Credential }) {
   const { formatIsoDate } = useAppState(selectFormatters);
-  const reportReminderOutcome = useReminderOutcome();
+  const credentials = useAppState((state) => state.records.credentials);
+  const reportReminderOutcome = useReminderOutcome(record);
   const [preset, setPreset] = useState(record && findPreset(record));
   const form = useRecordForm({
     createSchema: createCredentialFormSchema,
@@ -38,12 +48,15 @@ function CredentialForm({ record }: { record?: Credential }) {
       type: record?.type ?? 'other',
       name: record?.name ?? '',
       issueDate: formatIsoDate(record?.issueDate),
+      expirySource: getExpirySource(record, credentials),
       expiryDate: formatIsoDate(record?.expiryDate),
       reminderDays: String(record?.reminderDays ?? DEFAULT_REMINDER_DAYS),
+      followUpsRequested: record?.followUpsRequested ?? false,
       number: record?.number ?? '',
     },
     parentPath: PARENT_PATH,
-    buildAction: (values) => saveCredential({ ...values, id: record?.id }),
+    buildAction: ({ expirySource, ...values }) =>
+      saveCredential({ ...values, followsMmc: expirySource === 'mmc', id: record?.id }),
     async onSaved(values, undoButton) {
       goBack(PARENT_PATH);
       await reportReminderOutcome(values, undoButton);
@@ -58,6 +71,9 @@ function CredentialForm({ record }: { record?: Credential }) {
     if (values.reminderDays === String(preset?.reminderDays ?? DEFAULT_REMINDER_DAYS)) {
       form.setField('reminderDays', String(nextPreset.reminderDays));
     }
+    if (values.expirySource === 'mmc' && nextPreset.type !== 'endorsement') {
+      form.setField('expirySource', 'date');
+    }
     setPreset(nextPreset);
   }
 
@@ -67,16 +83,16 @@ function CredentialForm({ record }: { record?: Credential }) {
       title={record ? 'Edit credential' : 'New credential'}
       deletion={
         record && {
-          action: removeItem('credentials', record.id),
+          action: removeCredential(record.id),
           noun: 'credential',
-          message: `“${record.name}” and its reminder will be removed.`,
+          message: `“${record.name}” and its reminders will be removed.`,
         }
       }
     >
       <ChoiceField label="Type" options={PRESET_OPTIONS} value={preset} onChange={applyPreset} />
       <FormTextField control={control} name="name" label="Name" />
-      <CredentialDates form={form} record={record} validityYears={preset?.validityYears ?? []} />
-      <ReminderFields form={form} />
+      <CredentialDates form={form} record={record} preset={preset} />
+      {values.expirySource !== 'none' && <ReminderFields form={form} record={record} />}
       <FormTextField
         control={control}
         name="number"

@@ -2,33 +2,40 @@ import IdCardIcon from 'lucide-react-native/icons/id-card';
 import PlusIcon from 'lucide-react-native/icons/plus';
 
 import { CredentialRow } from '@/components/CredentialRow';
+import { ExpiryCalendarRow } from '@/components/ExpiryCalendarRow';
+import { HibernationBanner } from '@/components/HibernationAdvice';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { sortByExpiry } from '@/domain/credentials';
-import { toDayNumber } from '@/domain/dates';
 import type { Credential } from '@/domain/records/credentials';
 import { openRecord } from '@/hooks/navigation';
 import { useAppState } from '@/store/AppProvider';
+import { selectHasReminders } from '@/store/selectors';
 
 import { RenewalWindowText } from './RenewalWindowText';
+
+/** The last item of the list. */
+const CALENDAR_ITEM = { id: 'expiry-calendar' };
 
 function addCredential() {
   openRecord('credential');
 }
 
-function renderCredential(credential: Credential) {
+function renderItem(item: Credential | typeof CALENDAR_ITEM) {
+  if (!('type' in item)) return <ExpiryCalendarRow />;
   return (
-    <CredentialRow testID={`credential-${credential.id}`} credential={credential}>
-      <RenewalWindowText expiryDay={toDayNumber(credential.expiryDate)} />
+    <CredentialRow testID={`credential-${item.id}`} credential={item}>
+      <RenewalWindowText credential={item} />
     </CredentialRow>
   );
 }
 
 export function CredentialsScreen() {
   const credentials = useAppState((state) => state.records.credentials);
+  const hasReminders = useAppState(selectHasReminders);
   const isEmpty = credentials.length === 0;
   return (
     <Screen
@@ -58,10 +65,17 @@ export function CredentialsScreen() {
         </EmptyState>
       ) : (
         <CardList
-          items={sortByExpiry(credentials)}
+          items={[...sortByExpiry(credentials), CALENDAR_ITEM]}
           getKey={({ id }) => id}
-          renderItem={renderCredential}
-          header={<ReminderStatusBanner offersPrompt />}
+          renderItem={renderItem}
+          header={
+            hasReminders && (
+              <>
+                <ReminderStatusBanner offersPrompt />
+                <HibernationBanner />
+              </>
+            )
+          }
         />
       )}
     </Screen>

@@ -1,34 +1,36 @@
 import { showToast, type ToastAction } from '@/components/ui/Toast';
 import type { Credential } from '@/domain/records/credentials';
-import { findUpcomingReminderDay } from '@/domain/reminders';
-import { useAppStore, useServices } from '@/store/AppProvider';
+import { useAppStore } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
-/** Returns a function that, after a save, asks for permission if needed and reports the result. */
-export function useReminderOutcome() {
-  const store = useAppStore();
-  const { clock } = useServices();
+import { useReminderPreview, type ReminderValues } from './useReminderPreview';
 
-  return async function reportReminderOutcome(
-    credential: Pick<Credential, 'expiryDate' | 'reminderDays'>,
-    undoButton: ToastAction,
-  ) {
+const SAVED_MESSAGE = 'Credential saved.';
+
+/** Returns a function that, after a save, asks for permission if needed and reports the result. */
+export function useReminderOutcome(record: Credential | undefined) {
+  const store = useAppStore();
+  const previewReminders = useReminderPreview(record);
+
+  return async function reportReminderOutcome(values: ReminderValues, undoButton: ToastAction) {
     const showOutcome = (message: string, isError = false) =>
       showToast({ message, isError, actions: [undoButton] });
-    const reminderDay = findUpcomingReminderDay(credential, clock.getNow(), clock.getTimeZone());
-    if (reminderDay === null) {
-      showOutcome('Saved without a reminder: its time is already past.');
+    const [next] = previewReminders(values).reminders;
+    if (!next) {
+      showOutcome(
+        values.expiryDate ? 'Saved without a reminder: its time is already past.' : SAVED_MESSAGE,
+      );
       return;
     }
 
     await store.requestReminderPermission();
     const state = store.getState();
     const { permission, failedIds = [] } = state.reminderStatus ?? {};
-    if (permission === 'unsupported') showOutcome('Credential saved.');
+    if (permission === 'unsupported') showOutcome(SAVED_MESSAGE);
     else if (failedIds.length > 0)
       showOutcome('Saved, but a reminder couldn’t be scheduled.', true);
     else if (permission !== 'granted')
       showOutcome('Saved, but you won’t be reminded until notifications are allowed.', true);
-    else showOutcome(`Saved. Reminder on ${selectFormatters(state).formatDate(reminderDay)}.`);
+    else showOutcome(`Saved. Reminder on ${selectFormatters(state).formatDate(next.day)}.`);
   };
 }

@@ -6,12 +6,12 @@ import { listUrgentCredentials } from '@/domain/credentials';
 import { useAppState } from '@/store/AppProvider';
 import { selectToday } from '@/store/selectors';
 
-/** More rows would push the payday off the first screen. */
+/** Expired cards are often kept on record for years, so Home shows only the latest. */
 const MAX_EXPIRED_ROWS = 3;
 
 export function CredentialAlerts() {
   const credentials = useAppState((state) => state.records.credentials);
-  const { expired, nextDue } = listUrgentCredentials(credentials, useAppState(selectToday));
+  const { expired, dueSoon } = listUrgentCredentials(credentials, useAppState(selectToday));
   const hiddenCount = expired.length - MAX_EXPIRED_ROWS;
   return (
     <>
@@ -25,7 +25,9 @@ export function CredentialAlerts() {
           onPress={() => router.navigate('/credentials')}
         />
       )}
-      {nextDue && <CredentialRow credential={nextDue} />}
+      {dueSoon.map((credential) => (
+        <CredentialRow key={credential.id} credential={credential} />
+      ))}
     </>
   );
 }

@@ -19,7 +19,6 @@ import { useRangeFields } from './useRangeFields';
 import { useServiceExport } from './useServiceExport';
 
 function DraftSummary({ service }: { service: ReturnType<typeof buildJobService> }) {
-  const log = useAppState(selectServiceLog);
   const { formatRange } = useAppState(selectFormatters);
   if (!service) return <Banner message="This job has no days served in those dates." />;
   const { range, totals, dayCount, omittedDayCount } = service;

@@ -1,3 +1,5 @@
+import { ExpiryCalendarRow } from '@/components/ExpiryCalendarRow';
+import { HibernationRow } from '@/components/HibernationAdvice';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -37,6 +39,8 @@ export function ReminderSection() {
           value={settings.crewChangeReminders}
           onChange={(value) => setReminderOption('crewChangeReminders', value)}
         />
+        <ExpiryCalendarRow />
+        <HibernationRow />
       </RowGroup>
     </Section>
   );

@@ -13,9 +13,18 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+/** Android reports the permission as granted even if the user has turned the channel off. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 async function getPermission(): Promise<NotificationPermission> {
   const { granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
-  if (granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) return 'granted';
+  if (granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) {
+    return (await isChannelBlocked()) ? 'denied' : 'granted';
+  }
   // Android 13 can report status `denied` before the first prompt, so `canAskAgain` decides.
   return canAskAgain ? 'undetermined' : 'denied';
 }

@@ -14,6 +14,7 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -31,6 +32,7 @@ jest.mock('expo-notifications/build/NotificationScheduler', () => ({
 }));
 
 beforeEach(() => {
+  Notifications.getNotificationChannelAsync.mockResolvedValue(null);
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   nativeScheduler.getAllScheduledNotificationsAsync.mockResolvedValue([]);
 });
@@ -60,7 +62,7 @@ test('of 100 credentials, the soonest 60 are scheduled', async () => {
   const services = createTestServices(
     buildRecords({
       credentials: credentials.toReversed(),
-      settings: { crewChangeReminders: true },
+      settings: { crewChangeReminders: true, followUpReminders: false },
     }),
   );
   await createAppStore({
@@ -105,6 +107,15 @@ test.each([
 ])('the permission is %s for %j', async (expected, response) => {
   Notifications.getPermissionsAsync.mockResolvedValue(response);
   expect(await createNotificationScheduler().getPermission()).toBe(expected);
+});
+
+test('a muted Android channel counts as a refusal', async () => {
+  Notifications.getNotificationChannelAsync.mockResolvedValue({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+  expect(await createNotificationScheduler().getPermission()).toBe(
+    Platform.OS === 'android' ? 'denied' : 'granted',
+  );
 });
 
 test('the Android channel exists before the prompt', async () => {

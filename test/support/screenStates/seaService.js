@@ -1,6 +1,7 @@
 exports.paths = [
   '/credentials',
   '/credential/mmc',
+  '/credential/medical',
   '/discharge?from=2022-01-01&to=2027-03-01',
   '/adjustment/shipyard',
   '/boat/second-boat',
