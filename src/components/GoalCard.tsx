@@ -62,6 +62,7 @@ export function GoalCard({ title, progress, detail, onPress }: GoalCardProps) {
         {unknownRanges.length > 0 && (
           <Text size="caption" color={completion < 1 ? 'warning' : 'secondary'}>
             {describeUnknownRanges(unknownRanges, formatters)}
+            {completion < 1 && ' At sea then? Tap to add it.'}
           </Text>
         )}
       </View>

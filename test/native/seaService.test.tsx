@@ -110,12 +110,14 @@ describe('dates before the schedule', () => {
     ).toBeOnTheScreen();
   });
 
-  test('are named on a goal and on the renewal count', async () => {
+  test('are asked about on a goal and on the renewal count', async () => {
     await renderWithRecords('/discharge', {
       goals: [GOAL],
       credentials: [buildCredential({ type: 'mmc' })],
     });
-    expect(screen.getAllByText(/^Nothing is recorded for .* – Dec 31, 2026\.$/)).toHaveLength(2);
+    expect(
+      screen.getAllByText(/^Nothing is recorded for .* – Dec 31, 2026\. At sea then/),
+    ).toHaveLength(2);
   });
 
   test('count once after “Add those days” and then “Extend”', async () => {

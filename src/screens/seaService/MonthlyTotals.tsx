@@ -5,12 +5,17 @@ import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Section } from '@/components/ui/Section';
 import { ValueLine } from '@/components/ui/ValueLine';
-import { getDateParts } from '@/domain/dates';
+import { getDateParts, getUnitRange } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
-import { groupMonthsByYear, type ServiceReport } from '@/domain/seaService/report';
+import {
+  buildServiceReport,
+  groupMonthsByYear,
+  type ServiceQuery,
+  type ServiceReport,
+} from '@/domain/seaService/report';
 import { MONTH_NAMES } from '@/registry/calendarNames';
 import { useAppState } from '@/store/AppProvider';
-import { selectFormatters } from '@/store/selectors';
+import { selectFormatters, selectServiceLog } from '@/store/selectors';
 
 /** Twelve months that start mid-month overlap 13 calendar months. Longer ranges group by year. */
 const MAX_BAR_COUNT = 13;
@@ -27,7 +32,18 @@ function describePeriod(name: string | number, period: { dayCount: number; isUnk
   return `${name}: ${period.isUnknown ? 'unknown' : formatDays(period.dayCount)}`;
 }
 
-export function ServiceChart({ months }: { months: Months }) {
+/** One bar compares nothing, so a range within one month is charted with the 11 months before it. */
+export function ServiceChart({ report, query }: { report: ServiceReport; query: ServiceQuery }) {
+  const log = useAppState(selectServiceLog);
+  const { formatDate } = useAppState(selectFormatters);
+  const { to } = query.range;
+  const isOneMonth = report.months.length === 1;
+  const { months } = isOneMonth
+    ? buildServiceReport(log, {
+        ...query,
+        range: { from: getUnitRange('month', to, -11).from, to },
+      })
+    : report;
   const isYearly = months.length > MAX_BAR_COUNT;
   const periods = isYearly
     ? groupMonthsByYear(months).map((group) => ({
@@ -48,7 +64,8 @@ export function ServiceChart({ months }: { months: Months }) {
     description: describePeriod(period.name, period),
   }));
   const yearlyTitle = bars.length < periods.length ? `Last ${bars.length} years` : 'Days by year';
-  const title = isYearly ? yearlyTitle : 'Days by month';
+  const monthlyTitle = isOneMonth ? `12 months to ${formatDate(to, 'short')}` : 'Days by month';
+  const title = isYearly ? yearlyTitle : monthlyTitle;
   return <BarChart title={title} bars={bars} formatValue={formatDays} />;
 }
 

@@ -85,7 +85,7 @@ function SeaServiceReport({ params }: { params: RangeParams }) {
       )}
       {isPanelOpen && <QueryPanel state={queryState} onClose={() => setIsPanelOpen(false)} />}
       {report && <UnknownServiceBanner unknownRanges={report.unknownRanges} />}
-      {report && <ServiceChart months={report.months} />}
+      {report && <ServiceChart report={report} query={query} />}
       <ProgressSection />
       <RecordSections />
       {report && <ReportDetails report={report} />}

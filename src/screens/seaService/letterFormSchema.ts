@@ -59,7 +59,12 @@ export function createLetterFormSchema(fields: FieldSchemas) {
 
   // The end of a range may leave out the year, so it is read once the start is known.
   return z
-    .object({ company, from: fields.date, to: z.string(), rows: z.array(rowSchema) })
+    .object({
+      company,
+      from: fields.date,
+      to: z.string().trim().min(1, 'Enter a date.'),
+      rows: z.array(rowSchema),
+    })
     .transform((values, context) => {
       const addIssue = (path: (string | number)[], message?: string) =>
         context.addIssue({ code: 'custom', path, message });
