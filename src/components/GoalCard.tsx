@@ -29,7 +29,8 @@ interface GoalCardProps {
 
 function describeOutlook(progress: Progress, { formatDate }: Formatters): string {
   const { dayCount, targetDays, reachedDay, projectedDay, unknownRanges } = progress;
-  if (reachedDay !== null) return `Reached on ${formatDate(reachedDay)}, by your count`;
+  const preposition = progress.isReachedDayApproximate ? 'around' : 'on';
+  if (reachedDay !== null) return `Reached ${preposition} ${formatDate(reachedDay)}, by your count`;
   if (dayCount >= targetDays) return 'Reached, by your count';
   if (projectedDay === null) return 'Your schedule doesn’t reach it';
   return `You reach it ${unknownRanges.length > 0 ? 'by' : 'on'} ${formatDate(projectedDay)}`;

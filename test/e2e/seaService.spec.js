@@ -22,7 +22,7 @@ test('a 20/10 tankerman changes boats and counts days toward an upgrade', async 
     await app.submitForm({ Name: 'Steersman', 'Days needed': '540', 'Count from': '1/1/27' }, [
       'Yes',
     ]);
-    await expect(page.getByText('reach it on Jun 13, 2028')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'reach it on Jun 13, 2028' })).toBeVisible();
   });
 
   await test.step('changes boats after six hitches', async () => {
@@ -35,6 +35,10 @@ test('a 20/10 tankerman changes boats and counts days toward an upgrade', async 
     await expect(page).toHaveURL('/discharge');
     await app.pressControl('Back');
     await expect(page.getByText('M/V Belle Rivière')).toBeVisible();
+  });
+
+  await test.step('sees the goal on Home', async () => {
+    await expect(page.getByRole('button', { name: 'Steersman 181 of 540 days' })).toBeVisible();
   });
 
   await test.step('totals the year', async () => {

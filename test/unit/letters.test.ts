@@ -51,6 +51,11 @@ test('a goal counts a letter’s days in its position', () => {
   expect(measureGoal(buildLog({ service: { position: 'Mate' } }), goal, TODAY).dayCount).toBe(960);
 });
 
+test('the day on which a letter reaches a goal is approximate', () => {
+  const goal = { targetDays: 540, startDate: '2020-01-01', countsCredit: false };
+  expect(measureGoal(buildLog(), goal, TODAY).isReachedDayApproximate).toBe(true);
+});
+
 test('the dates of a letter outside its rows are known', () => {
   const log = buildLog({ groupFrom: '2019-01-01', groupTo: '2026-12-31' });
   expect(listUnknownRanges(log, buildRange('2019-01-01', '2027-03-01'))).toEqual([]);

@@ -22,6 +22,8 @@ export interface Progress {
   targetDays: number;
   /** The day since which the count has met the target. Null for a rolling window. */
   reachedDay: DayNumber | null;
+  /** True if `reachedDay` follows from spreading a letter's days. */
+  isReachedDayApproximate?: boolean;
   /** The future day on which the count reaches the target. Null if it has, or never will. */
   projectedDay: DayNumber | null;
   /** True if `dayCount` includes only a part of a letter. */
@@ -103,7 +105,10 @@ export function measureGoal(log: ServiceLog, goal: GoalRule, today: DayNumber): 
       ? findTargetDay(log, futureRange, getWeight, targetDays - dayCount)
       : null;
   const coverage = measureCoverage(log, pastRange, getWeight);
-  return { dayCount, targetDays, reachedDay, projectedDay, ...coverage };
+  const isReachedDayApproximate =
+    reachedDay !== null &&
+    measureCoverage(log, { from: pastRange.from, to: reachedDay }, getWeight).isApproximate;
+  return { dayCount, targetDays, reachedDay, isReachedDayApproximate, projectedDay, ...coverage };
 }
 
 /** Returns whether `goal` was reached by `day` with more to spare than adjustments ever take off. */
