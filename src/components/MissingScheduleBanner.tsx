@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 
 import type { DayNumber } from '@/domain/dates';
+import { openRecord } from '@/hooks/navigation';
 import { useRotationExtension } from '@/hooks/useRotationExtension';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule } from '@/store/selectors';
@@ -16,17 +17,17 @@ interface MissingScheduleBannerProps {
   otherActions?: ComponentProps<typeof Banner>['actions'];
 }
 
-/** Appears if `firstDay` is before the first rotation, and offers to extend that rotation back. */
+/** Appears if `firstDay` has no schedule, and offers to extend the next rotation back. */
 export function MissingScheduleBanner({
   firstDay,
   consequence,
   otherActions = [],
 }: MissingScheduleBannerProps) {
-  const [firstCycle] = useAppState(selectSchedule).cycles;
+  const { cycles } = useAppState(selectSchedule);
   const { formatDate } = useAppState(selectFormatters);
   const extensionActions = useRotationExtension(firstDay);
 
-  if (!firstCycle) {
+  if (cycles.length === 0) {
     const setupAction = { label: 'Set up rotation', onPress: () => router.navigate('/onboarding') };
     return (
       <Banner
@@ -35,12 +36,19 @@ export function MissingScheduleBanner({
       />
     );
   }
-  if (firstDay >= firstCycle.from) return null;
+  const nextCycle = cycles.find(({ to }) => to >= firstDay);
+  if (!nextCycle || firstDay >= nextCycle.from) return null;
+
+  const correctRotation = () => openRecord('rotation', nextCycle.rotation.id);
+  const actions =
+    nextCycle === cycles[0]
+      ? extensionActions
+      : [{ label: 'Correct rotation', onPress: correctRotation }];
 
   return (
     <Banner
-      message={`Your schedule starts on ${formatDate(firstCycle.from)}, so ${consequence}`}
-      actions={[...extensionActions, ...otherActions]}
+      message={`Your schedule starts on ${formatDate(nextCycle.from)}, so ${consequence}`}
+      actions={[...actions, ...otherActions]}
     />
   );
 }

@@ -1,6 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildCredential, buildEvent, buildVesselFields } from '../support/builders';
+import {
+  buildCredential,
+  buildEvent,
+  buildPayFields,
+  buildRotation,
+  buildVesselFields,
+} from '../support/builders';
 import { buildLetter } from '../support/letterBuilder';
 import {
   chooseOption,
@@ -141,6 +147,22 @@ describe('dates before the schedule', () => {
     await pressControl('Extend');
     expect(screen.getByTestId('discharge-total')).toHaveTextContent('28');
   });
+});
+
+test('an incomplete check of a later job leads to that job’s rotation', async () => {
+  await renderWithRecords('/check/2027-01-22', {
+    jobs: [
+      { id: 'old-job', lastDay: '2026-12-01' },
+      { id: 'job', firstDay: '2027-01-01' },
+    ],
+    rotations: [
+      buildRotation({ jobId: 'old-job', startDate: '2026-10-01' }),
+      buildRotation({ startDate: '2027-01-05' }),
+    ],
+    ...buildPayFields(),
+  });
+  await pressControl('Correct rotation');
+  expect(screen).toHavePathname('/rotation/rotation-2027-01-05');
 });
 
 describe('the letter form', () => {

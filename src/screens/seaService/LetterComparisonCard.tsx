@@ -4,7 +4,6 @@ import { memo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
 import { ValueLine } from '@/components/ui/ValueLine';
 import {
   buildComparisonText,
@@ -13,6 +12,7 @@ import {
   listLoggedLines,
 } from '@/domain/seaService/letterComparison';
 import type { LetterGroup } from '@/domain/seaService/letters';
+import { shareMessage } from '@/hooks/shareMessage';
 import { useFileTask } from '@/hooks/useFileTask';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectServiceLog, selectToday } from '@/store/selectors';
@@ -32,10 +32,7 @@ export const LetterComparisonCard = memo(function LetterComparisonCard({
 
   const isMatch = comparison.letterDayCount === comparison.loggedDayCount;
   const shareLines = () =>
-    runFileTask(async (files) => {
-      const outcome = await files.shareText(buildComparisonText(log, comparison, formatters));
-      if (outcome === 'copied') showToast({ message: 'Copied. Paste it into a message.' });
-    });
+    runFileTask((files) => shareMessage(files, buildComparisonText(log, comparison, formatters)));
   return (
     <Card>
       <Text weight="bold" color={isMatch ? 'positive' : 'warning'}>
