@@ -194,7 +194,6 @@ describe('after the rate and the paydays', () => {
     const services = await reachThirdStep();
     await pressControl('Back');
     await submitStep({ Payday: '1/21/27' });
-    await pressControl('Change');
     expect(readStoredRecords(services).payCalendars).toMatchObject([
       { firstPayday: '2027-01-21', periodAnchor: '2027-01-01' },
     ]);
@@ -229,6 +228,13 @@ describe('with a job that has not started', () => {
     const { payTerms, payCalendars, withholdings, deductions } = readStoredRecords(services);
     const added = [payTerms[1], payCalendars[1], withholdings[0], deductions[0]];
     expect(added.map(({ jobId }) => jobId)).toEqual(['next', 'next', 'next', 'next']);
+  });
+
+  test('a later stub is counted back to its first day', async () => {
+    const services = await renderWithRecords('/pay-setup?job=next', recordFields);
+    await submitStep({ 'Day rate': '400' });
+    await submitStep({ Payday: '4/16/27', 'Last day that check covers': '4/11/27' });
+    expect(readStoredRecords(services).payCalendars[1].periodAnchor).toBe('2027-03-01');
   });
 
   test('“Same rotation” extends that job’s own rotation', async () => {

@@ -53,8 +53,8 @@ test('every class compiles to a native style without a warning', () => {
       .flatMap((name) => fs.readFileSync(`src/${name}`, 'utf8').match(/(['"`]).*?\1/g) ?? [])
       .flatMap((literal) => literal.split(/[\s'"`]/)),
   );
-  // These are prop values that happen to be class names too.
-  for (const word of ['fixed', 'overline', 'tabular-nums']) sourceWords.delete(word);
+  // These are prop names and values that happen to be class names too.
+  for (const word of ['fixed', 'grid', 'overline', 'tabular-nums']) sourceWords.delete(word);
   const classesWithWarnings = Object.entries(rules)
     .filter(([name, { warnings }]) => sourceWords.has(name) && warnings?.length)
     .map(([name]) => name);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useFieldSchemas, useRecordForm } from '@/components/form/useRecordForm';
 import {
+  getUnitRange,
   toDayNumber,
   toIsoDate,
   type DayNumber,
@@ -110,13 +111,14 @@ export function usePaydaysForm({ job, record, step, periodEnd }: PaydaysFormProp
   }
 
   const shownIndex = stored ? getShownIndex(stored) : 0;
+  const isNewJob = getJobRange(job).from >= getUnitRange('year', today).from;
   const form = useRecordForm({
     createSchema: createPaydaysSchema,
     defaultValues: {
       ...toAnswerValues(stored && toPaydayAnswers(stored, shownIndex), formatters),
       ...getTimingValues(isEntry),
       movesToBusinessDay: stored?.movesToBusinessDay ?? isUsPay,
-      countsBack: !!step && shownIndex > 0,
+      countsBack: stored ? !!step && shownIndex > 0 : isNewJob,
       earlierDays: null,
       firstDay: firstCycle ? formatters.formatDate(firstCycle.from) : '',
     },
