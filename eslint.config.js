@@ -54,6 +54,8 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', 'dist-native/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
   expoConfig,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // The peers are installed only by `npm run bench`.
+  { files: ['bench/peers/*.js'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     rules: {

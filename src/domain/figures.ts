@@ -4,8 +4,8 @@ import type { Conflict } from './conflicts';
 import { findFirstPayChange, findFirstScheduleChange } from './firstChange';
 import { createPayLedger, type PayLedger } from './pay/ledger';
 import type { CollectionKey, Records } from './records';
-import { buildSchedule } from './schedule/buildSchedule';
 import type { Schedule } from './schedule/schedule';
+import { getSchedule } from './schedule/scheduleCache';
 import { buildServiceLog, type ServiceLog } from './seaService/serviceLog';
 
 /** Everything that is derived from one state of the records. */
@@ -33,21 +33,21 @@ function hasSameCollections(left: Records, right: Records, keys: readonly Collec
   return keys.every((key) => left[key] === right[key]);
 }
 
-/** Starts from the balances of `base` that precede the first change, instead of from the first check. */
+/** Starts from the results of `base` that precede the first change, instead of from the first check. */
 function rebuildLedger(records: Records, schedule: Schedule, base?: Figures): PayLedger {
   if (!base) return createPayLedger(records, schedule);
   const firstChange = Math.min(
     findFirstScheduleChange(base, { records, schedule }),
     findFirstPayChange(base.records, records),
   );
-  return createPayLedger(records, schedule, base.ledger.copyBalancesBefore(firstChange));
+  return createPayLedger(records, schedule, base.ledger.copyCacheBefore(firstChange));
 }
 
 /** Derives the figures of `records`, reusing each part of `base` whose inputs are identical. */
 export function deriveFigures(records: Records, base?: Figures): Figures {
   const findReusable = (keys: readonly CollectionKey[]) =>
     base && hasSameCollections(records, base.records, [...SCHEDULE_KEYS, ...keys]) ? base : null;
-  const schedule = findReusable([])?.schedule ?? buildSchedule(records);
+  const schedule = findReusable([])?.schedule ?? getSchedule(records);
   const ledger = findReusable(PAY_KEYS)?.ledger ?? rebuildLedger(records, schedule, base);
   const serviceLog = findReusable(SERVICE_KEYS)?.serviceLog ?? buildServiceLog(schedule, records);
   return createFigures({ records, schedule, ledger, serviceLog });

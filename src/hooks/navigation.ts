@@ -3,11 +3,31 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { findDateLimitError, toDayNumber, type DayNumber } from '@/domain/dates';
 import { isoDateSchema } from '@/domain/records/primitives';
 
+export type RecordRoute =
+  | 'adjustment'
+  | 'boat'
+  | 'credential'
+  | 'deduction'
+  | 'event'
+  | 'extra-pay'
+  | 'goal'
+  | 'job'
+  | 'late-relief'
+  | 'letter'
+  | 'pay-rate'
+  | 'paydays'
+  | 'personal-date'
+  | 'rotation'
+  | 'shift'
+  | 'stub'
+  | 'vessel'
+  | 'withholding';
+
 export const NEW_RECORD_ID = 'new';
 
 /** Opens `/<route>/<id>`: the form of record `id`, or an empty form. */
 export function openRecord(
-  route: string,
+  route: RecordRoute,
   id = NEW_RECORD_ID,
   params?: Record<string, string>,
 ): void {

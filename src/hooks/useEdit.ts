@@ -36,12 +36,21 @@ function buildConfirmation(store: AppStore, action: RecordsAction, options: Edit
   if (!request) return null;
   const phrases = describePastChanges(impact, selectFormatters(store.getState()));
   const conflictCount = impact.newConflicts.length;
+  const replaced = impact.replacedAdjustments.map(
+    ({ days, reason }) => `${formatCount(days, 'day')}: ${reason}`,
+  );
   const sentences = [
     request.message,
     phrases.length > 0 && `This changes ${phrases.join('; ')}.`,
     conflictCount > 0 && `${formatCount(conflictCount, 'record')} will need review.`,
+    replaced.length > 0 &&
+      'So that no day counts twice, it replaces the days that you added by hand.',
   ];
-  return { ...request, message: sentences.filter(Boolean).join(' ') };
+  return {
+    ...request,
+    message: sentences.filter(Boolean).join(' '),
+    details: [...(request.details ?? []), ...replaced],
+  };
 }
 
 /**

@@ -210,9 +210,10 @@ describe('the preview is the result', () => {
 test('figures that reuse the previous state’s equal those computed from the records', () => {
   assertForAnyEdit(({ before, after, action }) => {
     const store = createStore(before);
-    store.getState().figures.ledger.listChecksOfYear(2029);
+    const range = buildRange('2026-01-01', '2029-12-31');
+    store.getState().figures.ledger.listChecks(range);
     const listNets = ({ ledger }) =>
-      ledger.listChecksOfYear(2029).map(({ net, carriedOut }) => [net, carriedOut]);
+      ledger.listChecks(range).map(({ net, carriedOut }) => [net, carriedOut]);
     expect(listNets(store.previewAction(action).after)).toEqual(listNets(deriveFigures(after)));
   });
 });

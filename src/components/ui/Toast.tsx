@@ -41,6 +41,10 @@ export function showErrorToast(message: string): void {
   showToast({ message, isError: true });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Hides the toast of a failure that no longer applies. Any other toast stays. */
 export function hideErrorToast(): void {
   if (latestContent?.isError) Toast.hide();

@@ -9,6 +9,7 @@ import {
 import { getEarliestPayday } from '../pay/ledger';
 import type { Cents } from '../pay/money';
 import type { Paycheck } from '../pay/paycheck';
+import type { Adjustment } from '../records/seaService';
 import type { DayStatus } from '../schedule/dayKinds';
 import { getFirstScheduledDay, resolveDays, type Schedule } from '../schedule/schedule';
 import { listDailyService } from '../seaService/dailyService';
@@ -38,6 +39,8 @@ export interface Impact {
   /** The changes in days served and in credit, up to today. */
   seaDayDifference: number;
   creditDifference: number;
+  /** The adjustments that give way to newly scheduled days. */
+  replacedAdjustments: Adjustment[];
   /** The records that count less than before. */
   newConflicts: Conflict[];
 }
@@ -93,6 +96,12 @@ function compareService(before: ServiceLog, after: ServiceLog, range: DayRange) 
   };
 }
 
+function listReplacedAdjustments(before: Figures, after: Figures): Adjustment[] {
+  if (before.schedule === after.schedule) return [];
+  const keptIds = new Set(after.records.adjustments.map(({ id }) => id));
+  return before.records.adjustments.filter(({ id }) => !keptIds.has(id));
+}
+
 function listNewConflicts(before: Figures, after: Figures): Conflict[] {
   const getKey = ({ key, record }: Conflict) => `${key} ${record.id}`;
   const dayCounts = new Map(before.listConflicts().map((item) => [getKey(item), item.days.length]));
@@ -123,6 +132,7 @@ export function measureImpact(before: Figures, after: Figures, today: DayNumber)
     days: compareDays(before.schedule, after.schedule, { from: scheduleChange, to: lastDay }),
     checks: compareChecks(before, after, { from: getEarliestPayday(payChange), to: lastDay }),
     ...compareService(before.serviceLog, after.serviceLog, { from: serviceChange, to: today }),
+    replacedAdjustments: listReplacedAdjustments(before, after),
     newConflicts: listNewConflicts(before, after),
   };
 }

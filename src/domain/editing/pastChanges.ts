@@ -10,12 +10,14 @@ export function describeNetDifference(checks: CheckChange[], { formatMoney }: Fo
 }
 
 /** Returns whether `impact` moves a figure that the user already had. Filling a blank does not. */
-export function movesPast({ today, days, checks, ...service }: Impact): boolean {
+export function movesPast({ before, today, days, checks, ...service }: Impact): boolean {
+  const firstPayday = before.ledger.paydayRange?.from ?? Infinity;
   // Where days change, they account for the change in sea days, which includes today's.
   const movesOnlyService = days.length === 0;
   return (
     days.some((change) => change.day < today && change.before !== 'none') ||
-    checks.some(({ payday, existence }) => payday < today && existence !== 'added') ||
+    checks.some(({ payday }) => payday < today && payday >= firstPayday) ||
+    service.replacedAdjustments.length > 0 ||
     (movesOnlyService && (service.seaDayDifference !== 0 || service.creditDifference !== 0))
   );
 }

@@ -1,5 +1,3 @@
-import { memoizeByKey } from '@/lib/memoize';
-
 import { MAX_PAYDAY_MOVE } from './businessDays';
 import { listPayConflicts } from './payConflicts';
 import { getDateParts, getYearRange, isInRange, type DayNumber, type DayRange } from '../dates';
@@ -20,6 +18,11 @@ import type { Schedule } from '../schedule/schedule';
 export type PayRecords = JobPayRecords & Pick<Records, 'jobs' | 'payCalendars'>;
 export type PayLedger = ReturnType<typeof createPayLedger>;
 
+interface LedgerCache {
+  balancesByJob: Map<string, OpeningBalances>;
+  checksByYear: Map<number, Paycheck[]>;
+}
+
 /** Within one calendar, consecutive paydays are never further apart than this. */
 const MAX_PAYDAY_GAP = 40;
 
@@ -30,11 +33,11 @@ export function getEarliestPayday(day: DayNumber): DayNumber {
   return day - MAX_PERIOD_LENGTH - MAX_PAYDAY_MOVE;
 }
 
-/** Computes the checks of every job on demand. `knownBalances` is by job id. */
+/** Computes the checks of every job on demand. It starts from `cache`, and adds to it. */
 export function createPayLedger(
   records: PayRecords,
   schedule: Schedule,
-  knownBalances = new Map<string, OpeningBalances>(),
+  cache: LedgerCache = { balancesByJob: new Map(), checksByYear: new Map() },
 ) {
   const jobs = schedule.jobs.map(({ job }) => {
     const jobRecords: JobPayRecords = {
@@ -45,15 +48,19 @@ export function createPayLedger(
       stubs: filterByJob(records.stubs, job.id),
     };
     const calendars = buildJobCalendars(job, records);
-    const openingBalances: OpeningBalances = knownBalances.get(job.id) ?? new Map();
+    const openingBalances: OpeningBalances = cache.balancesByJob.get(job.id) ?? new Map();
     const ledger = createJobLedger(calendars, jobRecords, schedule, openingBalances);
     return { id: job.id, calendars, openingBalances, ledger };
   });
   const allCalendars = jobs.flatMap((job) => job.calendars);
 
-  const listChecksOfYear = memoizeByKey((year: number): Paycheck[] =>
-    jobs.flatMap(({ ledger }) => ledger.listChecksOfYear(year)).sort(compareByPayday),
-  );
+  function listChecksOfYear(year: number): Paycheck[] {
+    const checks =
+      cache.checksByYear.get(year) ??
+      jobs.flatMap(({ ledger }) => ledger.listChecksOfYear(year)).sort(compareByPayday);
+    cache.checksByYear.set(year, checks);
+    return checks;
+  }
 
   /** Returns the checks whose payday is in the finite `range`. */
   function listChecks(range: DayRange): Paycheck[] {
@@ -91,15 +98,20 @@ export function createPayLedger(
         records.extraPay,
         records.stubs,
       ),
-    /** Returns the balances computed so far that no change from `day` on can affect. */
-    copyBalancesBefore(day: DayNumber): Map<string, OpeningBalances> {
-      const isUnaffected = (year: number) => getYearRange(year).from <= getEarliestPayday(day);
-      return new Map(
-        jobs.map(({ id, openingBalances }) => [
-          id,
-          new Map([...openingBalances].filter(([year]) => isUnaffected(year))),
-        ]),
-      );
+    /** Returns the results so far that no change from `day` on can affect. */
+    copyCacheBefore(day: DayNumber): LedgerCache {
+      const startsUnaffected = (year: number) => getYearRange(year).from <= getEarliestPayday(day);
+      return {
+        balancesByJob: new Map(
+          jobs.map(({ id, openingBalances }) => [
+            id,
+            new Map([...openingBalances].filter(([year]) => startsUnaffected(year))),
+          ]),
+        ),
+        checksByYear: new Map(
+          [...cache.checksByYear].filter(([year]) => startsUnaffected(year + 1)),
+        ),
+      };
     },
   };
 }

@@ -1,3 +1,4 @@
+import { listExpiries } from '../credentials';
 import { toDayNumber, toIsoDate, type DayRange, type IsoDate } from '../dates';
 import type { DayMark } from '../dayMarks';
 import type { PayLedger } from '../pay/ledger';
@@ -19,14 +20,12 @@ export function listCalendarMarks(
   const paydays = [...new Set(ledger.listPeriods(range).map(({ payday }) => payday))].map(
     (day): DayMark => ({ day, kind: 'payday', label: 'Payday' }),
   );
-  const expiries = credentials
-    .filter(({ expiryDate }) => isVisible(expiryDate))
-    .map(({ id, name, expiryDate }): DayMark => ({
-      day: toDayNumber(expiryDate),
-      kind: 'expiry',
-      label: `${name} expires`,
-      recordId: id,
-    }));
+  const expiries = listExpiries(credentials, range).map(({ day, credential }): DayMark => ({
+    day,
+    kind: 'expiry',
+    label: `${credential.name} expires`,
+    recordId: credential.id,
+  }));
   const noteMarks = notes
     .filter(({ date }) => isVisible(date))
     .map(({ date }): DayMark => ({ day: toDayNumber(date), kind: 'note', label: 'Has a note' }));

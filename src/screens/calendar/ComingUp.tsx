@@ -10,6 +10,7 @@ import { getNextTwelveMonths, toIsoDate } from '@/domain/dates';
 import { getDayLocation, listOccasions } from '@/domain/planning/occasions';
 import { listCrewChanges } from '@/domain/schedule/crewChanges';
 import { DESTINATION_LABELS } from '@/domain/schedule/labels';
+import { openCrewChange } from '@/hooks/scheduleNavigation';
 import { useOccasionSources } from '@/hooks/useOccasionSources';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
@@ -32,6 +33,7 @@ export function ComingUp() {
     ...listCrewChanges(schedule, range).map(({ day, destination }) => ({
       day,
       ...CREW_CHANGE_ROWS[destination],
+      onPress: () => openCrewChange(day),
     })),
     ...listOccasions(sources, range).map(({ day, kind, label }) => ({
       day,
@@ -54,10 +56,10 @@ export function ComingUp() {
           .map(({ day, ...row }, index) => (
             <ListRow
               key={index}
-              {...row}
               subtitle={formatNearDate(day)}
               badge={LOCATION_BADGES[getDayLocation(schedule, day)]}
               onPress={() => router.navigate(`/day/${toIsoDate(day)}`)}
+              {...row}
             />
           ))}
       </RowGroup>

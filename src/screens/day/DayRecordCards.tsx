@@ -19,7 +19,7 @@ import type { DaySectionProps } from './dayCommands';
 
 function presentEvent(event: DayEvent, log: ServiceLog, { formatMoney }: Formatters) {
   return {
-    route: 'event',
+    route: 'event' as const,
     ...STATUS_ICONS[event.kind],
     title: getEventName(event),
     details: [
@@ -33,13 +33,18 @@ function presentEvent(event: DayEvent, log: ServiceLog, { formatMoney }: Formatt
 function presentShift(shift: Shift, rideOverRange: DayRange | null, { formatDate }: Formatters) {
   if (rideOverRange) {
     const title = getEventName({ kind: 'rideOver' });
-    return { route: 'late-relief', ...STATUS_ICONS.rideOver, title, details: ['Schedule shifted'] };
+    return {
+      route: 'late-relief' as const,
+      ...STATUS_ICONS.rideOver,
+      title,
+      details: ['Schedule shifted'],
+    };
   }
   const dates = [shift.scheduledDate, shift.actualDate].map((date) =>
     formatDate(toDayNumber(date), 'short'),
   );
   const details = [dates.join(' to ')];
-  return { route: 'shift', ...CREW_CHANGE_ICON, title: 'Moved crew change', details };
+  return { route: 'shift' as const, ...CREW_CHANGE_ICON, title: 'Moved crew change', details };
 }
 
 interface RecordCardProps extends DaySectionProps {

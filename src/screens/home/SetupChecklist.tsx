@@ -14,7 +14,7 @@ import { updateSettings } from '@/store/actions/settings';
 import { useAppState } from '@/store/AppProvider';
 
 export function SetupChecklist() {
-  const { credentials, payTerms, settings } = useAppState((state) => state.records);
+  const { credentials, payCalendars, settings } = useAppState((state) => state.records);
   const tryDispatch = useDispatch();
   const steps = [
     {
@@ -23,7 +23,12 @@ export function SetupChecklist() {
       path: '/credential/new',
       isDone: credentials.length > 0,
     },
-    { title: 'Set up your pay', icon: WalletIcon, path: '/pay-setup', isDone: payTerms.length > 0 },
+    {
+      title: 'Set up your pay',
+      icon: WalletIcon,
+      path: '/pay-setup',
+      isDone: payCalendars.length > 0,
+    },
     {
       title: 'Make a first backup',
       icon: DownloadIcon,

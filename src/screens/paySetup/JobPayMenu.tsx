@@ -13,7 +13,7 @@ import { RecordGroup } from '@/components/ui/RecordGroup';
 import { Section } from '@/components/ui/Section';
 import { sortCalendars } from '@/domain/pay/calendarChanges';
 import { toCents } from '@/domain/pay/money';
-import { NEW_RECORD_ID, openRecord } from '@/hooks/navigation';
+import { NEW_RECORD_ID, openRecord, type RecordRoute } from '@/hooks/navigation';
 import { useEdit } from '@/hooks/useEdit';
 import { sortByText } from '@/lib/sorting';
 import { removePaySetup } from '@/store/actions/pay';
@@ -43,7 +43,7 @@ function TopicRows({ jobId }: { jobId: string }) {
   }));
   const amounts = useJobRecords('deductions', jobId).flatMap((deduction) => deduction.amounts);
   const hasHistory = [...terms, ...calendars, ...withholdings, ...amounts].some(({ from }) => from);
-  const openChange = (route: string) => openRecord(route, NEW_RECORD_ID, { job: jobId });
+  const openChange = (route: RecordRoute) => openRecord(route, NEW_RECORD_ID, { job: jobId });
 
   return (
     <RowGroup>

@@ -8,7 +8,13 @@ import { toIsoDate } from '@/domain/dates';
 import { joinDetails } from '@/domain/formatting';
 import { sortDeductions } from '@/domain/pay/deductions';
 import { findEntryAt, sortHistory, type HistoryEntry } from '@/domain/pay/history';
-import { goBack, NEW_RECORD_ID, openRecord, useRouteParam } from '@/hooks/navigation';
+import {
+  goBack,
+  NEW_RECORD_ID,
+  openRecord,
+  useRouteParam,
+  type RecordRoute,
+} from '@/hooks/navigation';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
@@ -37,7 +43,8 @@ interface Topic {
 
 function useTopics(jobId: string): Topic[] {
   const formatters = useAppState(selectFormatters);
-  const openNewRecord = (route: string) => () => openRecord(route, NEW_RECORD_ID, { job: jobId });
+  const openNewRecord = (route: RecordRoute) => () =>
+    openRecord(route, NEW_RECORD_ID, { job: jobId });
   const rates = useJobRecords('payTerms', jobId).map((terms) => ({
     from: terms.from,
     title: describeRate(terms, formatters),

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import Toast from 'react-native-toast-message';
 
 import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { hideToast } from '@/components/ui/Toast';
 import { joinDetails } from '@/domain/formatting';
 import { findCheckOn } from '@/domain/pay/checks';
 import { goBack, NEW_RECORD_ID, parseDayParam, useRouteParam } from '@/hooks/navigation';
@@ -76,7 +76,7 @@ export function SetupStepContent({ name }: { name: string | undefined }) {
       const nextName = stepNames[index + 1];
       if (!nextName) return finishSetup();
       // The toast would cover the next step's fields, and Back already serves as its Undo.
-      Toast.hide();
+      hideToast();
       setPeriodEnd(nextPeriodEnd);
       setSaveCount(saveCount + 1);
       const params = { step: nextName, job: job?.id, periodEnd: nextPeriodEnd };

@@ -12,7 +12,7 @@ import type { Conflict } from '@/domain/conflicts';
 import { toIsoDate } from '@/domain/dates';
 import { describeRecord } from '@/domain/editing/recordDescriptions';
 import { groupConflicts } from '@/domain/schedule/conflictGroups';
-import { goBack, openRecord } from '@/hooks/navigation';
+import { goBack, openRecord, type RecordRoute } from '@/hooks/navigation';
 import { useEdit } from '@/hooks/useEdit';
 import { removeItem } from '@/store/actions/action';
 import { removeEvent } from '@/store/actions/events';
@@ -21,7 +21,7 @@ import { selectConflicts, selectFormatters } from '@/store/selectors';
 
 import { describeConflicts } from './describeConflicts';
 
-const FORM_ROUTES: Record<Conflict['key'], string> = {
+const FORM_ROUTES: Record<Conflict['key'], RecordRoute> = {
   events: 'event',
   shifts: 'shift',
   extraPay: 'extra-pay',

@@ -1,5 +1,6 @@
-import { addDaysToDate, toDayNumber, type IsoDate } from '@/domain/dates';
+import { addDaysToDate, isInRange, toDayNumber, type IsoDate } from '@/domain/dates';
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
+import type { Records } from '@/domain/records';
 import type { Job } from '@/domain/records/schedule';
 import { buildCycles } from '@/domain/schedule/cycles';
 import { filterByJob } from '@/domain/schedule/jobs';
@@ -18,6 +19,17 @@ function assertWithinJob({ effectiveFrom }: RotationFields, { lastDay }: Job): v
     const message = 'That is after this job ends. Use New job in Settings.';
     throw new ValidationError(message, 'startDate');
   }
+}
+
+/** Drops the days that were added by hand on dates that `changes` newly schedules, so none counts twice. */
+function omitCoveredAdjustments(records: Records, changes: Partial<Records>): Partial<Records> {
+  const previousStart = buildCycles(records)[0]?.from ?? -Infinity;
+  const start = buildCycles({ ...records, ...changes })[0]?.from ?? Infinity;
+  const adjustments = records.adjustments.filter(
+    ({ date, days }) =>
+      days <= 0 || !isInRange(toDayNumber(date), { from: start, to: previousStart - 1 }),
+  );
+  return { ...changes, adjustments };
 }
 
 /** Adds a rotation to the job of its start date. It replaces only one that takes effect that day. */
@@ -46,7 +58,8 @@ export function changeRotation(fields: RotationFields): RecordsAction {
 
 /** Replaces the fields of rotation `id`. A job that began with the rotation still does. */
 export function correctRotation(id: string, fields: RotationFields): RecordsAction {
-  return ({ jobs, rotations }, context) => {
+  return (records, context) => {
+    const { jobs, rotations } = records;
     assertRotationDates(fields, context);
     const rotation = rotations.find((candidate) => candidate.id === id);
     if (!rotation) throw new ValidationError('This rotation no longer exists.');
@@ -62,10 +75,10 @@ export function correctRotation(id: string, fields: RotationFields): RecordsActi
     const beginsJob =
       job.firstDay === rotation.effectiveFrom &&
       otherDates.every((date) => date > fields.effectiveFrom);
-    return {
+    return omitCoveredAdjustments(records, {
       jobs: beginsJob ? upsertItem(jobs, { ...job, firstDay: fields.effectiveFrom }) : jobs,
       rotations: upsertItem(rotations, { ...rotation, ...fields, id }),
-    };
+    });
   };
 }
 
@@ -76,9 +89,11 @@ export function extendRotationBack(date: IsoDate): RecordsAction {
     if (!first) throw new ValidationError('Set up your rotation first.');
     const effectiveFrom = records.letters
       .filter(({ from }) => from < first.effectiveFrom)
-      .map(({ to }) => addDaysToDate(to, 1))
+      .map(({ to, groupTo }) => addDaysToDate(groupTo ?? to, 1))
       .reduce((latest, candidate) => (candidate > latest ? candidate : latest), date);
     if (effectiveFrom >= first.effectiveFrom) return {};
-    return { rotations: upsertItem(records.rotations, { ...first, effectiveFrom }) };
+    return omitCoveredAdjustments(records, {
+      rotations: upsertItem(records.rotations, { ...first, effectiveFrom }),
+    });
   };
 }

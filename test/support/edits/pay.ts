@@ -9,8 +9,6 @@ import { removeWithholding, saveWithholding } from '@/store/actions/withholdings
 
 import { buildPayCalendar, buildWithholding, JOB_ID } from '../builders';
 
-const TODAY = '2027-07-06';
-
 export const PAY_EDITS = [
   ...['dayRate', 'rideOverRate', 'sickRate'].map((field) => ({
     name: field,
@@ -50,18 +48,15 @@ export const PAY_EDITS = [
   {
     name: 'paydays',
     key: 'payCalendars',
-    // A new calendar in the past can add past checks, which `movesPast` takes for filling a blank.
     buildSave: ({ id, date, size }) =>
-      date < TODAY
-        ? null
-        : savePayCalendar(
-            buildPayCalendar({
-              id,
-              frequency: 'weekly',
-              periodAnchor: date,
-              firstPayday: addDaysToDate(date, 7 + size),
-            }),
-          ),
+      savePayCalendar(
+        buildPayCalendar({
+          id,
+          frequency: 'weekly',
+          periodAnchor: date,
+          firstPayday: addDaysToDate(date, 7 + size),
+        }),
+      ),
     buildRemoval: (id) => removeItem('payCalendars', id),
   },
   {
