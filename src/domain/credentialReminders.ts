@@ -5,8 +5,11 @@ import { getLocalDay, getLocalInstant } from './timeZones';
 export const REMINDER_TIME = '09:00';
 export const REMINDER_HOUR = Number(REMINDER_TIME.slice(0, 2));
 const FOLLOW_UP_LEAD_DAYS = [30, 7];
-/** A shorter number in a name is a tonnage or a grade, as in "Master 1600 GRT". */
-const MIN_PRIVATE_NUMBER_LENGTH = 5;
+/** A shorter number in a name is a grade or a tonnage, as in "Master 100". */
+const MIN_PRIVATE_NUMBER_LENGTH = 4;
+const SEPARATORS = /[\s!-/:-@[-`{-~–—]+/g;
+/** A number in front of one of these units is a tonnage, as in "Master 1600 GRT". */
+const TONNAGE_UNIT = /[\s-]*(?:GR?T|tons?)\b/;
 
 /** The fields of a credential that decide its reminders. */
 export type ReminderTiming = Pick<
@@ -75,9 +78,15 @@ export function listCredentialReminders(
     .sort((left, right) => left.day - right.day);
 }
 
-/** Returns the name for a lock screen or a calendar: without the number, if it was typed there too. */
+/** Returns the name for a lock screen or a calendar: without the number, however it is punctuated. */
 export function getPublicName({ name, number }: Credential): string {
-  if (!number || number.length < MIN_PRIVATE_NUMBER_LENGTH) return name;
-  const pattern = new RegExp(`#?${number.replace(/[^\w\s]/g, '\\$&')}`, 'gi');
-  return name.replace(pattern, '').replace(/\s+/g, ' ').trim() || 'A credential';
+  // SEPARATORS covers all ASCII punctuation, so no remaining character needs escaping.
+  const characters = [...(number ?? '').replace(SEPARATORS, '')];
+  if (characters.length < MIN_PRIVATE_NUMBER_LENGTH) return name;
+  const numberPattern = characters.join(`(?:${SEPARATORS.source})?`);
+  const publicName = name
+    .replace(new RegExp(`#?${numberPattern}(?!${TONNAGE_UNIT.source})`, 'gi'), '')
+    .replace('()', '')
+    .replace(/\s+/g, ' ');
+  return publicName.trim() || 'A credential';
 }

@@ -16,6 +16,8 @@ export const MMC_REMINDER_DAYS = 242;
 
 export const REMINDER_DAY_PRESETS = [30, 60, 90, 180, 365];
 
+export const ALWAYS_EXPIRING_TYPES: CredentialType[] = ['mmc', 'twic', 'medical'];
+
 export const CREDENTIAL_TYPE_LABELS: Record<CredentialType, string> = {
   mmc: 'MMC',
   twic: 'TWIC',

@@ -26,6 +26,10 @@ async function fillNewCredential(expiryDate, lead, notificationState = {}) {
   return services;
 }
 
+async function setSwitch(label, isEnabled) {
+  await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', isEnabled));
+}
+
 function launchFromReminder(reminderId) {
   const services = createTestServices(buildRecords({ credentials: [buildCredential()] }));
   services.notifications.tapNotification(reminderId);
@@ -55,9 +59,7 @@ test('a past reminder shows a notice and schedules nothing', async () => {
 
 test('the notice of a past reminder names the follow-ups that the user asks for', async () => {
   const { notifications } = await fillNewCredential('2027-03-11', '90 days');
-  await act(async () =>
-    fireEvent(screen.getByLabelText('Remind me nearer the date'), 'valueChange', true),
-  );
+  await setSwitch('Remind me nearer the date', true);
   expect(screen.getByText(/still be reminded on Feb 9, 2027 and Mar 4, 2027/)).toBeOnTheScreen();
   await pressControl('Save');
   expect(notifications.pending.map(({ day }) => toIsoDate(day))).toEqual([
@@ -94,7 +96,7 @@ describe('a certificate with no expiry', () => {
         buildCredential(),
       ],
     });
-    await pressControl('No expiry', 'radio');
+    await setSwitch('No expiry', true);
     await pressControl('Save');
   });
 
@@ -107,6 +109,14 @@ describe('a certificate with no expiry', () => {
   test('has no reminder', () => {
     expect(services.notifications.pending.filter(({ id }) => id.endsWith(':course'))).toEqual([]);
   });
+});
+
+test('a type that always expires asks only for its date', async () => {
+  await renderApp('/credential/new');
+  await setSwitch('No expiry', true);
+  await chooseOption('Type', 'TWIC');
+  expect(screen.getByLabelText('Expiry date')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('No expiry')).toBeNull();
 });
 
 test('the medical preset says which of the card’s dates to use', async () => {
@@ -216,12 +226,40 @@ test('an endorsement takes the MMC’s expiry in one tap', async () => {
     credentials: [buildCredential({ type: 'mmc' })],
   });
   await chooseOption('Type', 'Tankerman');
-  await pressControl('Same as MMC', 'radio');
+  await setSwitch('Same as MMC', true);
   await pressControl('Save');
   expect(readStoredRecords(services).credentials[1]).toMatchObject({
     expiryDate: '2027-09-01',
     followsMmc: true,
   });
+});
+
+test('turning “Same as MMC” off again restores the saved expiry', async () => {
+  await renderWithRecords('/credential/radar', {
+    credentials: [
+      buildCredential({ type: 'mmc' }),
+      buildCredential({ id: 'radar', type: 'endorsement', expiryDate: '2029-04-01' }),
+    ],
+  });
+  await setSwitch('Same as MMC', true);
+  await setSwitch('Same as MMC', false);
+  expect(screen.getByLabelText('Expiry date')).toHaveDisplayValue('Apr 1, 2029');
+});
+
+test('an endorsement whose MMC was deleted reopens with its own expiry', async () => {
+  await renderWithRecords('/credential/radar', {
+    credentials: [
+      buildCredential({ id: 'expired-mmc', type: 'mmc', expiryDate: '2024-04-01' }),
+      buildCredential({
+        id: 'radar',
+        type: 'endorsement',
+        issueDate: '2025-01-01',
+        expiryDate: '2029-04-01',
+        followsMmc: true,
+      }),
+    ],
+  });
+  expect(screen.getByLabelText('Expiry date')).toHaveDisplayValue('Apr 1, 2029');
 });
 
 test('a reminder tapped on a cold start opens its credential', async () => {

@@ -110,6 +110,10 @@ test('reminder text omits the credential number, even where the name repeats it'
 
 test.each([
   ['Master 100 GRT', '100', 'Master 100 GRT'],
+  ['Master 1600 GRT', '1600', 'Master 1600 GRT'],
+  ['TWIC 4821', '4821', 'TWIC'],
+  ['MMC 000-123-456', '000123456', 'MMC'],
+  ['MMC (000123456)', '#000 123 456', 'MMC'],
   ['Radar #ab-12.345 course', 'AB-12.345', 'Radar course'],
 ])('the name %j with the number %j reads %j in a reminder', async (name, number, expected) => {
   const { services } = await launchWithCredential({ name, number });

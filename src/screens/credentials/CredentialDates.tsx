@@ -5,23 +5,17 @@ import { useParsedDate } from '@/components/form/DateField';
 import { FormDateField } from '@/components/form/fields';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { ChoiceField } from '@/components/ui/ChoiceField';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { findMmcExpiryDate } from '@/domain/credentials';
 import { addMonths } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
 import type { Credential } from '@/domain/records/credentials';
-import type { CredentialPreset } from '@/registry/credentials';
+import { ALWAYS_EXPIRING_TYPES, type CredentialPreset } from '@/registry/credentials';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
-import type { CredentialFormState, ExpirySource } from './credentialFormSchema';
-
-const SOURCE_OPTIONS: { value: ExpirySource; label: string }[] = [
-  { value: 'date', label: 'On a date' },
-  { value: 'mmc', label: 'Same as MMC' },
-  { value: 'none', label: 'No expiry' },
-];
+import type { CredentialFormState } from './credentialFormSchema';
 
 interface CredentialDatesProps {
   form: CredentialFormState;
@@ -57,16 +51,18 @@ export function CredentialDates({ form, record, preset }: CredentialDatesProps) 
   const credentials = useAppState((state) => state.records.credentials);
   const { formatDate, formatIsoDate } = useAppState(selectFormatters);
   const [isRenewing, setIsRenewing] = useState(false);
-  const { control, values, errors } = form;
+  const { control, values } = form;
   const followsMmc = values.expirySource === 'mmc';
   const hasOwnDate = values.expirySource === 'date';
+  const hasNoExpiry = values.expirySource === 'none';
+  const offersNoExpiry = hasOwnDate && !ALWAYS_EXPIRING_TYPES.includes(values.type);
   const others = credentials.filter(({ id }) => id !== record?.id);
   const mmcExpiryDate = values.type === 'endorsement' ? findMmcExpiryDate(others) : null;
   const followers = values.type === 'mmc' ? others.filter((other) => other.followsMmc) : [];
 
-  function chooseSource(source: ExpirySource) {
-    form.setField('expirySource', source);
-    if (source === 'mmc') form.setField('expiryDate', formatIsoDate(mmcExpiryDate));
+  function setFollowsMmc(isEnabled: boolean) {
+    form.setField('expirySource', isEnabled ? 'mmc' : 'date');
+    form.setField('expiryDate', formatIsoDate(isEnabled ? mmcExpiryDate : record?.expiryDate));
   }
 
   function startRenewal() {
@@ -82,14 +78,14 @@ export function CredentialDates({ form, record, preset }: CredentialDatesProps) 
         <Button label="Renewed" icon={RefreshCwIcon} onPress={startRenewal} />
       )}
       <FormDateField control={control} name="issueDate" label="Issue date (optional)" />
-      <ChoiceField
-        label="Expires"
-        options={SOURCE_OPTIONS.filter(({ value }) => value !== 'mmc' || mmcExpiryDate)}
-        value={values.expirySource}
-        hint={followsMmc ? `${values.expiryDate}. It moves when you renew your MMC.` : undefined}
-        error={followsMmc ? errors.expiryDate?.message : undefined}
-        onChange={chooseSource}
-      />
+      {!!mmcExpiryDate && (
+        <SwitchRow
+          label="Same as MMC"
+          hint={`${formatIsoDate(mmcExpiryDate)}, and moves when you renew it`}
+          value={followsMmc}
+          onChange={setFollowsMmc}
+        />
+      )}
       {hasOwnDate && (
         <>
           <FormDateField
@@ -110,6 +106,13 @@ export function CredentialDates({ form, record, preset }: CredentialDatesProps) 
             </Text>
           )}
         </>
+      )}
+      {(hasNoExpiry || offersNoExpiry) && (
+        <SwitchRow
+          label="No expiry"
+          value={hasNoExpiry}
+          onChange={(isEnabled) => form.setField('expirySource', isEnabled ? 'none' : 'date')}
+        />
       )}
     </>
   );

@@ -8,7 +8,11 @@ import { ChoiceField } from '@/components/ui/ChoiceField';
 import { findMmcExpiryDate } from '@/domain/credentials';
 import type { Credential } from '@/domain/records/credentials';
 import { goBack } from '@/hooks/navigation';
-import { CREDENTIAL_PRESETS, type CredentialPreset } from '@/registry/credentials';
+import {
+  ALWAYS_EXPIRING_TYPES,
+  CREDENTIAL_PRESETS,
+  type CredentialPreset,
+} from '@/registry/credentials';
 import { removeCredential, saveCredential } from '@/store/actions/credentials';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
@@ -34,7 +38,9 @@ function findPreset({ type, name }: Credential): CredentialPreset | undefined {
 
 function getExpirySource(record: Credential | undefined, credentials: Credential[]): ExpirySource {
   if (record?.expiryDate === null) return 'none';
-  return record?.followsMmc && findMmcExpiryDate(credentials) ? 'mmc' : 'date';
+  return record?.followsMmc && record.expiryDate === findMmcExpiryDate(credentials)
+    ? 'mmc'
+    : 'date';
 }
 
 function CredentialForm({ record }: { record?: Credential }) {
@@ -71,7 +77,8 @@ function CredentialForm({ record }: { record?: Credential }) {
     if (values.reminderDays === String(preset?.reminderDays ?? DEFAULT_REMINDER_DAYS)) {
       form.setField('reminderDays', String(nextPreset.reminderDays));
     }
-    if (values.expirySource === 'mmc' && nextPreset.type !== 'endorsement') {
+    const stopsFollowingMmc = values.expirySource === 'mmc' && nextPreset.type !== 'endorsement';
+    if (stopsFollowingMmc || ALWAYS_EXPIRING_TYPES.includes(nextPreset.type)) {
       form.setField('expirySource', 'date');
     }
     setPreset(nextPreset);

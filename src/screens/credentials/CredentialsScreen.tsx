@@ -2,7 +2,6 @@ import IdCardIcon from 'lucide-react-native/icons/id-card';
 import PlusIcon from 'lucide-react-native/icons/plus';
 
 import { CredentialRow } from '@/components/CredentialRow';
-import { ExpiryCalendarRow } from '@/components/ExpiryCalendarRow';
 import { HibernationBanner } from '@/components/HibernationAdvice';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +14,7 @@ import { openRecord } from '@/hooks/navigation';
 import { useAppState } from '@/store/AppProvider';
 import { selectHasReminders } from '@/store/selectors';
 
+import { ExpiryCalendarRow } from './ExpiryCalendarRow';
 import { RenewalWindowText } from './RenewalWindowText';
 
 /** The last item of the list. */

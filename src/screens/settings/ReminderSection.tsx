@@ -1,4 +1,3 @@
-import { ExpiryCalendarRow } from '@/components/ExpiryCalendarRow';
 import { HibernationRow } from '@/components/HibernationAdvice';
 import { ReminderStatusBanner } from '@/components/ReminderStatusBanner';
 import { RowGroup } from '@/components/ui/ListRow';
@@ -39,7 +38,6 @@ export function ReminderSection() {
           value={settings.crewChangeReminders}
           onChange={(value) => setReminderOption('crewChangeReminders', value)}
         />
-        <ExpiryCalendarRow />
         <HibernationRow />
       </RowGroup>
     </Section>

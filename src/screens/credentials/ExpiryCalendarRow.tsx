@@ -1,13 +1,12 @@
 import CalendarPlusIcon from 'lucide-react-native/icons/calendar-plus';
 import { Platform } from 'react-native';
 
+import { ListRow } from '@/components/ui/ListRow';
 import { listExpiries } from '@/domain/credentials';
 import { buildExpiryCalendar } from '@/domain/expiryCalendar';
 import { useFileTask } from '@/hooks/useFileTask';
 import { useAppState, useServices } from '@/store/AppProvider';
 import { selectToday } from '@/store/selectors';
-
-import { ListRow } from './ui/ListRow';
 
 /** The iOS share sheet does not offer Calendar for a calendar file, but Mail imports it. */
 const SUBTITLE =
