@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import type { Formatters } from '@/domain/formatting';
+import { formatCount, joinDetails, type Formatters } from '@/domain/formatting';
 import { describeUnknownRanges } from '@/domain/seaService/coverage';
 import { getCompletion, type Progress } from '@/domain/seaService/progress';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -30,8 +30,8 @@ interface GoalCardProps {
 function describeOutlook(progress: Progress, { formatDate }: Formatters): string {
   const { dayCount, targetDays, reachedDay, projectedDay, unknownRanges } = progress;
   const preposition = progress.isReachedDayApproximate ? 'around' : 'on';
-  if (reachedDay !== null) return `Reached ${preposition} ${formatDate(reachedDay)}, by your count`;
-  if (dayCount >= targetDays) return 'Reached, by your count';
+  if (reachedDay !== null) return `Reached ${targetDays} ${preposition} ${formatDate(reachedDay)}`;
+  if (dayCount >= targetDays) return `Reached ${targetDays}`;
   if (projectedDay === null) return 'Your schedule doesn’t reach it';
   return `You reach it ${unknownRanges.length > 0 ? 'by' : 'on'} ${formatDate(projectedDay)}`;
 }
@@ -41,7 +41,10 @@ export function GoalCard({ title, progress, detail, onPress }: GoalCardProps) {
   const { isStacked } = useScreenLayout();
   const { dayCount, targetDays, isApproximate, unknownRanges } = progress;
   const completion = getCompletion(progress);
-  const percent = `${completion < 1 ? Math.min(99, Math.round(100 * completion)) : 100}%`;
+  const isReached = completion === 1;
+  const hasUnknownDates = unknownRanges.length > 0;
+  const percent = `${isReached ? 100 : Math.min(99, Math.round(100 * completion))}%`;
+  const days = isReached ? formatCount(dayCount, 'day') : `${dayCount} of ${targetDays} days`;
   const content = (
     <>
       <View className="flex-1 gap-0.5">
@@ -49,21 +52,23 @@ export function GoalCard({ title, progress, detail, onPress }: GoalCardProps) {
           {title}
         </Text>
         <Text size="heading" isTabular>
-          {`${isApproximate ? 'About ' : ''}${dayCount} of ${targetDays} days`}
+          {isApproximate ? `About ${days}` : days}
         </Text>
         {isStacked && <ProgressBar progress={completion} />}
         <Text size="small" color="secondary">
-          {describeOutlook(progress, formatters)}
+          {joinDetails([
+            describeOutlook(progress, formatters),
+            isReached && hasUnknownDates && 'Some dates unknown',
+          ])}
         </Text>
         {!!detail && (
           <Text size="caption" color="secondary">
             {detail}
           </Text>
         )}
-        {unknownRanges.length > 0 && (
-          <Text size="caption" color={completion < 1 ? 'warning' : 'secondary'}>
-            {describeUnknownRanges(unknownRanges, formatters)}
-            {completion < 1 && ' At sea then? Tap to add it.'}
+        {!isReached && hasUnknownDates && (
+          <Text size="caption" color="warning">
+            {describeUnknownRanges(unknownRanges, formatters)} At sea then? Add it.
           </Text>
         )}
       </View>

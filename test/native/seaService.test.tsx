@@ -9,6 +9,7 @@ import {
 } from '../support/builders';
 import { buildLetter } from '../support/letterBuilder';
 import {
+  advanceTime,
   chooseOption,
   fillFields,
   pressControl,
@@ -81,6 +82,18 @@ test('days taken off come off the vessel of their date', async () => {
   expect(screen.getByTestId('discharge-credit')).toHaveTextContent(/^12 /);
 });
 
+test('days taken off follow a corrected date to its vessel', async () => {
+  const vesselFields = buildVesselFields(['2027-01-01', 'First'], ['2027-01-07', 'Second']);
+  const { service } = vesselFields.assignments[0];
+  const services = await renderWithRecords('/adjustment/yard', {
+    ...vesselFields,
+    adjustments: [{ id: 'yard', date: '2027-01-05', days: -2, reason: 'Shipyard', service }],
+  });
+  await fillFields({ Date: '1/8/27' });
+  await pressControl('Save');
+  expect(readStoredRecords(services).adjustments[0].service.vesselId).toBe('Second');
+});
+
 describe('300 days from an earlier employer', () => {
   let services;
   beforeEach(async () => {
@@ -93,6 +106,14 @@ describe('300 days from an earlier employer', () => {
     await pressControl('Save');
     await pressControl('Count them');
     expect(readStoredRecords(services).adjustments).toMatchObject([{ days: 300, service: null }]);
+  });
+
+  test('stay out of this hitch as an adjustment, and the report says so', async () => {
+    await pressControl('Save');
+    await pressControl('Count them');
+    await selectQuickRange('This hitch');
+    expect(screen.getByTestId('discharge-total')).toHaveTextContent('10');
+    expect(screen.getByText(/^Leaves out 300 days/)).toBeOnTheScreen();
   });
 
   test('stay out of this hitch as the letter that the form offers', async () => {
@@ -149,6 +170,18 @@ describe('dates before the schedule', () => {
   });
 });
 
+test('a renewal count above its target is a figure and one line', async () => {
+  await renderWithRecords('/discharge', {
+    credentials: [buildCredential({ type: 'mmc' })],
+    letters: [
+      buildLetter({ from: '2023-01-01', to: '2026-12-31', service: { twelveHourDays: true } }),
+    ],
+  });
+  expect(screen.getByRole('button', { name: /MMC renewal/ })).toHaveTextContent(
+    /years970 daysReached 360 · Some dates unknown100%$/,
+  );
+});
+
 test('an incomplete check of a later job leads to that job’s rotation', async () => {
   await renderWithRecords('/check/2027-01-22', {
     jobs: [
@@ -194,6 +227,17 @@ describe('the letter form', () => {
     await fillLetter({ From: '1/1/20', To: '1/31/20', Days: '20', ...fields });
     await pressControl('Save');
     expect(screen.getByHintText(message)).toHaveAccessibleName(label);
+  });
+
+  test('leads to an adjustment that already adds days in its dates', async () => {
+    await renderWithRecords('/letter/new', {
+      adjustments: [{ id: 'earlier', date: '2023-06-01', days: 300, reason: 'Earlier employer' }],
+    });
+    await fillLetter({ From: '1/1/20', To: '12/31/23', Days: '960' });
+    await advanceTime(500);
+    expect(screen.getByText(/“Earlier employer” also adds 300 days/)).toBeOnTheScreen();
+    await pressControl('Open adjustment');
+    expect(screen).toHavePathname('/adjustment/earlier');
   });
 
   test('removes the chosen row of a saved letter', async () => {

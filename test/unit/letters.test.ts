@@ -87,6 +87,27 @@ test('the days since the last letter start after its last date', () => {
   expect(measureSinceLastLetter(log, TODAY).dayCount).toBe(26);
 });
 
+describe('300 days added on one date', () => {
+  function buildAdjustedLog(date) {
+    return buildFigures({
+      letters: [buildLetter({ from: '2027-01-01', to: '2027-01-20', days: 20 })],
+      adjustments: [{ id: 'earlier', date, days: 300, reason: 'Earlier employer' }],
+    }).serviceLog;
+  }
+
+  test('are not compared with the letter that covers that date', () => {
+    const log = buildAdjustedLog('2027-01-05');
+    expect(compareLetter(log, log.letterGroups[0], TODAY)).toMatchObject({
+      loggedDayCount: 20,
+      adjustments: [],
+    });
+  });
+
+  test('are not days since the last letter', () => {
+    expect(measureSinceLastLetter(buildAdjustedLog('2027-02-15'), TODAY).dayCount).toBe(26);
+  });
+});
+
 describe('the suggestion to ask for a letter', () => {
   const jobs = [{ id: 'job', lastDay: '2027-01-29' }];
   const letters = [buildLetter({ from: '2027-01-01', to: '2027-01-28', days: 28 })];
@@ -123,6 +144,21 @@ describe('saving a letter', () => {
       saveRows(buildRow('First', 'Deckhand', 100), buildRow('M/V First', 'Mate', 100)),
     );
     expect(store.getState().records.vessels).toHaveLength(1);
+  });
+
+  test('names two of its rows that have the same vessel, position and dates', () => {
+    const { store } = createTestStore();
+    const action = saveRows(buildRow('First', 'Mate', 100), buildRow('First', 'Mate', 50));
+    expect(() => store.dispatch(action)).toThrow('Rows 1 and 2 have the same boat and position.');
+  });
+
+  test('refuses more days than dates with a letter that it partly overlaps', () => {
+    const { store } = createTestStore({
+      letters: [buildLetter({ from: '2021-02-01', to: '2022-01-31', days: 240 })],
+    });
+    expect(() => store.dispatch(saveRows(buildRow('Second', 'Mate', 240)))).toThrow(
+      '480 days into dates that hold only 396',
+    );
   });
 
   test('refuses more days than dates, across letters', () => {

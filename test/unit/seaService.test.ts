@@ -11,6 +11,7 @@ import { mergeVessel, removeVessel, saveAssignment } from '@/store/actions/seaSe
 
 import { dayArbitrary, recordsArbitrary, TEST_RANGE } from '../support/arbitraries';
 import { buildVesselFields, buildRange, buildFigures, buildRotation } from '../support/builders';
+import { buildLetter } from '../support/letterBuilder';
 import { createTestStore } from '../support/testServices';
 
 const TODAY = toDayNumber('2027-03-01');
@@ -110,13 +111,40 @@ test.each([
 
 test('quick ranges end today at the latest', () => {
   expect(listQuickRanges(buildLog(), TODAY)).toEqual([
-    { label: 'This hitch', ...buildRange('2027-02-12', '2027-03-01') },
+    { label: 'This hitch', isHitch: true, ...buildRange('2027-02-12', '2027-03-01') },
     { label: 'This year', ...buildRange('2027-01-01', '2027-03-01') },
     { label: 'Last year', ...buildRange('2026-01-01', '2026-12-31') },
     { label: 'Last 12 months', ...buildRange('2026-03-02', '2027-03-01') },
     { label: 'Last 5 years', ...buildRange('2022-03-02', '2027-03-01') },
     { label: 'Whole career', ...buildRange('2027-01-01', '2027-03-01') },
   ]);
+});
+
+describe('the report of one hitch', () => {
+  const kateFields = buildVesselFields(['2027-01-01', 'Kate'], ['2027-02-12', 'Second']);
+
+  test.each([
+    [300, null, {}, 28],
+    [2, null, {}, 30],
+    [20, null, kateFields, 28],
+    [20, 'Second', kateFields, 28],
+    [300, 'Kate', kateFields, 28],
+    [2, 'Kate', kateFields, 30],
+    [-2, null, kateFields, 26],
+  ])(
+    'counts %d days on vessel %s only if they correct it (case %#)',
+    (days, vesselId, recordFields, expected) => {
+      const service = { vesselId, twelveHourDays: false };
+      const adjustments = [
+        { id: 'adjustment', date: '2027-01-05', days, reason: 'Other', service },
+      ];
+      const range = buildRange('2027-01-01', '2027-01-28');
+      const query = { range, vesselName: '', today: TODAY, omitsOtherService: true };
+      expect(buildServiceReport(buildLog({ ...recordFields, adjustments }), query).total).toBe(
+        expected,
+      );
+    },
+  );
 });
 
 // 540 days take 18 hitches of 20 days with the credit, and 27 without it.
@@ -237,6 +265,16 @@ describe('vessel actions', () => {
     const { store } = createTestStore(kateFields);
     store.dispatch(removeVessel('M/V Miss Kate'));
     expect(store.getState().records.assignments).toMatchObject([{ service: { vesselId: null } }]);
+  });
+
+  test('a removal that would make two letter rows conflict names the letter', () => {
+    const { store } = createTestStore({
+      ...kateFields,
+      letters: [buildLetter(), buildLetter({ id: 'kate', service: { vesselId: 'M/V Miss Kate' } })],
+    });
+    expect(() => store.dispatch(removeVessel('M/V Miss Kate'))).toThrow(
+      'Your letter from Old company needs this boat.',
+    );
   });
 
   test('merging a vessel moves its days and particulars', () => {

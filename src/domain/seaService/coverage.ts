@@ -1,6 +1,6 @@
-import { intersectRanges, type DayRange } from '../dates';
+import { intersectRanges, isInRange, type DayRange } from '../dates';
 import { formatCount, type Formatters } from '../formatting';
-import { isShareApproximate, type LetterInterval } from './letters';
+import { isShareApproximate, type LetterGroup, type LetterInterval } from './letters';
 import type { ServiceLog } from './serviceLog';
 import { getFirstScheduledDay } from '../schedule/schedule';
 
@@ -20,6 +20,15 @@ export function subtractRanges(range: DayRange, excluded: readonly DayRange[]): 
 export function listCountedRanges(log: ServiceLog, row: LetterInterval, range: DayRange) {
   const overlap = intersectRanges(row, range);
   return overlap ? subtractRanges(overlap, log.schedule.cycles) : [];
+}
+
+/** Returns the first adjustment that adds days on a date on which `group` also counts. */
+export function findOverlappingAdjustment(log: ServiceLog, group: LetterGroup) {
+  const countedRanges = subtractRanges(group, log.schedule.cycles);
+  return log.adjustments.find(
+    ({ day, adjustment }) =>
+      adjustment.days > 0 && countedRanges.some((range) => isInRange(day, range)),
+  )?.adjustment;
 }
 
 /** Returns whether a total over `range` counts only a part of one of `rows`. */

@@ -8,7 +8,7 @@ import { renderFields, renderTable, TABLE_STYLES } from './printTables';
 import { buildAdjustmentTable, buildIntervalTable } from './recordTables';
 import { buildServiceReport } from './report';
 import { findVessel, type ServiceLog } from './serviceLog';
-import { listVesselTotals, sumDayCounts, type VesselTotal } from './vesselTotals';
+import { listVesselTotals, type VesselTotal } from './vesselTotals';
 import type { Mariner } from '../records/settings';
 
 const TITLE = 'Letter of sea service';
@@ -27,26 +27,14 @@ export interface DraftLetterQuery {
   today: DayNumber;
 }
 
-/**
- * Returns the service that the job's office can attest: its scheduled dates up to today. Days added
- * by hand count only if they are on one of its vessels. Returns null if there are no such days.
- */
+/** Returns the service that the job's office can attest, up to today. Null if there is none. */
 export function buildJobService(log: ServiceLog, query: DraftLetterQuery) {
   const { jobId, today } = query;
   const jobRange = findJobServiceRange(log, jobId, today);
   const range = jobRange && intersectRanges(jobRange, query.range);
   if (!range) return null;
-  const fullReport = buildServiceReport(log, { range, vesselName: '', today });
-  if (fullReport.intervals.length === 0) return null;
-
-  const vesselIds = new Set(fullReport.intervals.map(({ service }) => service?.vesselId));
-  const adjustments = fullReport.adjustments.filter(({ adjustment: { days, service } }) =>
-    service?.vesselId ? vesselIds.has(service.vesselId) : days < 0,
-  );
-  const report = { ...fullReport, adjustments };
-  const totals = listVesselTotals(report);
-  const dayCount = sumDayCounts(totals);
-  return { range, report, totals, dayCount, omittedDayCount: fullReport.total - dayCount };
+  const report = buildServiceReport(log, { range, vesselName: '', today, omitsOtherService: true });
+  return report.intervals.length > 0 ? { range, report, totals: listVesselTotals(report) } : null;
 }
 
 function renderVessel(log: ServiceLog, total: VesselTotal, { formatRange }: Formatters) {
@@ -72,7 +60,7 @@ export function buildDraftLetter(
 ): SafeHtml {
   const service = buildJobService(log, request);
   if (!service) throw new ValidationError('You served no days at this job in those dates.');
-  const { range, report, totals, dayCount } = service;
+  const { range, report, totals } = service;
   const formatDay = (day: DayNumber) => formatters.formatDate(day);
   const context = { log, report, formatDay, fallbackVesselName: '', hasCredit: false };
   const attachments = [buildIntervalTable(context), buildAdjustmentTable(context)];
@@ -88,18 +76,12 @@ export function buildDraftLetter(
       <p>To the U.S. Coast Guard, National Maritime Center</p>
       ${subject}
       <p>
-        This letter certifies that ${name} served ${formatCount(dayCount, 'day')} with
+        This letter certifies that ${name} served ${formatCount(report.total, 'day')} with
         ${request.company.trim() || BLANK} from ${formatDay(range.from)} to ${formatDay(range.to)},
         as set out below. The dates of service are attached.
       </p>
       ${totals.map((total) => renderVessel(log, total, formatters))}
       <div class="unbroken">
-        ${renderFields('For the company to complete, where they apply', [
-          ['Ports or terminals'],
-          ['Watch system'],
-          ['Radar fitted, and routinely used by the mariner'],
-          ['Aggregate tonnage of towing vessel and barges'],
-        ])}
         <p>I certify that the service of ${name} stated in this letter agrees with the company’s records.</p>
         <div class="signature">
           <div>Signature</div><div>Date</div>

@@ -1,8 +1,9 @@
 import { countDays, intersectRanges, type DayNumber, type DayRange } from '../dates';
 import { formatCount, formatSigned, joinDetails, type Formatters } from '../formatting';
+import { isBulkAdjustment } from './adjustments';
 import { subtractRanges } from './coverage';
 import { isShareApproximate, spreadLetterDays, type LetterGroup } from './letters';
-import { buildServiceReport, formatTotal, type ServiceReport } from './report';
+import { buildServiceReport, countLoggedDays, formatTotal, type ServiceReport } from './report';
 import { findVesselLabel, type ServiceLog } from './serviceLog';
 
 export interface LetterComparison extends Pick<ServiceReport, 'intervals' | 'adjustments'> {
@@ -27,7 +28,7 @@ export function compareLetter(
   return {
     range: { from: ranges[0]!.from, to: ranges.at(-1)!.to },
     letterDayCount: shares.reduce((sum, share) => sum + share, 0),
-    loggedDayCount: reports.reduce((sum, { total }) => sum + total, 0),
+    loggedDayCount: reports.reduce((sum, report) => sum + countLoggedDays(report), 0),
     isApproximate: group.rows.some((row) =>
       isShareApproximate(
         row,
@@ -35,7 +36,9 @@ export function compareLetter(
       ),
     ),
     intervals: reports.flatMap(({ intervals }) => intervals),
-    adjustments: reports.flatMap(({ adjustments }) => adjustments),
+    adjustments: reports
+      .flatMap(({ adjustments }) => adjustments)
+      .filter(({ adjustment }) => !isBulkAdjustment(adjustment)),
   };
 }
 

@@ -1,5 +1,5 @@
 import { addMonths, type DayNumber, type DayRange, toDayRange } from '../dates';
-import { listDailyService } from './dailyService';
+import { buildServiceReport, countLoggedDays } from './report';
 import type { ServiceLog } from './serviceLog';
 import type { Job } from '../records/schedule';
 import type { Settings } from '../records/settings';
@@ -69,6 +69,8 @@ export function findLetterSuggestion(
 export function measureSinceLastLetter(log: ServiceLog, today: DayNumber) {
   if (log.letterGroups.length === 0) return null;
   const lastDay = Math.max(...log.letterGroups.map(({ to }) => to));
-  const values = listDailyService(log, { from: lastDay + 1, to: today }, () => 1);
-  return { lastDay, dayCount: values.reduce((sum, value) => sum + value, 0) };
+  if (lastDay >= today) return { lastDay, dayCount: 0 };
+  const range = { from: lastDay + 1, to: today };
+  const report = buildServiceReport(log, { range, vesselName: '', today });
+  return { lastDay, dayCount: countLoggedDays(report) };
 }

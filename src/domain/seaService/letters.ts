@@ -3,6 +3,7 @@ import { groupItems } from '@/lib/grouping';
 import { countDays, intersectRanges, toDayRange, type DayNumber, type DayRange } from '../dates';
 import type { Letter } from '../records/seaService';
 import type { Interval } from '../timeline';
+import { getServiceTextKey } from './serviceHistory';
 
 export type LetterInterval = Interval<{ letter: Letter }>;
 
@@ -20,6 +21,16 @@ export function getLetterGroupId({ id, groupId }: Letter): string {
 
 export function toLetterInterval(letter: Letter): LetterInterval {
   return { letter, ...toDayRange(letter.from, letter.to) };
+}
+
+/** Returns whether two rows have the same vessel and position on a common date. */
+export function areRowsConflicting(left: Letter, right: Letter): boolean {
+  return (
+    left.service.vesselId === right.service.vesselId &&
+    left.from <= right.to &&
+    right.from <= left.to &&
+    getServiceTextKey(left.service.position) === getServiceTextKey(right.service.position)
+  );
 }
 
 /** Returns the company letters in order of their first day. */

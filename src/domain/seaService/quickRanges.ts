@@ -15,6 +15,7 @@ export const DEFAULT_RANGE_LABEL = 'This year';
 
 export interface QuickRange extends DayRange {
   label: string;
+  isHitch?: boolean;
 }
 
 /** Returns the `monthCount` months that end on `lastDay`. */
@@ -34,6 +35,7 @@ function findLatestHitch(schedule: Schedule, today: DayNumber): QuickRange | nul
   if (status?.location !== 'aboard') return null;
   return {
     label: lastDay === today ? 'This hitch' : 'Last hitch',
+    isHitch: true,
     from: lastDay - status.currentDay + 1,
     to: lastDay,
   };

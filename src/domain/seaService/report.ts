@@ -7,6 +7,7 @@ import type { Service } from '../records/service';
 import { isServed } from '../schedule/dayKinds';
 import { resolveDays } from '../schedule/schedule';
 import { findInterval } from '../timeline';
+import { isBulkAdjustment, isScheduleCorrection } from './adjustments';
 import { cutsThroughLetter, listCountedRanges, listUnknownRanges } from './coverage';
 import { spreadLetterDays, type LetterInterval } from './letters';
 import { findService, getDayCredit, type ServiceLog } from './serviceLog';
@@ -19,6 +20,8 @@ export interface ServiceQuery {
   vesselName: string;
   /** Selects one vessel, in place of `vesselName`. */
   vesselId?: string | null;
+  /** For one hitch or job: omits the adjustments that do not correct the range's scheduled days. */
+  omitsOtherService?: boolean;
   today: DayNumber;
 }
 
@@ -43,6 +46,8 @@ export interface ServiceReport {
   months: (DayRange & { dayCount: number; isUnknown: boolean })[];
   intervals: ServiceInterval[];
   adjustments: { day: DayNumber; adjustment: Adjustment }[];
+  /** The days of the adjustments that `omitsOtherService` excludes from every other field. */
+  omittedDayCount: number;
   /** The letter rows that count in the range, with the days that each adds. */
   letters: (LetterInterval & { dayCount: number })[];
 }
@@ -80,6 +85,7 @@ export function buildServiceReport(log: ServiceLog, query: ServiceQuery): Servic
     months: listMonths(range),
     intervals: [],
     adjustments: [],
+    omittedDayCount: 0,
     letters: [],
   };
 
@@ -103,8 +109,13 @@ export function buildServiceReport(log: ServiceLog, query: ServiceQuery): Servic
     else report.intervals.push({ from: day, to: day, service });
   });
 
+  const servedVesselIds = new Set(report.intervals.map(({ service }) => service?.vesselId ?? null));
   for (const { day, adjustment } of log.adjustments) {
     if (!isInRange(day, range) || !isIncluded(adjustment.service)) continue;
+    if (query.omitsOtherService && !isScheduleCorrection(adjustment, servedVesselIds)) {
+      report.omittedDayCount += adjustment.days;
+      continue;
+    }
     report.adjustments.push({ day, adjustment });
     report.terms.adjustments += adjustment.days;
     addToTotals(day, adjustment.days, adjustment.service);
@@ -129,6 +140,13 @@ export function buildServiceReport(log: ServiceLog, query: ServiceQuery): Servic
       month.dayCount === 0 && !!unknown && unknown.to >= Math.min(month.to, range.to);
   }
   return report;
+}
+
+/** Returns the total without bulk adjustments, whose days were served on other dates. */
+export function countLoggedDays({ total, adjustments }: ServiceReport): number {
+  return adjustments
+    .filter(({ adjustment }) => isBulkAdjustment(adjustment))
+    .reduce((dayCount, { adjustment }) => dayCount - adjustment.days, total);
 }
 
 /** Returns the part of the query's range up to today, which is all that an export may hold. */

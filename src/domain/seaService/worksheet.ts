@@ -109,7 +109,7 @@ function renderSheet(
       ['Bodies of water', describeValues(totals, 'route')],
     ])}
     ${renderMonths(report)}
-    ${renderFields('Totals', [
+    ${renderFields(`Totals for ${vessel.name}`, [
       ['Days served on this vessel', formatTotal(report.total, report.isApproximate)],
       ['Average hours underway a day', twelveHourDayCount === report.total ? 12 : null],
       ['Average distance offshore'],

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import isEqual from 'fast-deep-equal';
 import { Platform } from 'react-native';
 import { z } from 'zod/v3';
 
@@ -11,6 +12,7 @@ import { Banner } from '@/components/ui/Banner';
 import { toDayNumber } from '@/domain/dates';
 import type { FieldSchemas } from '@/domain/input/fieldSchemas';
 import { adjustmentSchema, type Adjustment } from '@/domain/records/seaService';
+import { isBulkAdjustment } from '@/domain/seaService/adjustments';
 import { getServiceValues, optionalServiceSchema } from '@/domain/seaService/serviceInput';
 import { findService } from '@/domain/seaService/serviceLog';
 import { removeItem } from '@/store/actions/action';
@@ -23,9 +25,6 @@ const SIGNED_KEYBOARD = Platform.select({
   ios: 'numbers-and-punctuation',
   android: 'numeric',
 } as const);
-
-/** An adjustment counts on one date, so more days than a month holds belong in a letter. */
-const MAX_MONTH_DAYS = 31;
 
 function createSchema(fields: FieldSchemas) {
   const { days, reason } = adjustmentSchema.shape;
@@ -41,7 +40,10 @@ function AdjustmentForm({ record }: { record?: Adjustment }) {
   const { formatIsoDate } = useAppState(selectFormatters);
   const log = useAppState(selectServiceLog);
   const fields = useFieldSchemas();
-  const wasSavedWithoutVessel = !!record && record.days < 0 && !record.service;
+  const isNegative = !!record && record.days < 0;
+  const hasDateService =
+    isNegative && isEqual(record.service, findService(log, toDayNumber(record.date)));
+  const wasSavedWithoutVessel = isNegative && !record.service && !hasDateService;
   /** By default, days that are taken off come off the vessel of their date. */
   const defaultsToDateVessel = (dayCount: number) => dayCount < 0 && !wasSavedWithoutVessel;
   const form = useRecordForm({
@@ -50,15 +52,15 @@ function AdjustmentForm({ record }: { record?: Adjustment }) {
       days: String(record?.days ?? ''),
       reason: record?.reason ?? '',
       date: formatIsoDate(record?.date),
-      service: getServiceValues(record?.service),
+      service: getServiceValues(hasDateService ? null : record?.service),
     },
     parentPath: '/discharge',
     isLog: !record,
     getConfirmation: ({ days, date }) =>
-      days > MAX_MONTH_DAYS && !record
+      isBulkAdjustment({ days }) && !record
         ? {
             title: `Count ${days} days on one date?`,
-            message: `They will all count in any hitch, month or year that includes ${formatIsoDate(date)}.`,
+            message: `They will all count in any month or year that includes ${formatIsoDate(date)}.`,
             confirmLabel: 'Count them',
           }
         : null,
@@ -101,7 +103,7 @@ function AdjustmentForm({ record }: { record?: Adjustment }) {
         keyboardType={SIGNED_KEYBOARD}
         hint="From -365 to 365. A minus takes days off."
       />
-      {dayCount > MAX_MONTH_DAYS && (
+      {isBulkAdjustment({ days: dayCount }) && (
         <Banner
           tone="info"
           message="An adjustment counts on a single date. Time at an earlier company belongs in a letter, which spreads it over its dates."
@@ -114,12 +116,7 @@ function AdjustmentForm({ record }: { record?: Adjustment }) {
         label="Reason"
         hint="Such as time in the shipyard."
       />
-      <FormDateField
-        control={control}
-        name="date"
-        label="Date"
-        hint="It counts in any range that includes this day."
-      />
+      <FormDateField control={control} name="date" label="Date" />
       <ServiceFields
         control={control}
         name="service"

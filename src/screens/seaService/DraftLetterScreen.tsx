@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { ValueLine } from '@/components/ui/ValueLine';
-import { formatCount } from '@/domain/formatting';
 import { buildDraftLetter, buildJobService } from '@/domain/seaService/draftLetter';
 import { findJobServiceRange, findUndocumentedRange } from '@/domain/seaService/letterSuggestion';
 import { useRouteParam } from '@/hooks/navigation';
@@ -14,6 +12,7 @@ import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectServiceLog, selectToday } from '@/store/selectors';
 
 import { MissingParticulars } from './MissingParticulars';
+import { OmittedDaysText } from './OmittedDaysText';
 import { PaperworkForm } from './PaperworkForm';
 import { useRangeFields } from './useRangeFields';
 import { useServiceExport } from './useServiceExport';
@@ -21,21 +20,16 @@ import { useServiceExport } from './useServiceExport';
 function DraftSummary({ service }: { service: ReturnType<typeof buildJobService> }) {
   const { formatRange } = useAppState(selectFormatters);
   if (!service) return <Banner message="This job has no days served in those dates." />;
-  const { range, totals, dayCount, omittedDayCount } = service;
+  const { range, report, totals } = service;
   return (
     <>
       <Card>
         <ValueLine
           label="Days in the letter"
           detail={formatRange(range)}
-          value={String(dayCount)}
+          value={String(report.total)}
         />
-        {omittedDayCount !== 0 && (
-          <Text size="small" color="secondary">
-            It leaves out adjustments of {formatCount(omittedDayCount, 'day')} that are on no boat
-            of this job.
-          </Text>
-        )}
+        <OmittedDaysText report={report} />
       </Card>
       <MissingParticulars
         totals={totals}

@@ -19,6 +19,7 @@ import { selectFormatters, selectHasVessels, selectServiceLog } from '@/store/se
 import { LetterComparisonCard } from './LetterComparisonCard';
 import { createLetterFormSchema, createRowValues, getLetterValues } from './letterFormSchema';
 import { LetterRowFields } from './LetterRowFields';
+import { OverlappingAdjustmentBanner } from './OverlappingAdjustmentBanner';
 
 /** Returns the letter as saving would store it. The rows of a new one are last in their list. */
 function findPreviewedGroup({ after }: Impact, groupId = after.records.letters.at(-1)?.groupId) {
@@ -41,7 +42,12 @@ function LetterForm({ group }: { group?: LetterGroup }) {
   const rows = useFieldArray({ control, name: 'rows' });
   const from = useParsedDate(values.from);
   const comparedGroup = impact ? findPreviewedGroup(impact, group?.id) : group;
-  const comparison = comparedGroup && <LetterComparisonCard group={comparedGroup} />;
+  const comparison = comparedGroup && (
+    <>
+      <LetterComparisonCard group={comparedGroup} />
+      <OverlappingAdjustmentBanner group={comparedGroup} />
+    </>
+  );
 
   function addRow() {
     const { position, route } = values.rows.at(-1)?.service ?? blankService;

@@ -14,12 +14,14 @@ function RenewalCard() {
   const today = useAppState(selectToday);
   const log = useAppState(selectServiceLog);
   const progress = measureRenewal(log, today);
-  const credit = sumRenewalCredit(log, today);
+  const { dayCount, targetDays } = progress;
+  // Credit matters only while the days served are below the target.
+  const credit = dayCount < targetDays ? sumRenewalCredit(log, today) : dayCount;
   return (
     <GoalCard
       title="MMC renewal: last 5 years"
       progress={progress}
-      detail={credit === progress.dayCount ? undefined : `Estimated credit: ${credit}`}
+      detail={credit === dayCount ? undefined : `Estimated credit: ${credit}`}
       onPress={progress.unknownRanges.length > 0 ? () => openRecord('letter') : undefined}
     />
   );

@@ -11,6 +11,7 @@ import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectServiceLog, selectToday } from '@/store/selectors';
 
 import { ServiceChart } from './MonthlyTotals';
+import { OmittedDaysText } from './OmittedDaysText';
 import { PaperworkSection } from './PaperworkSection';
 import { ProgressSection } from './ProgressSection';
 import { QueryPanel, QueryPill } from './QueryPanel';
@@ -55,6 +56,7 @@ function ReportTotal({ report, range, showsDates }: ReportTotalProps) {
           {credit} days of estimated credit
         </Text>
       )}
+      <OmittedDaysText report={report} />
     </>
   );
 }

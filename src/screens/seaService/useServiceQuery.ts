@@ -27,18 +27,26 @@ export function useServiceQuery(params: RangeParams) {
   const vesselLabel = log.vesselLabels.get(chosenVesselId ?? '');
   const vesselId = vesselLabel ? chosenVesselId : null;
   const vesselName = log.vessels.length === 0 ? typedName : '';
-  const query: ServiceQuery | null = range && { range, vesselId, vesselName, today };
+  const selectedQuickRange = fields.isDefault ? quickRange : null;
+  const omitsOtherService = selectedQuickRange?.isHitch;
+  const query: ServiceQuery | null = range && {
+    range,
+    vesselId,
+    vesselName,
+    omitsOtherService,
+    today,
+  };
   const typedRangeLabel = range ? formatRange(range) : 'Choose dates';
 
   return {
     query,
     fields,
     quickRanges,
-    selectedQuickRange: fields.isDefault ? quickRange : null,
+    selectedQuickRange,
     vesselId,
     vesselName,
     summary: joinDetails([
-      fields.isDefault ? quickRange.label : typedRangeLabel,
+      selectedQuickRange?.label ?? typedRangeLabel,
       vesselLabel ?? vesselName.trim(),
     ]),
     setVesselId,

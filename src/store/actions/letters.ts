@@ -7,7 +7,11 @@ import {
 } from '@/domain/dates';
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import type { Letter } from '@/domain/records/seaService';
-import { getLetterGroupId, toLetterInterval } from '@/domain/seaService/letters';
+import {
+  areRowsConflicting,
+  getLetterGroupId,
+  toLetterInterval,
+} from '@/domain/seaService/letters';
 import type { ServiceDraft } from '@/domain/seaService/serviceInput';
 
 import { upsertItem, type RecordsAction } from './action';
@@ -22,20 +26,37 @@ export interface LetterDraft {
   rows: (Pick<Letter, 'from' | 'to' | 'days'> & { service: ServiceDraft })[];
 }
 
-/** Throws if the rows inside `range`, or inside a row that overlaps it, exceed one day a date. */
+/** Throws if the rows that overlap `range` cannot all be served at one day a date. */
 function assertOneDayPerDate(letters: readonly Letter[], range: DayRange): void {
-  const rows = letters.map(toLetterInterval);
-  for (const window of [range, ...rows.filter((row) => intersectRanges(row, range))]) {
-    const dayCount = rows
-      .filter(({ from, to }) => from >= window.from && to <= window.to)
-      .reduce((sum, { letter }) => sum + letter.days, 0);
-    if (dayCount > countDays(window)) {
-      throw new ValidationError(
-        `Your letters would put ${dayCount} days into dates that hold only ${countDays(window)}.`,
-        'to',
-      );
+  const rows = letters
+    .map(toLetterInterval)
+    .filter((row) => intersectRanges(row, range))
+    .sort((left, right) => left.to - right.to);
+  for (const from of new Set(rows.map((row) => row.from))) {
+    let dayCount = 0;
+    for (const { to, letter } of rows.filter((row) => row.from >= from)) {
+      dayCount += letter.days;
+      const dateCount = countDays({ from, to });
+      if (dayCount > dateCount) {
+        throw new ValidationError(
+          `Your letters would put ${dayCount} days into dates that hold only ${dateCount}.`,
+          'to',
+        );
+      }
     }
   }
+}
+
+/** Throws if two of one letter's `rows` conflict, and names them as its form numbers them. */
+function assertDistinctRows(rows: readonly Letter[]): void {
+  rows.forEach((row, index) => {
+    const otherIndex = rows.slice(0, index).findIndex((other) => areRowsConflicting(row, other));
+    if (otherIndex >= 0) {
+      throw new ValidationError(
+        `Rows ${otherIndex + 1} and ${index + 1} have the same boat and position. Give each its own “Dates on this boat”.`,
+      );
+    }
+  });
 }
 
 /** Adds a company letter, or replaces all rows of the one with `draft.id`. */
@@ -56,6 +77,7 @@ export function saveLetter(draft: LetterDraft): RecordsAction {
       vessels = resolved.vessels;
       letters = upsertItem(letters, { ...row, ...group, id, service: resolved.service });
     });
+    assertDistinctRows(letters.filter((row) => row.groupId === groupId));
     assertOneDayPerDate(letters, toDayRange(draft.from, draft.to));
     return { letters, vessels };
   };

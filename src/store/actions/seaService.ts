@@ -13,6 +13,7 @@ import {
 } from '@/domain/records/seaService';
 import type { Service } from '@/domain/records/service';
 import { getJobRange, sortJobs } from '@/domain/schedule/jobs';
+import { areRowsConflicting } from '@/domain/seaService/letters';
 import type { ServiceDraft } from '@/domain/seaService/serviceInput';
 import { buildAssignmentTimeline } from '@/domain/seaService/serviceLog';
 import { listVesselsNamed } from '@/domain/seaService/vessels';
@@ -98,6 +99,22 @@ export function removeAssignment(id: string): RecordsAction {
   return changeAssignments(removeItem('assignments', id));
 }
 
+/** Throws if a letter row on vessel `id` would conflict with another once it has `replacementId`. */
+function assertVesselReplaceable(
+  { letters }: Records,
+  id: string,
+  replacementId: string | null,
+): void {
+  for (const row of letters.filter(({ service }) => service.vesselId === id)) {
+    const replaced = { ...row, service: { ...row.service, vesselId: replacementId } };
+    if (letters.some((other) => areRowsConflicting(replaced, other))) {
+      throw new ValidationError(
+        `Your letter from ${row.company} needs this boat. Change or remove its row there first.`,
+      );
+    }
+  }
+}
+
 /** Removes vessel `id`. The records that name it take `replacementId`, and keep their days. */
 export function removeVessel(id: string, replacementId: string | null = null): RecordsAction {
   const replacements = SERVICE_COLLECTION_KEYS.map((key): RecordsAction => (records) => ({
@@ -107,7 +124,10 @@ export function removeVessel(id: string, replacementId: string | null = null): R
         : item,
     ),
   }));
-  return combineActions(...replacements, removeItem('vessels', id));
+  return (records, context) => {
+    assertVesselReplaceable(records, id, replacementId);
+    return combineActions(...replacements, removeItem('vessels', id))(records, context);
+  };
 }
 
 /** Replaces `duplicate` with vessel `targetId`, which takes from it the particulars that it lacks. */
