@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildRotation, JOB_ID } from '../support/builders';
+import { buildEvent, buildRotation, JOB_ID } from '../support/builders';
 import { fillFields, pressControl, readStoredRecords } from '../support/renderApp';
 import { renderOnDate } from '../support/renderOnDate';
 
@@ -71,4 +71,45 @@ test('a job entered without a rotation gets one from Home', async () => {
   await pressControl('20/10', 'radio');
   await pressControl('Save');
   expect(screen.getByTestId('home-date')).toHaveTextContent('Mon, Mar 1');
+});
+
+test('an error stays in view after the first day is cleared', async () => {
+  await renderOnDate('2027-01-30', '/job/new');
+  await fillFields({
+    'Day off the old boat': '1/29/27',
+    'First day on (if known)': '3/1/27',
+    'Days on': '20',
+  });
+  await fillFields({ 'First day on (if known)': '' });
+  await pressControl('Save');
+  expect(screen.getByLabelText('Days off')).toBeOnTheScreen();
+});
+
+test('the departure that ends a job cannot be removed on its own', async () => {
+  await renderOnDate('2027-01-10', '/day/2027-01-20', {
+    jobs: [{ id: JOB_ID, lastDay: '2027-01-20' }],
+    events: [buildEvent('2027-01-20', 'homeEarly')],
+  });
+  expect(screen.getByText('Move crew change')).toBeOnTheScreen();
+  expect(screen.queryByText('Remove override')).toBeNull();
+});
+
+test('the relief that ends a job offers no shift', async () => {
+  const jobs = [{ id: JOB_ID, lastDay: '2027-01-29' }];
+  await renderOnDate('2027-01-10', '/crew-change/2027-01-29', { jobs });
+  expect(screen.getByLabelText('Relief date')).toBeOnTheScreen();
+  expect(screen.queryByText('Shift my schedule')).toBeNull();
+});
+
+test('moving the first day on moves a job that directly follows another', async () => {
+  const services = await renderOnDate('2027-02-01', '/crew-change/2027-02-06', {
+    jobs: [
+      { id: JOB_ID, lastDay: '2027-02-05' },
+      { id: 'next', firstDay: '2027-02-06' },
+    ],
+    rotations: [buildRotation(), buildRotation({ jobId: 'next', startDate: '2027-02-06' })],
+  });
+  await fillFields({ 'First day on': '2/9/27' });
+  await pressControl('Save');
+  expect(readStoredRecords(services).jobs[1].firstDay).toBe('2027-02-09');
 });

@@ -189,3 +189,10 @@ describe('Review', () => {
     expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
   });
 });
+
+test('a scheduled day off inside an absence cannot be taken out of it', async () => {
+  const events = [buildEvent('2027-01-20', 'homeEarly', { to: '2027-02-19' })];
+  await renderOnDate('2027-01-10', '/day/2027-02-03', { events });
+  expect(screen.getByText('Remove override')).toBeOnTheScreen();
+  expect(screen.queryByText('Take out this day')).toBeNull();
+});

@@ -8,7 +8,7 @@ import { listCrewChanges } from '@/domain/schedule/crewChanges';
 import { isAboard } from '@/domain/schedule/dayKinds';
 import { getDayStatus, listDayStatuses, resolveDay } from '@/domain/schedule/schedule';
 import { moveCrewChange, postponeRelief, removeCrewChangeMove } from '@/store/actions/crewChanges';
-import { removeRecordDay } from '@/store/actions/dayLocations';
+import { removeRecordDay } from '@/store/actions/scheduleRecords';
 import { selectSchedule } from '@/store/selectors';
 
 import { dayArbitrary, scheduleRecordsArbitrary, TEST_RANGE } from '../support/arbitraries';
@@ -228,4 +228,32 @@ describe('postponing a relief twice', () => {
     store.dispatch(postponeRelief(toDayNumber(date) + 1));
     expect(describeRecords(store).at(-1)).toBe(expected);
   });
+});
+
+test.each([
+  ['an absence', buildEvent('2027-01-20', 'homeEarly', { to: '2027-02-11' })],
+  ['paid days ashore', buildEvent('2027-02-08', 'paidAshore', { to: '2027-02-11' })],
+])('an earlier return that shifts the schedule shortens %s', (_name, event) => {
+  const { store } = createTestStore({ events: [event] });
+  dispatchMove(store, '2027-02-12', '2027-02-10', SHIFT);
+  expect(describeRecords(store)).toEqual([
+    'shift 2027-02-12 2027-02-10',
+    `${event.kind} ${event.from} 2027-02-09`,
+  ]);
+});
+
+test.each([
+  ['after its rotation ends', '2027-02-15', '2027-02-17', 'rotation ends on Feb 14'],
+  ['before its rotation starts', '2027-02-12', '2027-02-10', 'open Rotation in Settings'],
+])('a shift to a day %s is refused', (_name, startDate, actualDate, message) => {
+  const plan = buildRotation({ startDate, daysOn: 20, daysOff: 10 });
+  const { store } = createTestStore({ rotations: [buildRotation(), plan] });
+  expect(() => dispatchMove(store, '2027-02-12', actualDate, SHIFT)).toThrow(message);
+});
+
+test('moving the first day of an absence over several hitches keeps its return', () => {
+  const events = [buildEvent('2027-01-20', 'homeEarly', { to: '2027-02-28' })];
+  const { store } = createTestStore({ events });
+  dispatchMove(store, '2027-01-20', '2027-01-18', SHIFT);
+  expect(describeRecords(store)).toEqual(['homeEarly 2027-01-18 2027-02-28']);
 });

@@ -24,6 +24,8 @@ const CHANGE = {
   rotation: { segments: [{ daysOn: 20, daysOff: 10 }], crewChangeTime: null },
 };
 
+const END_ONLY = { ...CHANGE, firstDay: null, name: null, rotation: null };
+
 let store;
 beforeEach(() => {
   ({ store } = createTestStore(buildPayFields()));
@@ -56,12 +58,13 @@ test('the old job’s earlier checks stay', () => {
 });
 
 test('without a first day, the old job only ends', () => {
-  store.dispatch(saveJobChange({ ...CHANGE, firstDay: null }));
+  store.dispatch(saveJobChange(END_ONLY));
   expect(getRecords().jobs).toMatchObject([{ lastDay: '2027-02-20' }]);
 });
 
 test.each([
   ['starts on the day off the old boat', { firstDay: '2027-02-20' }, 'after you get off'],
+  ['has a company and rotation but no first day', { firstDay: null }, 'Enter this day'],
   ['ends the old job before it began', { previousLastDay: '2026-02-20' }, 'only began on Jan 1'],
 ])('a change is refused if it %s', (_name, fields, message) => {
   expect(() => store.dispatch(saveJobChange({ ...CHANGE, ...fields }))).toThrow(message);
@@ -103,7 +106,7 @@ test.each(['2027-02-18', '2027-02-22'])('the last day follows its relief to %s',
 });
 
 test('a rotation after the last job is refused', () => {
-  store.dispatch(saveJobChange({ ...CHANGE, firstDay: null }));
+  store.dispatch(saveJobChange(END_ONLY));
   expect(() => store.dispatch(changeRotation(buildRotation({ startDate: '2027-04-01' })))).toThrow(
     'New job',
   );
@@ -137,7 +140,7 @@ describe('taking a job back', () => {
 
 test('reopening a job keeps an early departure that the user logged', () => {
   ({ store } = createTestStore({ events: [buildEvent('2027-02-20', 'homeEarly')] }));
-  store.dispatch(saveJobChange({ ...CHANGE, firstDay: null }));
+  store.dispatch(saveJobChange(END_ONLY));
   store.dispatch(reopenJob(getRecords().jobs[0]));
   expect(listStatuses('2027-02-20')).toEqual(['homeEarly']);
 });

@@ -14,7 +14,7 @@ import {
 } from './schedule';
 
 /** A crew change of the rotation and its shifts, before any event applies. */
-export interface RotationCrewChange {
+interface RotationCrewChange {
   day: DayNumber;
   /** The shift that moves this crew change to `day`. */
   shift: Shift | null;
@@ -27,6 +27,17 @@ export interface MovableCrewChange extends CrewChange {
   origin: RotationCrewChange | null;
   /** How it came to `day`: by a shift or by an event. Null if it was not moved from `origin`. */
   move: { shiftsSchedule: boolean; scheduledDay: DayNumber } | null;
+  /** True on the last day of a job. */
+  endsJob: boolean;
+}
+
+export interface ShiftableCrewChange extends MovableCrewChange {
+  origin: RotationCrewChange;
+}
+
+/** A crew change that ends its job has no later ones to shift. */
+export function canShift(crewChange: MovableCrewChange): crewChange is ShiftableCrewChange {
+  return crewChange.origin !== null && !crewChange.endsJob;
 }
 
 /** Returns whether a shift can replace the day's event without losing a rate, vessel or trade. */
@@ -48,6 +59,9 @@ function findOrigin(schedule: Schedule, { day, destination }: CrewChange) {
     if (otherDay !== day && isCrewChangeDay(schedule, otherDay)) return null;
   }
   if (!resolveDays(schedule, { from, to: to - 1 }).every(isReplaceableByShift)) return null;
+  // An absence that reaches the next hitch is more than a moved relief.
+  const absenceEnd = destination === 'home' && resolveDay(schedule, day).absence?.to;
+  if (absenceEnd && toDayNumber(absenceEnd) >= getCrewChangeDay(cycle, index + 1)) return null;
 
   const earlierShifts = cycle.shifts.filter((applied) => applied.index < index);
   return {
@@ -72,7 +86,8 @@ export function findCrewChange(schedule: Schedule, day: DayNumber): MovableCrewC
     time: getCrewChangeTime(schedule, day),
   };
   const origin = findOrigin(schedule, crewChange);
-  return { ...crewChange, origin, move: origin && getMove(day, origin) };
+  const endsJob = findInterval(schedule.jobs, day)?.to === day;
+  return { ...crewChange, origin, move: origin && getMove(day, origin), endsJob };
 }
 
 /** Returns whether the job of `day` has an earlier shift, and no late relief was kept after it. */
@@ -101,7 +116,8 @@ function wasLastMoveShifted(
 export function shouldShiftRelief(
   schedule: Schedule,
   events: readonly DayEvent[],
-  { day, origin, move }: MovableCrewChange,
+  relief: MovableCrewChange,
 ): boolean {
-  return origin !== null && (move?.shiftsSchedule ?? wasLastMoveShifted(schedule, events, day));
+  if (!canShift(relief)) return false;
+  return relief.move?.shiftsSchedule ?? wasLastMoveShifted(schedule, events, relief.day);
 }

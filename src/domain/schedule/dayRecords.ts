@@ -37,9 +37,10 @@ export function listDayRecords(
   const addShift = (record?: Shift | null) =>
     record && entries.set(record, { key: 'shifts', record });
 
-  const { event, absence, shift } = resolveDay(schedule, day);
-  addEvent(event);
-  addEvent(absence);
+  const { status, event, absence, shift } = resolveDay(schedule, day);
+  // The departure that ends a job is corrected through its crew change, which moves the job's end too.
+  const isFinalDeparture = status === 'homeEarly' && findInterval(schedule.jobs, day)?.to === day;
+  if (!isFinalDeparture) [event, absence].forEach(addEvent);
   addShift(shift);
   // An absence over several hitches also covers the scheduled days off between them.
   events
@@ -55,6 +56,14 @@ export function listDayRecords(
     addShift(findInterval(schedule.cycles, day)?.shifts.find(({ from }) => from === day)?.shift);
   }
   return [...entries.values()];
+}
+
+/** Returns whether taking `day` out of `entry` changes that day, and leaves the record another. */
+export function canRemoveRecordDay(schedule: Schedule, entry: ScheduleRecord, day: DayNumber) {
+  const range = findRecordRange(schedule, entry);
+  if (!range || range.from === range.to || !isInRange(day, range)) return false;
+  const isAbsence = entry.key === 'events' && entry.record.kind === 'homeEarly';
+  return !isAbsence || resolveDay(schedule, day).absence === entry.record;
 }
 
 /** Returns the kinds that can start on `day`, including by logging over its event. */

@@ -8,7 +8,7 @@ import { useRecordForm } from '@/components/form/useRecordForm';
 import { DAYS_PER_WEEK, getDateParts, toDayNumber, type DayNumber } from '@/domain/dates';
 import type { FieldSchemas } from '@/domain/input/fieldSchemas';
 import type { MonthGrid } from '@/domain/monthGrid';
-import type { MovableCrewChange } from '@/domain/schedule/crewChangeMoves';
+import { canShift, type MovableCrewChange } from '@/domain/schedule/crewChangeMoves';
 import { useChangeCompletion } from '@/hooks/scheduleNavigation';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { moveCrewChange, removeCrewChangeMove } from '@/store/actions/crewChanges';
@@ -81,7 +81,7 @@ export function CrewChangeForm({ crewChange }: { crewChange: MovableCrewChange }
         testIdPrefix="move-to"
         onSelectDay={(selectedDay) => form.setField('actualDate', formatDate(selectedDay))}
       />
-      {origin && (
+      {canShift(crewChange) && (
         <ShiftChoiceField
           shiftsSchedule={form.values.shiftsSchedule}
           onChange={(shiftsSchedule) => form.setField('shiftsSchedule', shiftsSchedule)}

@@ -18,9 +18,10 @@ function CrewChangeLoader({ day }: { day: DayNumber }) {
   const crewChange = findCrewChange(schedule, day);
   if (!crewChange) return <NotFoundScreen />;
 
-  // With no schedule before it, the first day on is the rotation's own start date.
+  // The first day on of a job is its first rotation's own start date.
   const cycle = findInterval(schedule.cycles, day);
-  if (cycle?.startDay === day && !findInterval(schedule.cycles, day - 1)) {
+  const previousJobId = findInterval(schedule.cycles, day - 1)?.rotation.jobId;
+  if (cycle?.startDay === day && cycle.rotation.jobId !== previousJobId) {
     return (
       <RotationForm record={cycle.rotation} title="First day on" subtitle="Later hitches follow" />
     );

@@ -9,8 +9,9 @@ import type { FieldSchemas } from '@/domain/input/fieldSchemas';
 import type { Shift } from '@/domain/records/schedule';
 import { DESTINATION_LABELS } from '@/domain/schedule/labels';
 import { useChangeCompletion, useDetailDay } from '@/hooks/scheduleNavigation';
-import { removeItem } from '@/store/actions/action';
-import { saveShift } from '@/store/actions/events';
+import { saveOrRemoveShift } from '@/store/actions/events';
+import { runAndUpdateJobEnds } from '@/store/actions/jobEnds';
+import { removeScheduleRecord } from '@/store/actions/scheduleRecords';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
 
@@ -30,7 +31,7 @@ function ShiftForm({ shift }: { shift: Shift }) {
     },
     parentPath: '/review',
     isLog: true,
-    buildAction: (dates) => saveShift({ ...shift, ...dates }),
+    buildAction: (dates) => runAndUpdateJobEnds(saveOrRemoveShift({ ...shift, ...dates })),
     onSaved: useChangeCompletion(useDetailDay()),
   });
   return (
@@ -39,7 +40,7 @@ function ShiftForm({ shift }: { shift: Shift }) {
       title="Moved crew change"
       subtitle={DESTINATION_LABELS[shift.destination]}
       deletion={{
-        action: removeItem('shifts', shift.id),
+        action: removeScheduleRecord({ key: 'shifts', record: shift }),
         verb: 'Remove',
         noun: 'move',
         message: 'This crew change and later ones go back to your schedule.',

@@ -3,15 +3,20 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 
 import { CREW_CHANGE_ICON, STATUS_ICONS } from '@/components/dayPresentation';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
-import { countDays, isInRange, toDayNumber, toIsoDate, type DayRange } from '@/domain/dates';
+import { countDays, toDayNumber, toIsoDate, type DayRange } from '@/domain/dates';
 import { formatCount, joinDetails, type Formatters } from '@/domain/formatting';
 import { toCents } from '@/domain/pay/money';
 import type { DayEvent, Shift } from '@/domain/records/schedule';
-import { findRecordRange, listDayRecords, type ScheduleRecord } from '@/domain/schedule/dayRecords';
+import {
+  canRemoveRecordDay,
+  findRecordRange,
+  listDayRecords,
+  type ScheduleRecord,
+} from '@/domain/schedule/dayRecords';
 import { getEventName } from '@/domain/schedule/labels';
 import { findVessel, type ServiceLog } from '@/domain/seaService/serviceLog';
 import { openRecord } from '@/hooks/navigation';
-import { removeRecordDay, removeScheduleRecord } from '@/store/actions/dayLocations';
+import { removeRecordDay, removeScheduleRecord } from '@/store/actions/scheduleRecords';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectServiceLog } from '@/store/selectors';
 
@@ -83,7 +88,7 @@ function RecordCard({ day, commands, entry, isPrimary }: RecordCardProps) {
           commands.openScreen(() => openRecord(route, entry.record.id, { day: toIsoDate(day) }))
         }
       />
-      {isPrimary && range && dayCount > 1 && isInRange(day, range) && (
+      {isPrimary && canRemoveRecordDay(log.schedule, entry, day) && (
         <ListRow
           icon={CalendarMinusIcon}
           title="Take out this day"

@@ -10,9 +10,10 @@ import { getEventName } from '@/domain/schedule/labels';
 import { getDayNote } from '@/domain/schedule/notes';
 import { getServiceValues } from '@/domain/seaService/serviceInput';
 import { getCalendarPath, useChangeCompletion, useDetailDay } from '@/hooks/scheduleNavigation';
-import { combineActions, removeItem } from '@/store/actions/action';
-import { removeEvent, type EventDraft } from '@/store/actions/events';
+import { combineActions } from '@/store/actions/action';
+import type { EventDraft } from '@/store/actions/events';
 import { setDayNote } from '@/store/actions/notes';
+import { removeScheduleRecord } from '@/store/actions/scheduleRecords';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule } from '@/store/selectors';
 
@@ -71,7 +72,9 @@ export function EventForm({ draft, event, shift }: StoredChange & { draft: Event
   const detailFields = kind !== 'sick' && kind !== 'homeEarly' && (
     <EventDetailFields form={form} firstDay={firstDay} />
   );
-  const removal = event ? removeEvent(event.id) : shift && removeItem('shifts', shift.id);
+  const removal = event
+    ? removeScheduleRecord({ key: 'events', record: event })
+    : shift && removeScheduleRecord({ key: 'shifts', record: shift });
 
   return (
     <FormScreen

@@ -8,7 +8,7 @@ import { formatCount } from '@/domain/formatting';
 import type { DayEvent } from '@/domain/records/schedule';
 import { listTradeParts, type TradeKind } from '@/domain/schedule/trades';
 import { getCalendarPath, useChangeCompletion, useDetailDay } from '@/hooks/scheduleNavigation';
-import { removeEvent } from '@/store/actions/events';
+import { removeScheduleRecord } from '@/store/actions/scheduleRecords';
 import { saveTrade, TRADE_FIELD_NAMES } from '@/store/actions/trades';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters } from '@/store/selectors';
@@ -94,7 +94,7 @@ export function TradeForm({ kind, firstDay, event }: TradeFormProps) {
       title="Trade days"
       deletion={
         event && {
-          action: removeEvent(event.id),
+          action: removeScheduleRecord({ key: 'events', record: event }),
           verb: 'Remove',
           noun: 'trade',
           message: 'The days on both sides go back to your schedule.',

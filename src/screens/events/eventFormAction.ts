@@ -1,10 +1,18 @@
-import { addDaysToDate, toDayNumber, type DayNumber, type IsoDate } from '@/domain/dates';
+import {
+  addDaysToDate,
+  toDayNumber,
+  toDayRange,
+  type DayNumber,
+  type IsoDate,
+} from '@/domain/dates';
 import type { DayEvent, Shift } from '@/domain/records/schedule';
-import { findCrewChange } from '@/domain/schedule/crewChangeMoves';
+import { canShift, findCrewChange } from '@/domain/schedule/crewChangeMoves';
+import { isAboard } from '@/domain/schedule/dayKinds';
 import type { Schedule } from '@/domain/schedule/schedule';
-import { combineActions, removeItem, type RecordsAction } from '@/store/actions/action';
+import { removeItem, type RecordsAction } from '@/store/actions/action';
 import { moveCrewChange } from '@/store/actions/crewChanges';
 import { logEvent, saveEvent, saveShift } from '@/store/actions/events';
+import { saveDaysAboard } from '@/store/actions/jobEnds';
 import { runWithService } from '@/store/actions/seaService';
 
 import type { EventFormOutput } from './eventFormSchema';
@@ -24,7 +32,8 @@ export function findShiftableRelief(
 ): DayNumber | null {
   const day = event?.to ? toDayNumber(event.to) + 1 : toDayNumber(from);
   const relief = findCrewChange(schedule, day);
-  return relief?.destination === 'home' && relief.origin?.day === toDayNumber(from) ? day : null;
+  if (relief?.destination !== 'home' || !canShift(relief)) return null;
+  return relief.origin.day === toDayNumber(from) ? day : null;
 }
 
 export function buildEventAction(
@@ -33,9 +42,10 @@ export function buildEventAction(
   values: EventFormOutput,
 ): RecordsAction {
   const { kind, from, to, rate, label } = values;
+  const range = toDayRange(from, to ?? from);
   if (kind === 'rideOver' && values.shiftsSchedule && rate === null && values.service === null) {
     const actualDate = addDaysToDate(to ?? from, 1);
-    if (shift) return saveShift({ ...shift, actualDate });
+    if (shift) return saveDaysAboard(range, saveShift({ ...shift, actualDate }));
     const reliefDay = findShiftableRelief(schedule, from, event);
     if (reliefDay !== null) return moveCrewChange(reliefDay, { actualDate, shiftsSchedule: true });
   }
@@ -43,5 +53,7 @@ export function buildEventAction(
     const draft = { kind, from, to, rate, label, service };
     return event ? saveEvent({ ...draft, id: event.id }) : logEvent(draft);
   });
-  return shift ? combineActions(removeItem('shifts', shift.id), saveAction) : saveAction;
+  if (!isAboard(kind)) return saveAction;
+  const removals = shift ? [removeItem('shifts', shift.id)] : [];
+  return saveDaysAboard(range, ...removals, saveAction);
 }

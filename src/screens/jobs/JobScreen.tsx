@@ -67,23 +67,19 @@ function JobForm({ record: job }: { record?: Job }) {
         name="firstDay"
         label={needsFirstDay ? 'First day on' : 'First day on (if known)'}
       />
-      {(!!job || values.firstDay.trim() !== '') && (
-        <>
-          <FormTextField
-            control={control}
-            name="name"
-            label="Company (optional)"
-            autoCapitalize="words"
-          />
-          <Section title={job ? 'First rotation' : 'Rotation, if known'}>
-            <FirstSegmentFields {...segmentBinding} />
-          </Section>
-          <Disclosure shouldExpand={values.segments.length > 1 || !!values.crewChangeTime}>
-            <CrewChangeTimeField control={control} name="crewChangeTime" />
-            <LaterSegmentFields {...segmentBinding} />
-          </Disclosure>
-        </>
-      )}
+      <FormTextField
+        control={control}
+        name="name"
+        label="Company (optional)"
+        autoCapitalize="words"
+      />
+      <Section title={job ? 'First rotation' : 'Rotation, if known'}>
+        <FirstSegmentFields {...segmentBinding} />
+      </Section>
+      <Disclosure shouldExpand={values.segments.length > 1 || !!values.crewChangeTime}>
+        <CrewChangeTimeField control={control} name="crewChangeTime" />
+        <LaterSegmentFields {...segmentBinding} />
+      </Disclosure>
     </FormScreen>
   );
 }

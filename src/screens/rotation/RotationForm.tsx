@@ -6,6 +6,7 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import type { Rotation } from '@/domain/records/schedule';
 import { findFirstRotation } from '@/domain/schedule/jobs';
 import { removeItem } from '@/store/actions/action';
+import { runAndUpdateJobEnds } from '@/store/actions/jobEnds';
 import { useAppState } from '@/store/AppProvider';
 import { selectSchedule } from '@/store/selectors';
 
@@ -34,7 +35,7 @@ export function RotationForm({ record, onSaved, renderExtra, ...screenProps }: R
   const { control, values, parsedValues, impact } = form;
   const segmentBinding = useSegmentBinding(control, 'segments');
   const deletion = record && {
-    action: removeItem('rotations', record.id),
+    action: runAndUpdateJobEnds(removeItem('rotations', record.id)),
     noun: 'rotation',
     message:
       findFirstRotation(rotations, record.jobId)?.id === record.id

@@ -6,6 +6,7 @@ import { formatRotation } from '@/domain/schedule/labels';
 import { getDefaultEffectiveDate, type RotationFields } from '@/domain/schedule/rotationChanges';
 import { findInterval } from '@/domain/timeline';
 import { getLocalDay } from '@/domain/timeZones';
+import { runAndUpdateJobEnds } from '@/store/actions/jobEnds';
 import { changeRotation, correctRotation } from '@/store/actions/rotations';
 import { useAppState } from '@/store/AppProvider';
 import { selectFormatters, selectSchedule, selectToday } from '@/store/selectors';
@@ -68,7 +69,9 @@ export function useRotationForm(record: Rotation | undefined, onSaved?: () => vo
     parentPath: '/rotations',
     buildAction(values) {
       const fields = toRotationFields(values);
-      return record ? correctRotation(record.id, fields) : changeRotation(fields);
+      return runAndUpdateJobEnds(
+        record ? correctRotation(record.id, fields) : changeRotation(fields),
+      );
     },
     getConfirmation,
     onSaved,

@@ -2,10 +2,11 @@ import { toDayNumber, toIsoDate, type DayNumber, type IsoDate } from '@/domain/d
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import type { CrewLocation } from '@/domain/records/schedule';
 import {
+  canShift,
   findCrewChange,
   shouldShiftRelief,
   type MovableCrewChange,
-  type RotationCrewChange,
+  type ShiftableCrewChange,
 } from '@/domain/schedule/crewChangeMoves';
 import { isAboard } from '@/domain/schedule/dayKinds';
 import { canEndAbsence } from '@/domain/schedule/dayRecords';
@@ -14,10 +15,11 @@ import { getDayStatus, resolveDay, type Schedule } from '@/domain/schedule/sched
 import { getSchedule } from '@/domain/schedule/scheduleCache';
 import { findInterval } from '@/domain/timeline';
 
-import { combineActions, removeItem, saveItem, type RecordsAction } from './action';
+import { combineActions, removeItem, type RecordsAction } from './action';
 import { formatErrorDate } from './conflictGuard';
-import { runForSchedule, setDayLocations } from './dayLocations';
+import { cutTimeAshore, runForSchedule, setDayLocations } from './dayLocations';
 import { endAbsence, saveOrRemoveShift } from './events';
+import { extendJob, runAndUpdateJobEnds } from './jobEnds';
 
 export interface CrewChangeMove {
   actualDate: IsoDate;
@@ -78,20 +80,34 @@ function moveAndKeep({ day, destination, origin }: MovableCrewChange, newDay: Da
   );
 }
 
-function moveAndShift(
-  { day, destination }: MovableCrewChange,
-  origin: RotationCrewChange,
-  newDay: DayNumber,
-): RecordsAction {
-  return combineActions(
-    moveWithEvents(destination, day, origin.day),
-    saveOrRemoveShift({
-      id: origin.shift?.id,
-      destination,
-      scheduledDate: origin.shift?.scheduledDate ?? toIsoDate(origin.day),
-      actualDate: toIsoDate(newDay),
-    }),
-  );
+/** Throws if `newDay` is beyond the rotation of `day`, which is all that a shift can move. */
+function assertWithinRotation(schedule: Schedule, day: DayNumber, newDay: DayNumber): void {
+  const { from, to } = findInterval(schedule.cycles, day)!;
+  if (newDay < from) {
+    const message = `This rotation starts on ${formatErrorDate(from)}. To start it sooner, open Rotation in Settings.`;
+    throw new ValidationError(message, 'actualDate');
+  }
+  if (newDay > to + 1) {
+    const message = `This rotation ends on ${formatErrorDate(to)}. Pick an earlier day.`;
+    throw new ValidationError(message, 'actualDate');
+  }
+}
+
+function moveAndShift({ day, destination, origin }: ShiftableCrewChange, newDay: DayNumber) {
+  return runForSchedule((schedule) => {
+    assertWithinRotation(schedule, day, newDay);
+    return [
+      moveWithEvents(destination, day, origin.day),
+      saveOrRemoveShift({
+        id: origin.shift?.id,
+        destination,
+        scheduledDate: origin.shift?.scheduledDate ?? toIsoDate(origin.day),
+        actualDate: toIsoDate(newDay),
+      }),
+      // An absence or a paid day ashore would also hold the days that an earlier return turns on.
+      ...(destination === 'aboard' ? [cutTimeAshore({ from: newDay, to: origin.day - 1 })] : []),
+    ];
+  });
 }
 
 /**
@@ -101,25 +117,14 @@ function moveAndShift(
 export function moveCrewChange(day: DayNumber, move: CrewChangeMove): RecordsAction {
   return (records, context) => {
     assertDateAllowed(move.actualDate, context.today, 'actualDate');
-    const schedule = getSchedule(records);
-    const crewChange = requireCrewChange(schedule, day);
+    const crewChange = requireCrewChange(getSchedule(records), day);
     const newDay = toDayNumber(move.actualDate);
     const moveAction =
-      move.shiftsSchedule && crewChange.origin
-        ? moveAndShift(crewChange, crewChange.origin, newDay)
+      move.shiftsSchedule && canShift(crewChange)
+        ? moveAndShift(crewChange, newDay)
         : moveAndKeep(crewChange, newDay);
-
-    const jobInterval = findInterval(schedule.jobs, day - 1);
-    const endsJob =
-      crewChange.destination === 'home' &&
-      jobInterval !== undefined &&
-      newDay !== day &&
-      jobInterval.to <= Math.max(day, newDay);
-    if (!endsJob) return moveAction(records, context);
-    const saveLastDay = saveItem('jobs', { ...jobInterval.job, lastDay: move.actualDate });
-    // The job must hold both days while the relief moves between them.
-    const actions = newDay > day ? [saveLastDay, moveAction] : [moveAction, saveLastDay];
-    return combineActions(...actions)(records, context);
+    const extensions = crewChange.destination === 'home' ? [extendJob(day - 1, newDay)] : [];
+    return runAndUpdateJobEnds(...extensions, moveAction)(records, context);
   };
 }
 

@@ -1,14 +1,7 @@
-import {
-  groupConsecutiveDays,
-  toDayNumber,
-  toIsoDate,
-  type DayNumber,
-  type DayRange,
-} from '@/domain/dates';
+import { groupConsecutiveDays, toIsoDate, type DayNumber, type DayRange } from '@/domain/dates';
 import type { CrewLocation, DayEvent, Shift } from '@/domain/records/schedule';
 import { getEventRange } from '@/domain/schedule/buildSchedule';
 import { isAboard } from '@/domain/schedule/dayKinds';
-import type { ScheduleRecord } from '@/domain/schedule/dayRecords';
 import {
   listDayStatuses,
   resolveDay,
@@ -17,15 +10,15 @@ import {
 } from '@/domain/schedule/schedule';
 import { getSchedule } from '@/domain/schedule/scheduleCache';
 
-import { combineActions, removeItem, type RecordsAction } from './action';
-import { logEvent, removeEvent, removeEventDays, saveOrRemoveShift } from './events';
+import { combineActions, type ActionContext, type RecordsAction } from './action';
+import { logEvent, removeEventDays, saveOrRemoveShift } from './events';
 
 /** Runs the actions that `listActions` returns for the schedule of the records at that point. */
 export function runForSchedule(
-  listActions: (schedule: Schedule) => RecordsAction[],
+  listActions: (schedule: Schedule, context: ActionContext) => RecordsAction[],
 ): RecordsAction {
   return (records, context) =>
-    combineActions(...listActions(getSchedule(records)))(records, context);
+    combineActions(...listActions(getSchedule(records), context))(records, context);
 }
 
 function cutEvents(events: (DayEvent | null)[], range: DayRange): RecordsAction[] {
@@ -55,12 +48,13 @@ function logRideOver(schedule: Schedule, range: DayRange): RecordsAction {
   return logEvent({ kind: 'rideOver', ...dates, rate, label, service });
 }
 
-function shortenLateRelief(shift: Shift, reliefDay: DayNumber): RecordsAction {
+export function shortenLateRelief(shift: Shift, reliefDay: DayNumber): RecordsAction {
   return saveOrRemoveShift({ ...shift, actualDate: toIsoDate(reliefDay) });
 }
 
-function setDaysAboard(range: DayRange): RecordsAction {
-  const cutTimeAshore = runForSchedule((schedule) => {
+/** Takes `range` out of the events that hold any of its days ashore. */
+export function cutTimeAshore(range: DayRange): RecordsAction {
+  return runForSchedule((schedule) => {
     // A ride-over inside an absence grows inside it.
     const keptAbsence = findAdjacentRideOver(schedule, range)?.absence;
     const events = resolveDays(schedule, range)
@@ -68,10 +62,13 @@ function setDaysAboard(range: DayRange): RecordsAction {
       .flatMap(({ event, absence }) => [event, absence === keptAbsence ? null : absence]);
     return cutEvents(events, range);
   });
+}
+
+function setDaysAboard(range: DayRange): RecordsAction {
   const logRideOvers = runForSchedule((schedule) =>
     listRuns(schedule, range, false).map((run) => logRideOver(schedule, run)),
   );
-  return combineActions(cutTimeAshore, logRideOvers);
+  return combineActions(cutTimeAshore(range), logRideOvers);
 }
 
 function setDaysAtHome(range: DayRange): RecordsAction {
@@ -101,15 +98,4 @@ function setDaysAtHome(range: DayRange): RecordsAction {
 export function setDayLocations(range: DayRange, location: CrewLocation): RecordsAction {
   if (range.from > range.to) return () => ({});
   return location === 'aboard' ? setDaysAboard(range) : setDaysAtHome(range);
-}
-
-/** Takes `day` out of an event or a late relief. The later days of a late relief become an event. */
-export function removeRecordDay({ key, record }: ScheduleRecord, day: DayNumber): RecordsAction {
-  if (key === 'events') return removeEventDays(record.id, { from: day, to: day });
-  const laterDays = { from: day + 1, to: toDayNumber(record.actualDate) - 1 };
-  return combineActions(shortenLateRelief(record, day), setDayLocations(laterDays, 'aboard'));
-}
-
-export function removeScheduleRecord({ key, record }: ScheduleRecord): RecordsAction {
-  return key === 'events' ? removeEvent(record.id) : removeItem(key, record.id);
 }

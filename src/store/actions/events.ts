@@ -108,8 +108,10 @@ export function saveEvent(
   };
 }
 
-/** Returns the event on `day` that differs from `draft` only in its dates and counts in full. */
+/** Returns the event on `day` in the job of `draft`, if it differs only in its dates and counts in full. */
 function findMatchingEvent(schedule: Schedule, draft: EventDraft, day: DayNumber) {
+  const { jobs } = schedule;
+  if (findInterval(jobs, day) !== findInterval(jobs, toDayNumber(draft.from))) return null;
   const { event, absence } = resolveDay(schedule, day);
   const candidate = draft.kind === 'homeEarly' ? absence : event;
   if (!candidate || schedule.conflicts.some(({ record }) => record === candidate)) return null;

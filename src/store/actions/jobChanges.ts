@@ -3,7 +3,6 @@ import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import type { CollectionKey, Records } from '@/domain/records';
 import { JOB_COLLECTION_KEYS } from '@/domain/records/invariants';
 import type { Job, Rotation } from '@/domain/records/schedule';
-import { listLoggableKinds } from '@/domain/schedule/dayRecords';
 import {
   filterByJob,
   findFirstRotation,
@@ -11,12 +10,10 @@ import {
   getJobRange,
   sortJobs,
 } from '@/domain/schedule/jobs';
-import { getSchedule } from '@/domain/schedule/scheduleCache';
 
 import { combineActions, removeItem, saveItem, type RecordsAction } from './action';
 import { formatErrorDate } from './conflictGuard';
-import { setDayLocations } from './dayLocations';
-import { saveEvent } from './events';
+import { leaveVessel } from './jobEnds';
 
 export interface JobChange {
   /** The job to correct. Without it, the change adds a job after the last one. */
@@ -40,22 +37,10 @@ export function reopenJob({ departureEventId, ...job }: Job): RecordsAction {
 
 /** Ends `job` on `lastDay`, its first day at home, so that crew-change pay still covers that day. */
 function endJob({ departureEventId, ...job }: Job, lastDay: IsoDate): RecordsAction {
-  const day = toDayNumber(lastDay);
-  const leaveVessel: RecordsAction = (records, context) => {
-    if (!listLoggableKinds(getSchedule(records), day).includes('homeEarly')) {
-      return setDayLocations({ from: day, to: day }, 'home')(records, context);
-    }
-    const id = context.createId();
-    const fieldNames = { from: 'previousLastDay', to: 'previousLastDay' };
-    return combineActions(
-      saveEvent({ id, kind: 'homeEarly', from: lastDay, to: null }, fieldNames),
-      saveItem('jobs', { ...job, lastDay, departureEventId: id }),
-    )(records, context);
-  };
   return combineActions(
     reopenJob({ ...job, departureEventId }),
     saveItem('jobs', { ...job, lastDay }),
-    leaveVessel,
+    leaveVessel(toDayNumber(lastDay)),
   );
 }
 
@@ -67,6 +52,10 @@ function assertJobDates(records: Records, previous: Job, change: JobChange): voi
   if (previousFirstDay && previousLastDay < previousFirstDay) {
     const message = `Your old job only began on ${formatErrorDate(toDayNumber(previousFirstDay))}.`;
     throw new ValidationError(message, 'previousLastDay');
+  }
+  if (firstDay === null && change.id === undefined && (change.name || change.rotation)) {
+    const message = 'Enter this day, or leave the company and rotation empty for now.';
+    throw new ValidationError(message, 'firstDay');
   }
   if (firstDay === null ? change.id !== undefined : firstDay <= previousLastDay) {
     throw new ValidationError('Enter a day after you get off the old boat.', 'firstDay');

@@ -1,9 +1,10 @@
-import type { IsoDate } from '@/domain/dates';
+import { toDayRange, type IsoDate } from '@/domain/dates';
 import type { DayEvent } from '@/domain/records/schedule';
 import { listTradeParts, type TradeKind } from '@/domain/schedule/trades';
 
-import { combineActions, type RecordsAction } from './action';
+import type { RecordsAction } from './action';
 import { removeEvent, saveEvent, type EventDraft } from './events';
+import { saveDaysAboard } from './jobEnds';
 
 export type TradeDates = Record<'offFrom' | 'offTo' | 'onFrom' | 'onTo', IsoDate>;
 
@@ -37,7 +38,8 @@ export function saveTrade(dates: TradeDates, eventId?: string): RecordsAction {
       return resizeParts(parts, side).map((draft) => saveEvent(draft, names));
     }
 
-    return combineActions(
+    return saveDaysAboard(
+      toDayRange(dates.onFrom, dates.onTo),
       ...(stored ? [removeEvent(stored.id)] : []),
       ...listSideActions('tradeOff'),
       ...listSideActions('tradeOn'),
