@@ -377,8 +377,19 @@ describe('a stub', () => {
     ['4650.00', '4730.00', '$325.00 over: one day’s pay'],
     ['4450.00', '4530.00', '$125.00 over'],
     ['4325.00', '4362.90', '$42.10 short after deductions'],
+    ['4445.00', '4362.90', '$42.10 short after deductions'],
   ])('with gross %s and net %s reads %j', (gross, net, expected) => {
     expect(describeStubGap(check, { gross, net }, US_FORMATTERS).title).toBe(expected);
+  });
+
+  test('that counts per diem in its gross is still short by a missing day', () => {
+    const allowances = [{ name: 'Per diem', amount: '50.00', per: 'dayAboard', taxed: false }];
+    const [perDiemCheck] = listChecks(buildPayFields({ dayRate: '325.00', allowances }));
+    // 13 days at 325, and 14 of per diem.
+    const stub = { gross: '4925.00', net: '4925.00' };
+    expect(describeStubGap(perDiemCheck, stub, US_FORMATTERS).title).toBe(
+      '$325.00 short: one day’s pay',
+    );
   });
 
   test('that lacks an untaxed allowance names it', () => {

@@ -17,13 +17,23 @@ export interface StubComparison {
   isShort: boolean;
 }
 
+/**
+ * Some stubs count untaxed pay in their gross, which is then higher while net is not. It is taken
+ * out if that brings the difference in gross nearer to `netDifference`.
+ */
+function getGrossDifference(check: Paycheck, stub: StubFigures, netDifference: Cents): Cents {
+  const difference = toCents(stub.gross) - check.gross;
+  if (difference <= 0 || netDifference > NET_TOLERANCE) return difference;
+  const taxedDifference = difference - check.untaxed;
+  const isNearer = Math.abs(taxedDifference - netDifference) < Math.abs(difference - netDifference);
+  return isNearer ? taxedDifference : difference;
+}
+
 export function compareStub(check: Paycheck, stub: StubFigures): StubComparison {
-  const grossDifference = toCents(stub.gross) - check.gross;
   const netDifference = toCents(stub.net) - check.net;
+  const grossDifference = getGrossDifference(check, stub, netDifference);
   const isNetEqual = Math.abs(netDifference) <= NET_TOLERANCE;
-  // Some stubs count untaxed pay in their gross.
-  const isGrossEqual = grossDifference === 0 || (grossDifference === check.untaxed && isNetEqual);
-  if (!isGrossEqual) {
+  if (grossDifference !== 0) {
     return { gapIn: 'gross', difference: grossDifference, isShort: grossDifference < 0 };
   }
   if (isNetEqual) return { gapIn: null, difference: netDifference, isShort: false };
