@@ -26,7 +26,7 @@ export const DEDUCTION_PRESETS: DeductionPreset[] = [
 // prettier-ignore
 export const FEDERAL_TAX_WORDS = [
   'federal', 'fed', 'fit', 'fitw', 'fwt', 'income', 'payroll', 'tax', 'taxes', 'withholding', 'wh', 'w', 'h',
-  'social', 'security', 'soc', 'sec', 'ss', 'oasdi', 'fica', 'medicare', 'ee', 'and',
+  'social', 'security', 'soc', 'sec', 'ss', 'oasdi', 'fica', 'medicare', 'employee', 'ee', 'and',
 ];
 
 export const STATE_TAX_PATTERN = /^(state|sitw?|swt)$|\bstate (income )?(tax|withholding|w\/?h\b)/i;

@@ -110,6 +110,18 @@ test('a raise keeps a salaried sick day paid in full', async () => {
   });
 });
 
+test('leaving a salary without ride-over pay pays ride-over days at the day rate', async () => {
+  const salary = { basis: 'salary', annualSalary: '72900.00', absenceRate: '300.00' };
+  const services = await renderInJuly(
+    '/pay-rate/new',
+    buildPayFields({ ...salary, rideOverRate: '0.00' }),
+  );
+  await pressControl('By the day', 'radio');
+  await fillFields({ 'Day rate': '400' });
+  await pressControl('Save');
+  expect(readStoredRecords(services).payTerms[1].rideOverRate).toBe('400.00');
+});
+
 test('ending a deduction drops the planned amount that would restart it', async () => {
   const loan = buildDeduction(1, '180.00');
   loan.amounts.push({ ...loan.amounts[0], from: '2027-08-01', value: '215.00' });
@@ -155,6 +167,58 @@ test('new paydays leave the earlier checks', async () => {
   await pressControl('Save');
   expect(readPastChecks(services)).toEqual(pastChecks);
   expect(readNetByPayday(services)['2027-07-21']).toBe('1920.00');
+});
+
+describe('going from biweekly to weekly pay', () => {
+  beforeEach(async () => {
+    await renderInJuly('/paydays/new');
+    await chooseOption('Checks come', 'Weekly');
+    await fillFields({ Payday: '7/21/27', 'Last day that check covers': '7/15/27' });
+  });
+
+  test('previews the last, shortened check of the old paydays', () => {
+    expect(screen.getByText('For Jul 2 – Jul 8')).toBeOnTheScreen();
+  });
+
+  test('names the fixed deductions that would be taken twice as often', () => {
+    expect(screen.getByText(/until you change them: Insurance/)).toBeOnTheScreen();
+  });
+});
+
+describe('with a monthly payday that moves from May 31 to May 28', () => {
+  const { payTerms, payCalendars } = buildPayFields({
+    frequency: 'monthly',
+    periodAnchor: '2027-05-01',
+    firstPayday: '2027-05-31',
+  });
+  const recordFields = {
+    payTerms,
+    payCalendars: [{ ...payCalendars[0], movesToBusinessDay: true }],
+  };
+
+  test('the form reopens with the date on the stub', async () => {
+    await renderOnDate('2027-05-29', '/paydays/paydays', recordFields);
+    expect(screen.getByDisplayValue('May 28, 2027')).toBeOnTheScreen();
+  });
+
+  test('a change on May 29 starts with the June check', async () => {
+    await renderOnDate('2027-05-29', '/paydays/new', recordFields);
+    expect(screen.getByLabelText('Payday')).toHaveDisplayValue('Jun 30, 2027');
+  });
+});
+
+test('a change from now on keeps the tax treatment of earlier checks', async () => {
+  const services = await renderInJuly('/deduction/deduction-1');
+  await pressControl('Correct the past', 'radio');
+  await pressControl('More options');
+  await pressControl('Before all tax', 'radio');
+  await pressControl('From now on', 'radio');
+  await fillFields({ Amount: '215' });
+  await pressControl('Save');
+  expect(readStoredRecords(services).deductions[0]).toMatchObject({
+    taxTreatment: 'afterTax',
+    amounts: [{ value: '180.00' }, { value: '215.00' }],
+  });
 });
 
 test('saving an unchanged form keeps a month-end period anchor', async () => {

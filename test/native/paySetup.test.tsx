@@ -120,13 +120,15 @@ describe('typed in through the screens, to the cent:', () => {
 });
 
 describe('checks that are counted back to before the schedule', () => {
-  async function countBackFromOctober() {
-    await renderOnDate('2027-10-12', '/pay-setup', {
+  async function countBackFromOctober(recordFields) {
+    const services = await renderOnDate('2027-10-12', '/pay-setup', {
       rotations: [buildRotation({ startDate: '2027-10-04' })],
+      ...recordFields,
     });
     await submitStep({ 'Day rate': '250' });
     await fillFields({ Payday: '10/8/27', 'Last day that check covers': '10/3/27' });
     await setSwitch('Count back to January', true);
+    return services;
   }
 
   test('are not saved without a question', async () => {
@@ -148,7 +150,54 @@ describe('checks that are counted back to before the schedule', () => {
     for (const name of lastButtons) await pressControl(name);
     expect(screen.getByTestId('pay-next-net')).toHaveTextContent(expected);
   });
+
+  test.each(['Same rotation', 'New to this job', 'Not sure'])(
+    'show “%s” again after Back',
+    async (answer) => {
+      await countBackFromOctober();
+      await submitStep({}, [answer]);
+      await pressControl('Back');
+      expect(screen.getByRole('radio', { name: answer })).toBeChecked();
+    },
+  );
+
+  test.each(['Same rotation', 'New to this job'])(
+    'keep nothing of “%s” once it is corrected',
+    async (answer) => {
+      const services = await countBackFromOctober();
+      const { jobs, rotations } = readStoredRecords(services);
+      await submitStep({}, [answer]);
+      await pressControl('Back');
+      await submitStep({}, ['Not sure']);
+      expect(readStoredRecords(services)).toMatchObject({ jobs, rotations });
+    },
+  );
+
+  test('remove no sea days that were added by hand without a question', async () => {
+    const adjustments = [{ id: 'summer', date: '2027-08-31', days: 60, reason: 'Summer' }];
+    const services = await countBackFromOctober({ adjustments });
+    await submitStep({}, ['Same rotation']);
+    expect(screen.getByText(/60 days: Summer/)).toBeOnTheScreen();
+    expect(readStoredRecords(services).adjustments).toMatchObject(adjustments);
+  });
 });
+
+test.each([
+  ['the latest stub, counted back,', 'Oct 8, 2027', '10/3/27', true],
+  ['an older stub', 'Sep 10, 2027', '9/5/27', false],
+])(
+  'the payday of %s is shown again after going back to the rate',
+  async (_name, payday, periodEnd, countsBack) => {
+    await renderOnDate('2027-10-12', '/pay-setup', {
+      rotations: [buildRotation({ startDate: '2026-01-01' })],
+    });
+    await submitStep({ 'Day rate': '250' });
+    await fillFields({ Payday: payday, 'Last day that check covers': periodEnd });
+    await setSwitch('Count back to January', countsBack);
+    for (const name of ['Next', 'Back', 'Back', 'Next']) await pressControl(name);
+    expect(screen.getByLabelText('Payday')).toHaveDisplayValue(payday);
+  },
+);
 
 test('an unpaid sick day under a salary costs the suggested amount', async () => {
   await renderWithRecords('/pay-setup', { events: [buildEvent('2027-01-05', 'sick')] });
@@ -179,6 +228,13 @@ describe('after the rate and the paydays', () => {
     expect(screen.getByText('Choose one.')).toBeOnTheScreen();
   });
 
+  test('taxes that were switched off are not offered on Pay', async () => {
+    await reachThirdStep();
+    await skipTaxes();
+    await skipStub();
+    expect(screen.queryByText('Work out my taxes')).toBeNull();
+  });
+
   test('a count of dependents is not taken for dollars', async () => {
     await reachThirdStep();
     await submitStep({ 'Dependents amount (optional)': '2' }, ['Married']);
@@ -207,6 +263,12 @@ describe('after the rate and the paydays', () => {
     await pressControl('See my checks');
     expect(screen.getByTestId('check-2027-01-22')).toHaveTextContent(/Matches/);
   });
+});
+
+test('Pay offers taxes if set-up was left before them', async () => {
+  await renderWithRecords('/pay', buildPayFields());
+  await pressControl('Work out my taxes');
+  expect(screen).toHavePathname('/withholding/new');
 });
 
 describe('with a job that has not started', () => {
@@ -247,6 +309,16 @@ describe('with a job that has not started', () => {
     expect(readStoredRecords(services).rotations).toMatchObject([
       { effectiveFrom: '2027-01-01' },
       { effectiveFrom: '2027-03-01' },
+    ]);
+  });
+
+  test('extra pay added under the old job goes to that job', async () => {
+    const services = await renderOnDate('2027-03-05', `/pay-setup?job=${JOB_ID}`, recordFields);
+    await pressControl('Add extra pay');
+    await fillFields({ 'What it’s for': 'Bonus', Amount: '500' });
+    await pressControl('Save');
+    expect(readStoredRecords(services).extraPay).toMatchObject([
+      { jobId: JOB_ID, date: '2027-01-28' },
     ]);
   });
 

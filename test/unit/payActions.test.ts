@@ -201,12 +201,17 @@ describe('a flat tax deduction', () => {
     return deductions[0].amounts.map(({ from, active }) => [from, active]);
   }
 
-  test.each(['Social Security', 'FICA', 'Fed W/H', 'Taxes', 'State withholding', 'KY state tax'])(
-    'is recognized as %j',
-    (name) => {
-      expect(isFlatTax({ name, amounts: [] })).toBe(true);
-    },
-  );
+  test.each([
+    'Social Security',
+    'FICA',
+    'Medicare Employee',
+    'Fed W/H',
+    'Taxes',
+    'State withholding',
+    'KY state tax',
+  ])('is recognized as %j', (name) => {
+    expect(isFlatTax({ name, amounts: [] })).toBe(true);
+  });
 
   test.each(['State Farm', 'Navy Federal', 'Back taxes', 'City tax', 'Medical', '401(k)'])(
     'is not %j',

@@ -15,8 +15,8 @@ import {
 import type { Figures } from '../figures';
 import { moveToBusinessDay } from './businessDays';
 import { startCycleAt } from './calendarSetup';
-import { toPaydayAnswers } from './paydayAnswers';
-import { findNearestPeriodIndex, getPayPeriod, type PayCycle } from './periods';
+import { toPaydayAnswers, type PaydayAnswers } from './paydayAnswers';
+import { findNearestPeriodIndex, findPaydayIndex, getPayPeriod, type PayCycle } from './periods';
 import { findTermsOn } from './terms';
 import type { PayCalendar } from '../records/pay';
 import type { Job } from '../records/schedule';
@@ -38,6 +38,19 @@ export function findCurrentCalendar(jobCalendars: readonly PayCalendar[], day: D
 function getActualPayday(calendar: CalendarDraft, index: number): DayNumber {
   const { payday } = getPayPeriod(calendar, index);
   return calendar.movesToBusinessDay ? moveToBusinessDay(payday) : payday;
+}
+
+/** Returns the answers that state check `index` as its stub does, where they also give its usual day. */
+export function toStubAnswers(calendar: PayCalendar, index: number): PaydayAnswers {
+  const answers = toPaydayAnswers(calendar, index);
+  if (answers.usualDays.length === 0) return answers;
+  return { ...answers, payday: toIsoDate(getActualPayday(calendar, index)) };
+}
+
+/** Returns the index, from 0, of the first check that comes on or after `day`. */
+export function findNextCheckIndex(calendar: PayCalendar, day: DayNumber): number {
+  const index = findPaydayIndex(calendar, day);
+  return getActualPayday(calendar, index) < day ? index + 1 : index;
 }
 
 /** Returns the index in `stored` of the first check of `typed`, or null if the cycles differ. */
@@ -100,6 +113,17 @@ export function countEarlierChecks(calendar: CalendarDraft, job: Job, today: Day
   let checkCount = 0;
   while (isCounted(-checkCount - 1)) checkCount++;
   return checkCount;
+}
+
+/**
+ * Returns the index of the check whose stub set `calendar` up. That is its first check or, if
+ * counting back from the latest one gives the same calendar, the latest.
+ */
+export function inferStubIndex(calendar: PayCalendar, job: Job, today: DayNumber): number {
+  const lastDay = Math.min(today, getJobRange(job).to);
+  const latestIndex = Math.max(0, findNextCheckIndex(calendar, lastDay + 1) - 1);
+  const fromLatest = { ...calendar, ...startCycleAt(calendar, latestIndex) };
+  return countEarlierChecks(fromLatest, job, today) === latestIndex ? latestIndex : 0;
 }
 
 /** Returns the days before its job's schedule that `calendar` newly counts at a day rate, or null. */

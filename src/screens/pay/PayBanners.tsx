@@ -14,7 +14,7 @@ import { selectCurrentJob, selectToday } from '@/store/selectors';
 import { getSetupPath } from '../paySetup/navigation';
 import { useIsUsPay, useJobRecords } from '../paySetup/useJobRecords';
 
-/** Offers real withholding to someone with flat tax deductions, until they take or decline it. */
+/** Offers real withholding to someone with flat taxes or none, until they take or decline it. */
 export function TaxOfferBanner() {
   const today = useAppState(selectToday);
   const job = useAppState(selectCurrentJob);
@@ -23,12 +23,17 @@ export function TaxOfferBanner() {
   const hasWithholding = useJobRecords('withholdings', job?.id).length > 0;
   const deductions = useJobRecords('deductions', job?.id);
   const tryDispatch = useDispatch();
-  if (!job || isDismissed || !isUsPay || hasWithholding) return null;
-  if (!deductions.some((item) => isFlatTax(item) && isChargedFrom(item, today))) return null;
+  const hasPay = useAppState(({ records }) => !!job && hasPaySetup(records, job.id));
+  if (!job || !hasPay || isDismissed || !isUsPay || hasWithholding) return null;
+  const hasFlatTax = deductions.some((item) => isFlatTax(item) && isChargedFrom(item, today));
   return (
     <Banner
       tone="info"
-      message="Withholding swings with the size of a check, so a flat tax is often far off. Your filing status gives the real amounts."
+      message={
+        hasFlatTax
+          ? 'Withholding swings with the size of a check, so a flat tax is often far off.'
+          : 'Taxes aren’t worked out for these checks.'
+      }
       actions={[
         {
           label: 'Work out my taxes',

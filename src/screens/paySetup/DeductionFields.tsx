@@ -75,7 +75,8 @@ interface DeductionFieldsProps {
 
 export function DeductionFields({ form, isNew, hasTaxes }: DeductionFieldsProps) {
   const { control, values } = form;
-  const treatmentField = (
+  // A tax treatment applies to every check, so only a correction can change it.
+  const treatmentField = (isNew || values.isCorrection) && (
     <FormChoiceField
       control={control}
       name="taxTreatment"

@@ -11,8 +11,11 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { RecordGroup } from '@/components/ui/RecordGroup';
 import { Section } from '@/components/ui/Section';
+import { toIsoDate } from '@/domain/dates';
 import { sortCalendars } from '@/domain/pay/calendarChanges';
 import { toCents } from '@/domain/pay/money';
+import type { Job } from '@/domain/records/schedule';
+import { getJobRange } from '@/domain/schedule/jobs';
 import { NEW_RECORD_ID, openRecord, type RecordRoute } from '@/hooks/navigation';
 import { useEdit } from '@/hooks/useEdit';
 import { sortByText } from '@/lib/sorting';
@@ -90,11 +93,18 @@ function TopicRows({ jobId }: { jobId: string }) {
   );
 }
 
-function ExtraPayList({ jobId }: { jobId: string }) {
+function ExtraPayList({ job }: { job: Job }) {
   const { formatMoney, formatIsoDate } = useAppState(selectFormatters);
-  const extraPay = sortByText(useJobRecords('extraPay', jobId), ({ date }) => date);
+  const extraPay = sortByText(useJobRecords('extraPay', job.id), ({ date }) => date);
+  const today = useAppState(selectToday);
+  // Extra pay goes to the job of its date, so the form starts on a day of this job.
+  const { from, to } = getJobRange(job);
+  const params = { date: toIsoDate(Math.min(Math.max(today, from), to)) };
   return (
-    <RecordGroup addLabel="Add extra pay" onAdd={() => openRecord('extra-pay')}>
+    <RecordGroup
+      addLabel="Add extra pay"
+      onAdd={() => openRecord('extra-pay', NEW_RECORD_ID, params)}
+    >
       {extraPay.map(({ id, label, date, amount }) => (
         <ListRow
           key={id}
@@ -108,7 +118,7 @@ function ExtraPayList({ jobId }: { jobId: string }) {
   );
 }
 
-export function JobPayMenu({ jobId }: { jobId: string }) {
+export function JobPayMenu({ job }: { job: Job }) {
   const { tryEdit } = useEdit();
 
   function deleteSetup() {
@@ -118,17 +128,17 @@ export function JobPayMenu({ jobId }: { jobId: string }) {
       confirmLabel: 'Delete',
       isDestructive: true,
     };
-    return tryEdit(removePaySetup(jobId), { confirmation, message: 'Deleted.' });
+    return tryEdit(removePaySetup(job.id), { confirmation, message: 'Deleted.' });
   }
 
   return (
     <>
-      <TopicRows jobId={jobId} />
+      <TopicRows jobId={job.id} />
       <Section title="Deductions">
-        <DeductionList jobId={jobId} />
+        <DeductionList jobId={job.id} />
       </Section>
       <Section title="Extra pay">
-        <ExtraPayList jobId={jobId} />
+        <ExtraPayList job={job} />
       </Section>
       <Disclosure>
         <Button label="Delete pay setup" icon={TrashIcon} variant="danger" onPress={deleteSetup} />

@@ -19,6 +19,7 @@ function PaySetupMenu({ initialJobId }: { initialJobId: string }) {
   const records = useAppState((state) => state.records);
   const formatters = useAppState(selectFormatters);
   const [jobId, setJobId] = useState(initialJobId);
+  const selectedJob = records.jobs.find(({ id }) => id === jobId);
   const jobOptions = sortJobs(records.jobs)
     .reverse()
     .map((job) => ({ value: job.id, label: describeJob(job, formatters) }));
@@ -27,8 +28,8 @@ function PaySetupMenu({ initialJobId }: { initialJobId: string }) {
       {jobOptions.length > 1 && (
         <ChoiceField isList label="Job" options={jobOptions} value={jobId} onChange={setJobId} />
       )}
-      {hasPaySetup(records, jobId) ? (
-        <JobPayMenu key={jobId} jobId={jobId} />
+      {selectedJob && hasPaySetup(records, jobId) ? (
+        <JobPayMenu key={jobId} job={selectedJob} />
       ) : (
         <SetupPrompt jobId={jobId} />
       )}

@@ -1,13 +1,15 @@
 import { FormChoiceField, FormDateField, FormSwitchRow } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { ValueLine } from '@/components/ui/ValueLine';
-import { getNextTwelveMonths, isInRange, type DayRange } from '@/domain/dates';
+import { getNextTwelveMonths, isInRange, toIsoDate, type DayRange } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
 import type { CalendarDraft } from '@/domain/pay/calendarChanges';
 import { buildCalendarTimeline, getPaydayRange, listCheckPeriods } from '@/domain/pay/checkPeriods';
+import { findEntryAt } from '@/domain/pay/history';
 import type { Job } from '@/domain/records/schedule';
 import { NEW_RECORD_ID } from '@/hooks/navigation';
 import { removeItem } from '@/store/actions/action';
@@ -18,7 +20,7 @@ import { createJobRecordScreen } from './createJobRecordScreen';
 import { PaydayFields } from './PaydayFields';
 import type { PaydaysFormState } from './paydaysFormSchema';
 import { TimingFields } from './TimingFields';
-import { useIsUsPay, useJobName } from './useJobRecords';
+import { useIsUsPay, useJobName, useJobRecords } from './useJobRecords';
 import { usePaydaysForm, type PaydaysFormProps } from './usePaydaysForm';
 
 const PREVIEW_CHECK_COUNT = 3;
@@ -32,7 +34,8 @@ const EARLIER_DAYS_OPTIONS = [
 function CheckPreview({ job, calendar }: { job: Job; calendar: CalendarDraft }) {
   const { formatNearDate, formatRange } = useAppState(selectFormatters);
   const today = useAppState(selectToday);
-  const timeline = buildCalendarTimeline(job, [{ ...calendar, id: NEW_RECORD_ID }]);
+  const others = useJobRecords('payCalendars', job.id).filter(({ id }) => id !== calendar.id);
+  const timeline = buildCalendarTimeline(job, [...others, { ...calendar, id: NEW_RECORD_ID }]);
   if (timeline.length === 0) return null;
   const paydayRange = getPaydayRange(timeline);
   const firstDay = isInRange(today, paydayRange) ? today : paydayRange.from;
@@ -78,9 +81,24 @@ function EarlierDaysFields({ form, days }: { form: PaydaysFormState; days: DayRa
   );
 }
 
+/** A fixed amount is per check, so another frequency changes what it takes in a year. */
+function FixedDeductionsBanner({ jobId }: { jobId: string }) {
+  const today = toIsoDate(useAppState(selectToday));
+  const names = useJobRecords('deductions', jobId).flatMap(({ name, amounts }) => {
+    const amount = findEntryAt(amounts, today);
+    return amount?.active && amount.mode === 'fixed' ? name : [];
+  });
+  if (names.length === 0) return null;
+  return (
+    <Banner
+      message={`These take the same amount from each check until you change them: ${names.join(', ')}.`}
+    />
+  );
+}
+
 export function PaydaysForm(props: PaydaysFormProps) {
   const { job, record, step } = props;
-  const { form, plan, hasHistory, timingProps } = usePaydaysForm(props);
+  const { form, plan, hasHistory, changesFrequency, timingProps } = usePaydaysForm(props);
   const { control } = form;
   const jobName = useJobName(job.id);
   const isUsPay = useIsUsPay();
@@ -101,6 +119,7 @@ export function PaydaysForm(props: PaydaysFormProps) {
     >
       <TimingFields {...timingProps} />
       <PaydayFields form={form} />
+      {changesFrequency && <FixedDeductionsBanner jobId={job.id} />}
       <RowGroup>
         <FormSwitchRow
           control={control}

@@ -17,10 +17,13 @@ const BASIS_OPTIONS = toOptions({ dayRate: 'By the day', salary: 'Salary' });
 
 type RateName = 'rideOverRate' | 'sickRate' | 'absenceRate';
 
-/** Makes the rate `name` follow `sourceText` if it equals it, until the user types one of its own. */
+/**
+ * Makes the rate `name` follow `sourceText` if it equals it, until the user types one of its own.
+ * A blank source, as after a change of basis, equals a rate of 0.
+ */
 function useRateLink({ values, setField }: TermsFormState, name: RateName, sourceText: string) {
   const fields = useFieldSchemas();
-  const parseRate = (text: string) => fields.amountPer.day.safeParse(text).data;
+  const parseRate = (text: string) => Number(fields.amountPer.day.safeParse(text).data ?? 0);
   const isLinked = useRef(!values[name] || parseRate(values[name]) === parseRate(sourceText));
   return {
     /** Returns whether the rate followed. */

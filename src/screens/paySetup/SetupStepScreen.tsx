@@ -18,6 +18,7 @@ import { DeductionList } from './DeductionList';
 import { getSetupPath, openDeduction, useRouteJob, type SetupStep } from './navigation';
 import { PaydaysForm } from './PaydaysScreen';
 import { RateForm } from './RateScreen';
+import type { EarlierDaysAnswer } from './useEarlierDays';
 import { useIsUsPay, useJobName } from './useJobRecords';
 import { WithholdingForm } from './WithholdingScreen';
 import { CheckLines } from '../pay/CheckLines';
@@ -64,6 +65,7 @@ export function SetupStepContent({ name }: { name: string | undefined }) {
   const today = useAppState(selectToday);
   const ledger = useAppState(selectPayLedger);
   const [periodEnd, setPeriodEnd] = useState(useRouteParam('periodEnd'));
+  const [savedAnswer, setSavedAnswer] = useState<EarlierDaysAnswer>();
   // A saved form is finished, so a new one takes its place for when the user comes back.
   const [saveCount, setSaveCount] = useState(0);
   const stepNames = STEP_NAMES.filter((stepName) => isUsPay || stepName !== 'taxes');
@@ -88,7 +90,16 @@ export function SetupStepContent({ name }: { name: string | undefined }) {
   if (!job || index === -1) return <NotFoundScreen />;
   const stubDay = parseDayParam(periodEnd, today);
   if (name === 'paydays') {
-    return <PaydaysForm key={saveCount} job={job} step={step} periodEnd={stubDay} />;
+    return (
+      <PaydaysForm
+        key={saveCount}
+        job={job}
+        step={step}
+        periodEnd={stubDay}
+        savedAnswer={savedAnswer}
+        onAnswer={setSavedAnswer}
+      />
+    );
   }
   if (name === 'taxes') return <WithholdingForm key={saveCount} job={job} step={step} />;
 

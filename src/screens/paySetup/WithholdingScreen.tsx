@@ -4,7 +4,7 @@ import { useRecordForm } from '@/components/form/useRecordForm';
 import { findFlatStatePercent } from '@/domain/pay/flatTaxes';
 import type { Withholding } from '@/domain/records/pay';
 import type { Job } from '@/domain/records/schedule';
-import { combineActions } from '@/store/actions/action';
+import { combineActions, type RecordsAction } from '@/store/actions/action';
 import { updateSettings } from '@/store/actions/settings';
 import {
   applyDeductionPresets,
@@ -22,6 +22,14 @@ import { getPaydayDateField, TimingFields, useOpenedEntry, useTimingValues } fro
 import { useJobName, useJobRecords } from './useJobRecords';
 import { W4Fields } from './W4Fields';
 import { createWithholdingSchema, toW4Values } from './withholdingFormSchema';
+
+/** Removes `withholding`, if any, and keeps Pay from offering taxes again. */
+function declineTaxes(withholding: Withholding | undefined): RecordsAction {
+  const dismissOffer = updateSettings({ taxOfferDismissed: true });
+  return withholding
+    ? combineActions(removeWithholding(withholding.id), dismissOffer)
+    : dismissOffer;
+}
 
 interface WithholdingFormProps {
   job: Job;
@@ -52,9 +60,9 @@ export function WithholdingForm({ job, record, step }: WithholdingFormProps) {
       appliesPresets: true,
     },
     parentPath: getSetupPath(job.id),
-    isLog: !!step && !stored,
+    isLog: step && (!stored || step.isRevisited),
     buildAction({ w4, from, isCorrection, otherTaxIds, appliesPresets }) {
-      if (!w4) return stored ? removeWithholding(stored.id) : combineActions();
+      if (!w4) return declineTaxes(stored);
       const draft = { ...w4, jobId: job.id, from };
       if (stored) {
         return isCorrection
@@ -63,7 +71,6 @@ export function WithholdingForm({ job, record, step }: WithholdingFormProps) {
       }
       return combineActions(
         saveWithholding(draft, otherTaxIds),
-        updateSettings({ taxOfferDismissed: true }),
         ...(appliesPresets ? [applyDeductionPresets(job.id)] : []),
       );
     },
@@ -81,7 +88,7 @@ export function WithholdingForm({ job, record, step }: WithholdingFormProps) {
       deletion={
         stored && !step && (record || history.length === 1)
           ? {
-              action: removeWithholding(stored.id),
+              action: declineTaxes(stored),
               noun: 'W-4',
               message: 'Its checks will use the W-4 before it, or have no taxes worked out.',
             }

@@ -1,40 +1,42 @@
 import { useState } from 'react';
 
-import { useFieldSchemas, useRecordForm } from '@/components/form/useRecordForm';
-import {
-  getUnitRange,
-  toDayNumber,
-  toIsoDate,
-  type DayNumber,
-  type DayRange,
-  type IsoDate,
-} from '@/domain/dates';
-import { ValidationError } from '@/domain/errors';
+import { useRecordForm } from '@/components/form/useRecordForm';
+import { getUnitRange, type DayNumber } from '@/domain/dates';
 import {
   countEarlierChecks,
   findCurrentCalendar,
+  findNextCheckIndex,
   findUnscheduledDays,
+  inferStubIndex,
   planCalendarChange,
   planCalendarCorrection,
   sortCalendars,
+  toStubAnswers,
   type CalendarDraft,
 } from '@/domain/pay/calendarChanges';
 import { startCycleAt } from '@/domain/pay/calendarSetup';
 import { toPaydayAnswers } from '@/domain/pay/paydayAnswers';
-import { findNearestPeriodIndex, findPaydayIndex, getPayPeriod } from '@/domain/pay/periods';
+import { findNearestPeriodIndex, getPayPeriod } from '@/domain/pay/periods';
 import type { PayCalendar } from '@/domain/records/pay';
 import type { Job } from '@/domain/records/schedule';
 import { getJobRange } from '@/domain/schedule/jobs';
-import { combineActions, saveItem, type RecordsAction } from '@/store/actions/action';
+import { combineActions } from '@/store/actions/action';
 import { savePayCalendar } from '@/store/actions/pay';
-import { extendRotationBack } from '@/store/actions/rotations';
-import { useAppState } from '@/store/AppProvider';
+import { useAppState, useAppStore } from '@/store/AppProvider';
 import { selectFormatters, selectToday } from '@/store/selectors';
 
 import { getHistoryHref, getSetupPath, type SetupStep } from './navigation';
 import { createPaydaysSchema, toAnswerValues, type PaydaysOutput } from './paydaysFormSchema';
 import { useTimingValues } from './TimingFields';
+import { useEarlierDays, type EarlierDaysAnswer } from './useEarlierDays';
 import { useIsUsPay, useJobRecords } from './useJobRecords';
+
+/** Asked even in set-up if a longer rotation removes sea-service adjustments, which it then lists. */
+const EXTENSION_CONFIRMATION = {
+  title: 'Extend your rotation back?',
+  message: '',
+  confirmLabel: 'Extend',
+};
 
 export interface PaydaysFormProps {
   job: Job;
@@ -42,27 +44,29 @@ export interface PaydaysFormProps {
   step?: SetupStep;
   /** The last day of the check to show when set-up comes back to this step. */
   periodEnd?: DayNumber | null;
+  /** What `onAnswer` last received, when set-up comes back to this step. */
+  savedAnswer?: EarlierDaysAnswer;
+  onAnswer?(answer: EarlierDaysAnswer | undefined): void;
 }
 
 /** Returns the form that corrects `record` or, without one, changes the paydays from a check on. */
-export function usePaydaysForm({ job, record, step, periodEnd }: PaydaysFormProps) {
+export function usePaydaysForm(props: PaydaysFormProps) {
+  const { record, step, periodEnd } = props;
+  const { job, figures, ...question } = useEarlierDays(props.job, props.savedAnswer);
+  const store = useAppStore();
   const today = useAppState(selectToday);
   const formatters = useAppState(selectFormatters);
-  const figures = useAppState((state) => state.figures);
   const isUsPay = useIsUsPay();
-  const fields = useFieldSchemas();
   const history = sortCalendars(useJobRecords('payCalendars', job.id));
   const [stored] = useState(() => record ?? findCurrentCalendar(history, today));
   const getTimingValues = useTimingValues(stored?.periodAnchor);
   const isEntry = !!record || !!step || !stored;
 
-  const { cycles } = figures.schedule;
-  const firstCycle = cycles.find(({ rotation }) => rotation.jobId === job.id);
-
   /** Returns the index of the check that the form opens with. */
   function getShownIndex(calendar: PayCalendar): number {
     if (periodEnd) return findNearestPeriodIndex(calendar, periodEnd + 1) - 1;
-    return isEntry ? 0 : findPaydayIndex(calendar, Math.min(today, getJobRange(job).to));
+    if (step) return inferStubIndex(calendar, job, today);
+    return isEntry ? 0 : findNextCheckIndex(calendar, Math.min(today, getJobRange(job).to));
   }
 
   function planCalendar({ cycle, movesToBusinessDay, isCorrection, from }: PaydaysOutput) {
@@ -89,25 +93,20 @@ export function usePaydaysForm({ job, record, step, periodEnd }: PaydaysFormProp
     };
   }
 
-  /** `extendRotationBack` moves only the first rotation of a career, so a later job's is saved directly. */
-  function extendJobRotation(effectiveFrom: IsoDate): RecordsAction {
-    return firstCycle && firstCycle !== cycles[0]
-      ? saveItem('rotations', { ...firstCycle.rotation, effectiveFrom })
-      : extendRotationBack(effectiveFrom);
+  function buildAction(output: PaydaysOutput) {
+    const { calendar, unscheduledDays } = planSave(output);
+    return combineActions(
+      question.revertSavedAnswer,
+      ...(unscheduledDays ? [question.applyAnswer(output, unscheduledDays)] : []),
+      savePayCalendar(calendar),
+    );
   }
 
-  function buildScheduleAction(output: PaydaysOutput, unscheduledDays: DayRange): RecordsAction {
-    if (!output.earlierDays) throw new ValidationError('Choose one.', 'earlierDays');
-    if (output.earlierDays === 'unknown') return () => ({});
-    if (output.earlierDays === 'sameRotation') {
-      return extendJobRotation(toIsoDate(unscheduledDays.from));
-    }
-    const { data: firstDay, error } = fields.date.safeParse(output.firstDay);
-    if (error) throw new ValidationError(error.issues[0]!.message, 'firstDay');
-    if (toDayNumber(firstDay) > unscheduledDays.to + 1) {
-      throw new ValidationError('It can’t be after your schedule starts.', 'firstDay');
-    }
-    return combineActions(saveItem('jobs', { ...job, firstDay }), extendJobRotation(firstDay));
+  function finishStep(output: PaydaysOutput) {
+    const { cycle, earlierDays, firstDay } = output;
+    const wasAsked = !!planSave(output).unscheduledDays;
+    props.onAnswer?.(wasAsked ? { earlierDays, firstDay, job, figures } : undefined);
+    step?.onDone(toPaydayAnswers(cycle, 0).periodEnd);
   }
 
   const shownIndex = stored ? getShownIndex(stored) : 0;
@@ -115,22 +114,20 @@ export function usePaydaysForm({ job, record, step, periodEnd }: PaydaysFormProp
   const form = useRecordForm({
     createSchema: createPaydaysSchema,
     defaultValues: {
-      ...toAnswerValues(stored && toPaydayAnswers(stored, shownIndex), formatters),
+      ...toAnswerValues(stored && toStubAnswers(stored, shownIndex), formatters),
       ...getTimingValues(isEntry),
       movesToBusinessDay: stored?.movesToBusinessDay ?? isUsPay,
       countsBack: stored ? !!step && shownIndex > 0 : isNewJob,
-      earlierDays: null,
-      firstDay: firstCycle ? formatters.formatDate(firstCycle.from) : '',
+      ...question.defaultValues,
     },
     parentPath: getSetupPath(job.id),
-    isLog: !stored,
-    buildAction(output) {
-      const { calendar, unscheduledDays } = planSave(output);
-      return unscheduledDays
-        ? combineActions(buildScheduleAction(output, unscheduledDays), savePayCalendar(calendar))
-        : savePayCalendar(calendar);
-    },
-    onSaved: step && (({ cycle }) => step.onDone(toPaydayAnswers(cycle, 0).periodEnd)),
+    isLog: !stored || step?.isRevisited,
+    buildAction,
+    getConfirmation: (output) =>
+      store.previewAction(buildAction(output)).replacedAdjustments.length > 0
+        ? EXTENSION_CONFIRMATION
+        : null,
+    onSaved: step && finishStep,
   });
 
   const hasStartField = !!stored && !step && form.values.isCorrection;
@@ -139,6 +136,7 @@ export function usePaydaysForm({ job, record, step, periodEnd }: PaydaysFormProp
     /** Undefined while the typed dates are incomplete or invalid. */
     plan: form.parsedValues && planSave(form.parsedValues),
     hasHistory: history.length > 1,
+    changesFrequency: !!stored && stored.frequency !== form.values.frequency,
     timingProps: {
       form,
       isEntry,

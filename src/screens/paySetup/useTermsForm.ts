@@ -26,7 +26,7 @@ export function useTermsForm(record?: PayTerms, step?: SetupStep) {
     createSchema: createTermsSchema,
     defaultValues: { ...toTermsValues(terms, formatters), ...getTimingValues(isEntry) },
     parentPath: step ? '/pay' : getSetupPath(job?.id),
-    isLog: !terms,
+    isLog: !terms || step?.isRevisited,
     buildAction({ rates, allowances, from, isCorrection }) {
       const fields = { ...rates, allowances, from };
       if (terms) {

@@ -98,6 +98,7 @@ export function removeDeductionAmount(id: string, from: IsoDate | null): Records
 /**
  * Saves a deduction that takes `amount` from its date, and adds no entry if it already does.
  * `removesLater` drops the later entries, which would otherwise restart an ended deduction.
+ * A tax treatment has no date, so the stored one stays.
  */
 export function changeDeduction(
   draft: DeductionDraft,
@@ -110,8 +111,9 @@ export function changeDeduction(
     if (!stored) return saveDeduction(draft, amount)(records, context);
     const inForce = findEntryAt(stored.amounts, amount.from);
     const laterAmounts = stored.amounts.filter(({ from }) => (from ?? '') > (amount.from ?? ''));
+    const newAmount = inForce && isSameAmount(inForce, amount) ? undefined : amount;
     return combineActions(
-      saveDeduction(draft, inForce && isSameAmount(inForce, amount) ? undefined : amount),
+      saveDeduction({ ...draft, taxTreatment: stored.taxTreatment }, newAmount),
       ...(removesLater ? laterAmounts : []).map(({ from }) =>
         removeDeductionAmount(stored.id, from),
       ),
