@@ -147,3 +147,11 @@ describe('after riding over January 29 to 31 with a shift', () => {
     expect(screen.getAllByText('28 on, 14 off')).toHaveLength(1);
   });
 });
+
+test('a shift corrected back to its scheduled date leaves no record', async () => {
+  const shift = buildShift('2027-01-29', '2027-01-26');
+  const services = await renderOnDate('2027-01-10', `/shift/${shift.id}`, { shifts: [shift] });
+  await fillFields({ 'Moved to': '1/29/27' });
+  await pressControl('Save');
+  expect(readStoredRecords(services).shifts).toEqual([]);
+});

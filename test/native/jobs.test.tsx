@@ -113,3 +113,13 @@ test('moving the first day on moves a job that directly follows another', async 
   await pressControl('Save');
   expect(readStoredRecords(services).jobs[1].firstDay).toBe('2027-02-09');
 });
+
+test('a rotation change leaves the last day of its job at home', async () => {
+  const jobs = [{ id: JOB_ID, lastDay: '2027-03-12' }];
+  const services = await renderOnDate('2027-01-10', '/rotation/new', { jobs });
+  await fillFields({ 'First day on': '3/1/27' });
+  await pressControl('Save');
+  expect(readStoredRecords(services).events).toMatchObject([
+    { kind: 'homeEarly', from: '2027-03-12' },
+  ]);
+});

@@ -112,6 +112,13 @@ test('a rotation after the last job is refused', () => {
   );
 });
 
+test('a rotation that would end before its job starts is refused', () => {
+  store.dispatch(saveJobChange(CHANGE));
+  expect(() => store.dispatch(changeRotation(buildRotation({ startDate: '2027-03-01' })))).toThrow(
+    'before this job starts',
+  );
+});
+
 describe('taking a job back', () => {
   let original, beforeRemoval, undoAction;
   beforeEach(() => {

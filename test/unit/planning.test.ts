@@ -125,3 +125,15 @@ test('a schedule change reports the dates gained and lost at home', () => {
     lost: [{ label: 'Dentist' }],
   });
 });
+
+test('a date that is left without a schedule is not reported as lost', () => {
+  const personalDates = [{ id: 'first', name: 'Dentist', year: 2027, month: 1, dayOfMonth: 30 }];
+  const rotations = [buildRotation({ startDate: '2027-03-01' })];
+  const { lost } = compareOccasions(
+    { personalDates, showHolidays: false },
+    buildSchedule(buildRecords()),
+    buildSchedule(buildRecords({ rotations })),
+    toDayNumber('2027-01-10'),
+  );
+  expect(lost).toEqual([]);
+});

@@ -10,7 +10,7 @@ import { listHolidays } from './holidays';
 import { getOccurrenceDay, occursInYear, sortPersonalDates } from './personalDates';
 import type { PersonalDate } from '../records/personalDates';
 import type { CrewLocation } from '../records/schedule';
-import { getLocation } from '../schedule/dayKinds';
+import { getLocation, isAboard } from '../schedule/dayKinds';
 import { getDayStatus, isCrewChangeDay, type Schedule } from '../schedule/schedule';
 
 export interface OccasionSources {
@@ -67,6 +67,6 @@ export function compareOccasions(
   const occasions = listOccasions(sources, getNextTwelveMonths(today));
   return {
     gained: occasions.filter(({ day }) => isHome(after, day) && !isHome(before, day)),
-    lost: occasions.filter(({ day }) => isHome(before, day) && !isHome(after, day)),
+    lost: occasions.filter(({ day }) => isHome(before, day) && isAboard(getDayStatus(after, day))),
   };
 }

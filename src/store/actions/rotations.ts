@@ -1,7 +1,7 @@
 import { addDaysToDate, isInRange, toDayNumber, type IsoDate } from '@/domain/dates';
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import type { Records } from '@/domain/records';
-import type { Job } from '@/domain/records/schedule';
+import type { Job, Rotation } from '@/domain/records/schedule';
 import { buildCycles } from '@/domain/schedule/cycles';
 import { filterByJob } from '@/domain/schedule/jobs';
 import type { RotationFields } from '@/domain/schedule/rotationChanges';
@@ -14,9 +14,20 @@ function assertRotationDates(fields: RotationFields, { today }: ActionContext): 
   assertDateAllowed(fields.effectiveFrom, today, 'effectiveFrom');
 }
 
-function assertWithinJob({ effectiveFrom }: RotationFields, { lastDay }: Job): void {
+/** Throws if a rotation from `effectiveFrom` would be in force on no day of `job`. */
+function assertWithinJob(effectiveFrom: IsoDate, job: Job, otherRotations: Rotation[]): void {
+  const { firstDay, lastDay } = job;
   if (lastDay !== null && effectiveFrom > lastDay) {
     const message = 'That is after this job ends. Use New job in Settings.';
+    throw new ValidationError(message, 'startDate');
+  }
+  const endsBeforeJob =
+    firstDay !== null &&
+    otherRotations.some(
+      (other) => effectiveFrom < other.effectiveFrom && other.effectiveFrom <= firstDay,
+    );
+  if (endsBeforeJob) {
+    const message = 'That is before this job starts. Use Job history in Settings.';
     throw new ValidationError(message, 'startDate');
   }
 }
@@ -39,8 +50,8 @@ export function changeRotation(fields: RotationFields): RecordsAction {
       ({ jobs, rotations }, context) => {
         assertRotationDates(fields, context);
         const job = jobs.find(({ id }) => id === jobId)!;
-        assertWithinJob(fields, job);
         const jobRotations = filterByJob(rotations, jobId);
+        assertWithinJob(fields.effectiveFrom, job, jobRotations);
         const replaced = jobRotations.find(
           ({ effectiveFrom }) => effectiveFrom === fields.effectiveFrom,
         );
@@ -64,11 +75,10 @@ export function correctRotation(id: string, fields: RotationFields): RecordsActi
     const rotation = rotations.find((candidate) => candidate.id === id);
     if (!rotation) throw new ValidationError('This rotation no longer exists.');
     const job = jobs.find((candidate) => candidate.id === rotation.jobId)!;
-    assertWithinJob(fields, job);
+    const otherRotations = filterByJob(rotations, job.id).filter((other) => other !== rotation);
+    assertWithinJob(fields.effectiveFrom, job, otherRotations);
 
-    const otherDates = filterByJob(rotations, job.id)
-      .filter((other) => other !== rotation)
-      .map(({ effectiveFrom }) => effectiveFrom);
+    const otherDates = otherRotations.map(({ effectiveFrom }) => effectiveFrom);
     if (otherDates.includes(fields.effectiveFrom)) {
       throw new ValidationError('Another rotation begins on this date.', 'startDate');
     }
