@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { formatCount, joinDetails, type Formatters } from '@/domain/formatting';
+import { formatCount, type Formatters } from '@/domain/formatting';
 import { describeUnknownRanges } from '@/domain/seaService/coverage';
 import { getCompletion, type Progress } from '@/domain/seaService/progress';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -42,7 +42,6 @@ export function GoalCard({ title, progress, detail, onPress }: GoalCardProps) {
   const { dayCount, targetDays, isApproximate, unknownRanges } = progress;
   const completion = getCompletion(progress);
   const isReached = completion === 1;
-  const hasUnknownDates = unknownRanges.length > 0;
   const percent = `${isReached ? 100 : Math.min(99, Math.round(100 * completion))}%`;
   const days = isReached ? formatCount(dayCount, 'day') : `${dayCount} of ${targetDays} days`;
   const content = (
@@ -56,19 +55,18 @@ export function GoalCard({ title, progress, detail, onPress }: GoalCardProps) {
         </Text>
         {isStacked && <ProgressBar progress={completion} />}
         <Text size="small" color="secondary">
-          {joinDetails([
-            describeOutlook(progress, formatters),
-            isReached && hasUnknownDates && 'Some dates unknown',
-          ])}
+          {describeOutlook(progress, formatters)}
         </Text>
         {!!detail && (
           <Text size="caption" color="secondary">
             {detail}
           </Text>
         )}
-        {!isReached && hasUnknownDates && (
-          <Text size="caption" color="warning">
-            {describeUnknownRanges(unknownRanges, formatters)} At sea then? Add it.
+        {unknownRanges.length > 0 && (
+          <Text size="caption" color={isReached ? 'secondary' : 'warning'}>
+            {isReached
+              ? 'Some dates unknown'
+              : `${describeUnknownRanges(unknownRanges, formatters)} At sea then? Add it.`}
           </Text>
         )}
       </View>

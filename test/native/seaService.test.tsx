@@ -170,7 +170,7 @@ describe('dates before the schedule', () => {
   });
 });
 
-test('a renewal count above its target is a figure and one line', async () => {
+test('a renewal count above its target omits the credit and the list of unknown dates', async () => {
   await renderWithRecords('/discharge', {
     credentials: [buildCredential({ type: 'mmc' })],
     letters: [
@@ -178,7 +178,7 @@ test('a renewal count above its target is a figure and one line', async () => {
     ],
   });
   expect(screen.getByRole('button', { name: /MMC renewal/ })).toHaveTextContent(
-    /years970 daysReached 360 · Some dates unknown100%$/,
+    /years970 daysReached 360Some dates unknown100%$/,
   );
 });
 

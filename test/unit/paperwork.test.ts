@@ -177,6 +177,10 @@ describe('the CG-719S worksheet', () => {
     );
   });
 
+  test('names the vessel over its totals, which can fall on a second page', () => {
+    expect(buildMarkup(buildWorksheets)).toContain('Totals for M/V Miss Kate');
+  });
+
   test('says on each vessel’s page that it is not the form', () => {
     const vessels = buildVesselFields(['2027-01-01', 'First'], ['2027-02-12', 'Second']);
     expect(buildMarkup(buildWorksheets, vessels).match(/This is not the form/g)).toHaveLength(2);

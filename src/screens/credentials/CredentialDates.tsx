@@ -81,7 +81,7 @@ export function CredentialDates({ form, record, preset }: CredentialDatesProps) 
       {!!mmcExpiryDate && (
         <SwitchRow
           label="Same as MMC"
-          hint={`${formatIsoDate(mmcExpiryDate)}, and moves when you renew it`}
+          hint={`${formatIsoDate(mmcExpiryDate)}, and renews with it`}
           value={followsMmc}
           onChange={setFollowsMmc}
         />
