@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Impact } from '@/domain/editing/impact';
 import { ValidationError } from '@/domain/errors';
@@ -8,14 +8,18 @@ import { selectToday } from '@/store/selectors';
 
 /**
  * Returns what the action of `buildAction` would move, or null if there is none or it is refused.
- * The action runs again only when `inputKey`, the records or the date change.
+ * The action runs again only when `inputKey`, the records or the date change. While `isSaving`, the
+ * result stays, since the records then change by the action itself.
  */
 export function useImpact(
   inputKey: string,
   buildAction: () => RecordsAction | null,
+  isSaving: boolean,
 ): Impact | null {
   const store = useAppStore();
-  const records = useAppState((state) => state.records);
+  const latestRecords = useAppState((state) => state.records);
+  const [records, setRecords] = useState(latestRecords);
+  if (!isSaving && records !== latestRecords) setRecords(latestRecords);
   const today = useAppState(selectToday);
   return useMemo(() => {
     try {

@@ -4,7 +4,7 @@ import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import HouseIcon from 'lucide-react-native/icons/house';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import WalletIcon from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { IconComponent } from '@/components/ui/Icon';
@@ -22,16 +22,21 @@ const TABS: { name: string; label: string; icon: IconComponent }[] = [
 /** The four labels fill the tab bar of a 320-point screen at this size. */
 const MAX_LABEL_FONT_SIZE = 16;
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabBarProps {
+  navigation: BottomTabBarProps['navigation'];
+  selectedName: string | undefined;
+  bottomInset: number;
+}
+
+const TabBar = memo(function TabBar({ navigation, selectedName, bottomInset }: TabBarProps) {
   const segments = TABS.map(({ name, label, icon }) => ({
     label,
     icon,
-    isSelected: state.routes[state.index]?.name === name,
-    onPress: () =>
-      navigation.navigate(name, state.routes.find((route) => route.name === name)?.params),
+    isSelected: selectedName === name,
+    onPress: () => navigation.navigate(name),
   }));
   return (
-    <View role="navigation" className="bg-canvas" style={{ paddingBottom: insets.bottom }}>
+    <View role="navigation" className="bg-canvas" style={{ paddingBottom: bottomInset }}>
       <ContentColumn className="py-2">
         <SegmentedControl
           label="Main"
@@ -42,7 +47,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       </ContentColumn>
     </View>
   );
-}
+});
 
 /** Keeps a hidden tab from redrawing. `freezeOnBlur` can leave the wrong tab showing after two quick taps. */
 function TabContent({ routeKey, children }: { routeKey: string; children: ReactNode }) {
@@ -53,7 +58,13 @@ function TabContent({ routeKey, children }: { routeKey: string; children: ReactN
 export function TabsLayout() {
   return (
     <Tabs
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={({ state, navigation, insets }) => (
+        <TabBar
+          navigation={navigation}
+          selectedName={state.routes[state.index]?.name}
+          bottomInset={insets.bottom}
+        />
+      )}
       screenLayout={({ route, children }) => (
         <TabContent routeKey={route.key}>{children}</TabContent>
       )}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -115,3 +116,22 @@ if (Platform.OS === 'android') {
     expect(screen.queryByText('Calendar file')).toBeNull();
   });
 }
+
+describe('after paging away from a linked month', () => {
+  beforeEach(async () => {
+    await renderApp('/calendar?month=2027-03');
+    await pressControl('Next month');
+  });
+
+  test('a visit to another tab keeps the page', async () => {
+    await pressTab('Home');
+    await pressTab('Calendar');
+    expect(screen.getByTestId('day-2027-04-15')).toBeOnTheScreen();
+  });
+
+  test('the same link shows its month again', async () => {
+    await pressTab('Home');
+    await act(async () => router.navigate('/calendar?month=2027-03'));
+    expect(screen.getByTestId('day-2027-03-15')).toBeOnTheScreen();
+  });
+});

@@ -121,7 +121,7 @@ describe('a rotation change from a past date', () => {
 
   test('says what it moves before it is saved', () => {
     expect(
-      screen.getByText(/5 past days \(Jan 5 – Jan 9, 2027\); 6 fewer sea days/),
+      screen.getByText(/5 past days \(Jan 5 – Jan 9, 2027\); your sea days, 6 fewer/),
     ).toBeOnTheScreen();
     expect(readStoredRecords(services).rotations).toHaveLength(1);
   });

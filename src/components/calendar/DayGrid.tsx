@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Pressable } from '@/components/ui/Pressable';
@@ -72,6 +72,26 @@ const WeekdayRow = memo(function WeekdayRow({ cellWidth }: { cellWidth: number }
   );
 });
 
+const DayNumeral = memo(function DayNumeral({
+  value,
+  isMuted,
+  style,
+}: {
+  value: number;
+  isMuted: boolean;
+  style: TextStyle;
+}) {
+  return (
+    <Text
+      allowFontScaling={false}
+      className={`text-center font-semibold ${isMuted ? 'text-secondary' : 'text-primary'}`}
+      style={style}
+    >
+      {value}
+    </Text>
+  );
+});
+
 export interface DayGridOptions {
   width: number;
   marks?: DayMark[];
@@ -131,13 +151,11 @@ export function DayGrid({
         className="rounded-control active:bg-pressed"
         style={styles.cell}
       >
-        <Text
-          allowFontScaling={false}
-          className={`text-center font-semibold ${status === 'none' ? 'text-secondary' : 'text-primary'}`}
+        <DayNumeral
+          value={getDateParts(day).dayOfMonth}
+          isMuted={status === 'none'}
           style={styles.numeral}
-        >
-          {getDateParts(day).dayOfMonth}
-        </Text>
+        />
       </Pressable>
     );
   });

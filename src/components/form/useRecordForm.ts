@@ -13,7 +13,7 @@ import {
 import type { z } from 'zod/v3';
 
 import { useConfirmation, type ConfirmationRequest } from '@/components/ui/ConfirmationProvider';
-import { hideErrorToast, showErrorToast, type ToastAction } from '@/components/ui/Toast';
+import { hideErrorToast, hideToast, showErrorToast, type ToastAction } from '@/components/ui/Toast';
 import { ValidationError } from '@/domain/errors';
 import { createFieldSchemas, type FieldSchemas } from '@/domain/input/fieldSchemas';
 import { goBack } from '@/hooks/navigation';
@@ -77,6 +77,7 @@ export function useRecordForm<Input extends FieldValues, Output>(
   const { isDirty, errors } = form.formState;
   const phase = useRef<'editing' | 'saving' | 'done'>('editing');
 
+  const [isSaving, setIsSaving] = useState(false);
   const [failureCount, setFailureCount] = useState(0);
   const countFailure = () => setFailureCount((count) => count + 1);
 
@@ -89,13 +90,20 @@ export function useRecordForm<Input extends FieldValues, Output>(
   const valuesKey = JSON.stringify(values);
   useEffect(() => clearMendedErrors(), [valuesKey]);
 
+  // The previous screen's toast would cover the fields, and its Undo is not this form's.
+  useEffect(() => {
+    if (isDirty) hideToast();
+  }, [isDirty]);
+
   function buildAction(output: Output): RecordsAction {
     return keepConcurrentEdits(openedRecords, options.buildAction(output));
   }
 
   const parsedValues = schema.safeParse(values).data;
-  const impact = useImpact(JSON.stringify(parsedValues), () =>
-    parsedValues === undefined ? null : buildAction(parsedValues),
+  const impact = useImpact(
+    JSON.stringify(parsedValues),
+    () => (parsedValues === undefined ? null : buildAction(parsedValues)),
+    isSaving,
   );
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -138,8 +146,10 @@ export function useRecordForm<Input extends FieldValues, Output>(
   async function saveValues(output: Output) {
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
+    setIsSaving(true);
     const undoButton = await commitValues(output).catch(showSaveError);
     phase.current = undoButton ? 'done' : 'editing';
+    setIsSaving(!!undoButton);
     if (undoButton) await (options.onSaved ?? leaveForm)(output, undoButton);
   }
 

@@ -3,7 +3,7 @@ import type { CheckChange, Impact } from './impact';
 import { sumCents } from '../pay/money';
 
 /** Returns "$455.00 less", "$20.00 more" or "the same in all". */
-export function describeNetDifference(checks: CheckChange[], { formatMoney }: Formatters): string {
+function describeNetDifference(checks: CheckChange[], { formatMoney }: Formatters): string {
   const difference = sumCents(checks, (check) => check.netDifference);
   if (difference === 0) return 'the same in all';
   return `${formatMoney(Math.abs(difference))} ${difference > 0 ? 'more' : 'less'}`;
@@ -39,10 +39,10 @@ export function describePastChanges(impact: Impact, formatters: Formatters): str
   }
   if (seaDayDifference !== 0) {
     const direction = seaDayDifference > 0 ? 'more' : 'fewer';
-    phrases.push(formatCount(Math.abs(seaDayDifference), `${direction} sea day`));
+    phrases.push(`your sea days, ${Math.abs(seaDayDifference)} ${direction}`);
   } else if (creditDifference !== 0) {
     const direction = creditDifference > 0 ? 'more' : 'less';
-    phrases.push(`${formatCount(Math.abs(creditDifference), 'day')} ${direction} sea credit`);
+    phrases.push(`your sea credit, ${formatCount(Math.abs(creditDifference), 'day')} ${direction}`);
   }
   return phrases;
 }

@@ -1,7 +1,7 @@
 import { countDays } from '../dates';
 import { getPayPeriod, type PayCycle, type PayPeriod } from './periods';
 
-export const MAX_PAY_LAG_DAYS = 45;
+const MAX_PAY_LAG_DAYS = 45;
 /** A job can end on the first day of a monthly period. */
 export const MAX_DAYS_TO_LAST_PAYDAY = MAX_PAY_LAG_DAYS + 30;
 /** Month lengths differ by up to 3 days, so a smaller gap could merge two dates in February. */

@@ -102,8 +102,6 @@ export function createJobLedger(
   }
 
   function listChecksOfYear(year: number): Paycheck[] {
-    const { from, to } = getYearRange(year);
-    if (to < paydayRange.from || from > paydayRange.to) return [];
     return settleYear(year).map(({ check, settlement }) =>
       createPaycheck(check, settlement, sliceByRange(stubs, check.period).at(-1)?.record ?? null),
     );

@@ -1,6 +1,15 @@
+import { memoizeLast } from '@/lib/memoize';
+
 import { MAX_PAYDAY_MOVE } from './businessDays';
 import { listPayConflicts } from './payConflicts';
-import { getDateParts, getYearRange, isInRange, type DayNumber, type DayRange } from '../dates';
+import {
+  getDateParts,
+  getYearRange,
+  intersectRanges,
+  isInRange,
+  type DayNumber,
+  type DayRange,
+} from '../dates';
 import type { Records } from '../records';
 import {
   buildJobCalendars,
@@ -33,6 +42,16 @@ export function getEarliestPayday(day: DayNumber): DayNumber {
   return day - MAX_PERIOD_LENGTH - MAX_PAYDAY_MOVE;
 }
 
+function filterJobRecords(records: JobPayRecords, jobId: string): JobPayRecords {
+  return {
+    payTerms: filterByJob(records.payTerms, jobId),
+    deductions: filterByJob(records.deductions, jobId),
+    withholdings: filterByJob(records.withholdings, jobId),
+    extraPay: filterByJob(records.extraPay, jobId),
+    stubs: filterByJob(records.stubs, jobId),
+  };
+}
+
 /** Computes the checks of every job on demand. It starts from `cache`, and adds to it. */
 export function createPayLedger(
   records: PayRecords,
@@ -40,24 +59,28 @@ export function createPayLedger(
   cache: LedgerCache = { balancesByJob: new Map(), checksByYear: new Map() },
 ) {
   const jobs = schedule.jobs.map(({ job }) => {
-    const jobRecords: JobPayRecords = {
-      payTerms: filterByJob(records.payTerms, job.id),
-      deductions: filterByJob(records.deductions, job.id),
-      withholdings: filterByJob(records.withholdings, job.id),
-      extraPay: filterByJob(records.extraPay, job.id),
-      stubs: filterByJob(records.stubs, job.id),
-    };
     const calendars = buildJobCalendars(job, records);
     const openingBalances: OpeningBalances = cache.balancesByJob.get(job.id) ?? new Map();
-    const ledger = createJobLedger(calendars, jobRecords, schedule, openingBalances);
-    return { id: job.id, calendars, openingBalances, ledger };
+    const getLedger = memoizeLast(() =>
+      createJobLedger(calendars, filterJobRecords(records, job.id), schedule, openingBalances),
+    );
+    return {
+      id: job.id,
+      calendars,
+      paydayRange: getPaydayRange(calendars),
+      openingBalances,
+      getLedger,
+    };
   });
   const allCalendars = jobs.flatMap((job) => job.calendars);
 
   function listChecksOfYear(year: number): Paycheck[] {
     const checks =
       cache.checksByYear.get(year) ??
-      jobs.flatMap(({ ledger }) => ledger.listChecksOfYear(year)).sort(compareByPayday);
+      jobs
+        .filter(({ paydayRange }) => intersectRanges(paydayRange, getYearRange(year)))
+        .flatMap(({ getLedger }) => getLedger().listChecksOfYear(year))
+        .sort(compareByPayday);
     cache.checksByYear.set(year, checks);
     return checks;
   }

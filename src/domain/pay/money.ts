@@ -4,10 +4,11 @@ import { Big } from 'big.js';
 export type Cents = number;
 
 export const ZERO_AMOUNT = '0.00';
+const ONE_HUNDRED = Big(100);
 const ONE_HUNDREDTH = Big('0.01');
 
 export function toCents(amount: string): Cents {
-  return Big(amount).times(100).toNumber();
+  return Big(amount).times(ONE_HUNDRED).toNumber();
 }
 
 /** Returns a decimal string with two decimal places. */

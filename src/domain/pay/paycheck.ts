@@ -92,7 +92,7 @@ export function settleCheck(check: UnsettledCheck): Settlement {
   return { taxes, wages, remaining };
 }
 
-export function getCheckId({ jobId, from }: Pick<CheckPeriod, 'jobId' | 'from'>): string {
+function getCheckId({ jobId, from }: Pick<CheckPeriod, 'jobId' | 'from'>): string {
   return `${from} ${jobId}`;
 }
 

@@ -93,12 +93,11 @@ function parseChangedItems(
     const previousItem = previousById.get(item.id);
     if (item === previousItem) return item;
     const parsedItem = parseItem<unknown>(key, COLLECTIONS[key], item, index);
-    return isEqual(parsedItem, previousItem) ? previousItem : parsedItem;
+    return [previousItem, item].find((candidate) => isEqual(candidate, parsedItem)) ?? parsedItem;
   });
-  const isUnchanged =
-    parsedItems.length === previous.length &&
-    parsedItems.every((item, index) => item === previous[index]);
-  return isUnchanged ? previous : parsedItems;
+  const holdsParsedItems = (list: unknown[]) =>
+    list.length === parsedItems.length && list.every((item, index) => item === parsedItems[index]);
+  return [previous, items].find(holdsParsedItems) ?? parsedItems;
 }
 
 /**

@@ -14,7 +14,7 @@ import {
 } from './primitives';
 import { serviceSchema } from './service';
 
-export const MAX_ROTATION_DAYS = 90;
+const MAX_ROTATION_DAYS = 90;
 export const MAX_SEGMENT_COUNT = 4;
 const SEGMENT_COUNT_MESSAGE = `A rotation has 1 to ${MAX_SEGMENT_COUNT} parts.`;
 

@@ -1,6 +1,14 @@
-import { memoizeByKey } from '@/lib/memoize';
+import { memoizeByKey, memoizeLast } from '@/lib/memoize';
 
-import { addMonths, getAllowedRange, toDayNumber, type DayNumber, type DayRange } from '../dates';
+import {
+  addMonths,
+  getAllowedRange,
+  getDateParts,
+  getYearRange,
+  toDayNumber,
+  type DayNumber,
+  type DayRange,
+} from '../dates';
 import { cutsThroughLetter, listUnknownRanges } from './coverage';
 import { listDailyService, type ServiceWeight } from './dailyService';
 import { getTrailingMonths } from './quickRanges';
@@ -11,8 +19,6 @@ import type { Goal } from '../records/seaService';
 /** One year of service (360 days) in the last five is one way to renew: 46 CFR 10.227(e). */
 const RENEWAL_TARGET_DAYS = 360;
 const RENEWAL_WINDOW_MONTHS = 60;
-/** A search resolves this many days at a time, so that it ends soon after its target. */
-const SEARCH_CHUNK_DAYS = 366;
 /** A goal can be the nearest one for this long after it is reached. */
 const RECENTLY_REACHED_DAYS = 30;
 
@@ -43,6 +49,41 @@ function createGoalWeight({ countsCredit, position, route }: GoalRule): ServiceW
   });
 }
 
+const getYearlyValuesCache = memoizeLast((_log: ServiceLog) => new Map<string, Float64Array>());
+
+/** Returns what each day of `year` adds to `goal`. Goals that count alike share the result. */
+function listGoalValues(log: ServiceLog, goal: GoalRule, year: number): Float64Array {
+  const cache = getYearlyValuesCache(log);
+  const key = JSON.stringify([year, goal.countsCredit, goal.position, goal.route]);
+  const values =
+    cache.get(key) ?? listDailyService(log, getYearRange(year), createGoalWeight(goal));
+  cache.set(key, values);
+  return values;
+}
+
+/** Adds up `range`, and finds the day since which the sum has been at least `targetDays`. */
+function countGoalDays(
+  log: ServiceLog,
+  goal: GoalRule,
+  range: DayRange,
+  { targetDays, stopsAtTarget }: { targetDays: number; stopsAtTarget: boolean },
+) {
+  let dayCount = 0;
+  let reachedDay: DayNumber | null = null;
+  let day = range.from;
+  for (let year = getDateParts(day).year; day <= range.to; year++) {
+    const { from, to } = getYearRange(year);
+    const values = listGoalValues(log, goal, year);
+    for (const lastDay = Math.min(to, range.to); day <= lastDay; day++) {
+      dayCount += values[day - from]!;
+      // A negative adjustment can take the count below the target again.
+      reachedDay = dayCount >= targetDays ? (reachedDay ?? day) : null;
+      if (stopsAtTarget && reachedDay !== null) return { dayCount, reachedDay };
+    }
+  }
+  return { dayCount, reachedDay };
+}
+
 function measureCoverage(log: ServiceLog, range: DayRange, getWeight: ServiceWeight) {
   const rows = log.letters.filter(({ letter }) => getWeight(letter.service) > 0);
   return {
@@ -52,22 +93,8 @@ function measureCoverage(log: ServiceLog, range: DayRange, getWeight: ServiceWei
 }
 
 /** Returns the first day of `range` by which its service adds up to `targetDays`, or null. */
-function findTargetDay(
-  log: ServiceLog,
-  range: DayRange,
-  getWeight: ServiceWeight,
-  targetDays: number,
-): DayNumber | null {
-  let dayCount = 0;
-  for (let from = range.from; from <= range.to; from += SEARCH_CHUNK_DAYS) {
-    const to = Math.min(from + SEARCH_CHUNK_DAYS - 1, range.to);
-    const values = listDailyService(log, { from, to }, getWeight);
-    for (let day = from; day <= to; day++) {
-      dayCount += values[day - from]!;
-      if (dayCount >= targetDays) return day;
-    }
-  }
-  return null;
+function findTargetDay(log: ServiceLog, goal: GoalRule, range: DayRange, targetDays: number) {
+  return countGoalDays(log, goal, range, { targetDays, stopsAtTarget: true }).reachedDay;
 }
 
 /**
@@ -87,13 +114,9 @@ export function measureGoal(log: ServiceLog, goal: GoalRule, today: DayNumber): 
   const { targetDays } = goal;
   const getWeight = createGoalWeight(goal);
   const pastRange = { from: toDayNumber(goal.startDate), to: today };
-
-  let dayCount = 0;
-  let reachedDay: DayNumber | null = null;
-  listDailyService(log, pastRange, getWeight).forEach((value, index) => {
-    dayCount += value;
-    // A negative adjustment can take the count below the target again.
-    reachedDay = dayCount >= targetDays ? (reachedDay ?? pastRange.from + index) : null;
+  const { dayCount, reachedDay } = countGoalDays(log, goal, pastRange, {
+    targetDays,
+    stopsAtTarget: false,
   });
 
   const futureRange = {
@@ -101,9 +124,7 @@ export function measureGoal(log: ServiceLog, goal: GoalRule, today: DayNumber): 
     to: getHorizon(log, getWeight, today),
   };
   const projectedDay =
-    dayCount < targetDays
-      ? findTargetDay(log, futureRange, getWeight, targetDays - dayCount)
-      : null;
+    dayCount < targetDays ? findTargetDay(log, goal, futureRange, targetDays - dayCount) : null;
   const coverage = measureCoverage(log, pastRange, getWeight);
   const isReachedDayApproximate =
     reachedDay !== null &&
@@ -119,7 +140,7 @@ function isPermanentlyReached(log: ServiceLog, goal: Goal, day: DayNumber): bool
     0,
   );
   const range = { from: toDayNumber(goal.startDate), to: day };
-  return findTargetDay(log, range, getWeight, goal.targetDays + margin) !== null;
+  return findTargetDay(log, goal, range, goal.targetDays + margin) !== null;
 }
 
 /** Returns the goal that is reached next, else the most complete one that was not reached long ago. */

@@ -23,7 +23,7 @@ export function getTrailingMonths(lastDay: DayNumber, monthCount: number): DayRa
   return { from: addMonths(lastDay, -monthCount) + 1, to: lastDay };
 }
 
-export function getYearToDate(today: DayNumber): DayRange {
+function getYearToDate(today: DayNumber): DayRange {
   return { from: getYearRange(getDateParts(today).year).from, to: today };
 }
 

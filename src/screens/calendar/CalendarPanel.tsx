@@ -28,9 +28,9 @@ import {
   selectToday,
 } from '@/store/selectors';
 
+import { useCalendarPeriod } from './CalendarPeriodProvider';
 import { JumpToDateSheet } from './JumpToDateSheet';
 import { Legend } from './Legend';
-import { useCalendarPeriod } from './useCalendarPeriod';
 import { YearCalendar } from './YearCalendar';
 
 const MONTH_ROW_GAP = 12;

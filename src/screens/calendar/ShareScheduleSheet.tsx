@@ -14,7 +14,7 @@ import { getLastSentLocation } from '@/domain/sharing/sentEvents';
 import { useFileTask } from '@/hooks/useFileTask';
 import { useAppState } from '@/store/AppProvider';
 
-import { useCalendarPeriod } from './useCalendarPeriod';
+import { useCalendarPeriod } from './CalendarPeriodProvider';
 import { useScheduleSharing } from './useScheduleSharing';
 
 const CALENDAR_FILE_CONTENTS = {

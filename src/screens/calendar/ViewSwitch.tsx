@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
-import { useCalendarPeriod } from './useCalendarPeriod';
+import { useCalendarPeriod } from './CalendarPeriodProvider';
 
 const MAX_LABEL_FONT_SIZE = 18;
 const VIEWS = [

@@ -1,5 +1,6 @@
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import PlusIcon from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 
 import { CredentialRow } from '@/components/CredentialRow';
 import { HibernationBanner } from '@/components/HibernationAdvice';
@@ -33,7 +34,7 @@ function renderItem(item: Credential | typeof CALENDAR_ITEM) {
   );
 }
 
-export function CredentialsScreen() {
+export const CredentialsScreen = memo(function CredentialsScreen() {
   const credentials = useAppState((state) => state.records.credentials);
   const hasReminders = useAppState(selectHasReminders);
   const isEmpty = credentials.length === 0;
@@ -80,4 +81,4 @@ export function CredentialsScreen() {
       )}
     </Screen>
   );
-}
+});

@@ -2,6 +2,7 @@ import { Redirect, router } from 'expo-router';
 import AnchorIcon from 'lucide-react-native/icons/anchor';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import SettingsIcon from 'lucide-react-native/icons/settings';
+import { memo } from 'react';
 
 import { ReviewBanner } from '@/components/ReviewBanner';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -18,7 +19,7 @@ import { HomeRows } from './HomeRows';
 import { HomeTiles } from './HomeTiles';
 import { BackToWorkButton, CrewChangeToday } from './TodayActions';
 
-export function HomeScreen() {
+export const HomeScreen = memo(function HomeScreen() {
   const today = useAppState(selectToday);
   const hasRecords = useAppState((state) => hasUserRecords(state.records));
   const status = getHitchStatus(useAppState(selectSchedule), today);
@@ -72,4 +73,4 @@ export function HomeScreen() {
       <Columns left={hitch} right={<HomeRows />} />
     </Screen>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 
 import { CalendarStepper } from '@/components/calendar/CalendarStepper';
 import { ReviewBanner } from '@/components/ReviewBanner';
@@ -22,7 +23,7 @@ interface PayOverviewProps {
   showsWholeYear: boolean;
 }
 
-export function PayOverview({ year, showsWholeYear }: PayOverviewProps) {
+export const PayOverview = memo(function PayOverview({ year, showsWholeYear }: PayOverviewProps) {
   const today = useAppState(selectToday);
   const ledger = useAppState(selectPayLedger);
   const nextPayday = ledger.findNextPayday(today);
@@ -71,4 +72,4 @@ export function PayOverview({ year, showsWholeYear }: PayOverviewProps) {
       }
     />
   );
-}
+});

@@ -5,6 +5,7 @@ import { toLocalDate, type DayNumber } from '@/domain/dates';
 import { ValidationError } from '@/domain/errors';
 import { deriveFigures } from '@/domain/figures';
 import type { Records } from '@/domain/records';
+import { getSchedule } from '@/domain/schedule/scheduleCache';
 
 /** Formats `day` for an error message. Actions have no locale, so the month is a name. */
 export function formatErrorDate(day: DayNumber): string {
@@ -22,9 +23,10 @@ export function assertNoConflict(
   id: string,
   field: string,
 ) {
-  const { schedule, ledger } = deriveFigures(records);
   const conflicts =
-    key === 'events' || key === 'shifts' ? schedule.conflicts : ledger.listConflicts();
+    key === 'events' || key === 'shifts'
+      ? getSchedule(records).conflicts
+      : deriveFigures(records).listConflicts();
   const conflict = conflicts.find((item) => item.key === key && item.record.id === id);
   if (conflict) throw createConflictError(conflict, field);
 }
