@@ -29,4 +29,22 @@ export const FEDERAL_TAX_WORDS = [
   'social', 'security', 'soc', 'sec', 'ss', 'oasdi', 'fica', 'medicare', 'employee', 'ee', 'and',
 ];
 
-export const STATE_TAX_PATTERN = /^(state|sitw?|swt)$|\bstate (income )?(tax|withholding|w\/?h\b)/i;
+/** Postal codes and names of the jurisdictions that tax wages. */
+// prettier-ignore
+const STATE_NAMES = [
+  'AL', 'Alabama', 'AZ', 'Arizona', 'AR', 'Arkansas', 'CA', 'California', 'CO', 'Colorado', 'CT', 'Connecticut',
+  'DE', 'Delaware', 'DC', 'GA', 'Georgia', 'HI', 'Hawaii', 'ID', 'Idaho', 'IL', 'Illinois', 'IN', 'Indiana',
+  'IA', 'Iowa', 'KS', 'Kansas', 'KY', 'Kentucky', 'LA', 'Louisiana', 'ME', 'Maine', 'MD', 'Maryland',
+  'MA', 'Massachusetts', 'MI', 'Michigan', 'MN', 'Minnesota', 'MS', 'Mississippi', 'MO', 'Missouri',
+  'MT', 'Montana', 'NE', 'Nebraska', 'NJ', 'New Jersey', 'NM', 'New Mexico', 'NY', 'New York',
+  'NC', 'North Carolina', 'ND', 'North Dakota', 'OH', 'Ohio', 'OK', 'Oklahoma', 'OR', 'Oregon',
+  'PA', 'Pennsylvania', 'RI', 'Rhode Island', 'SC', 'South Carolina', 'UT', 'Utah', 'VT', 'Vermont',
+  'VA', 'Virginia', 'WV', 'West Virginia', 'WI', 'Wisconsin',
+];
+
+/** A deduction whose name matches one of these patterns is state income tax. */
+export const STATE_TAX_PATTERNS = [
+  /^(state|sitw?|swt)$/i,
+  /\bstate (income )?(tax|withholding|w\/?h\b)/i,
+  new RegExp(`^(${STATE_NAMES.join('|')}) (income )?(tax(es)?|withholding|w/?h|sitw?)$`, 'i'),
+];

@@ -246,6 +246,17 @@ describe('a flat tax deduction', () => {
     ]);
   });
 
+  test.each(['State tax', 'Kentucky tax', 'MO withholding'])(
+    'named %j ends where a later record adds a state percentage',
+    (name) => {
+      const change = changeWithholding({ ...withholding, from: '2027-09-01', statePercent: '3.5' });
+      expect(listStates({ ...federal, name }, saveWithholding(withholding), change)).toEqual([
+        [null, true],
+        ['2027-09-01', false],
+      ]);
+    },
+  );
+
   test('under another name ends if the user says that it is one', () => {
     const action = saveWithholding(buildWithholding(), [federal.id]);
     expect(listStates({ ...federal, name: 'Uncle Sam' }, action)).toEqual([[null, false]]);

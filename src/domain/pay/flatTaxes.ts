@@ -1,4 +1,4 @@
-import { FEDERAL_TAX_WORDS, STATE_TAX_PATTERN } from '@/registry/deductions';
+import { FEDERAL_TAX_WORDS, STATE_TAX_PATTERNS } from '@/registry/deductions';
 
 import { toIsoDate, type DayNumber } from '../dates';
 import { findPreset } from './deductionPresets';
@@ -7,7 +7,7 @@ import { findEntryAt, sortHistory } from './history';
 import type { Deduction, DeductionAmount, Withholding } from '../records/pay';
 
 export function isStateTax({ name }: Pick<Deduction, 'name'>): boolean {
-  return STATE_TAX_PATTERN.test(name);
+  return STATE_TAX_PATTERNS.some((pattern) => pattern.test(name));
 }
 
 function isFederalTax({ name }: Pick<Deduction, 'name'>): boolean {
