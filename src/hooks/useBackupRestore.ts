@@ -3,7 +3,6 @@ import { showToast } from '@/components/ui/Toast';
 import { assertBackupSize } from '@/domain/backup';
 import { describeRecordCounts } from '@/domain/editing/recordDescriptions';
 import { summarizeRestore } from '@/domain/editing/restoreSummary';
-import type { Salvage } from '@/domain/migrations/salvage';
 import { hasUserRecords } from '@/domain/records';
 import { mergeSentEvents } from '@/domain/sharing/sentEvents';
 import { getLocalDay } from '@/domain/timeZones';
@@ -90,8 +89,7 @@ export function useBackupRestore() {
         if (await restoreSource('Restore this backup?', source)) onRestored?.();
       }),
     /** The locked-storage screen has already said what is intact, so this asks nothing. */
-    restoreIntactRecords: ({ records }: Salvage) =>
-      runFileTask(async () => store.restoreRecords(records)),
+    restoreIntactRecords: () => runFileTask(async () => store.restoreIntactRecords()),
     undoRestore: () =>
       runFileTask(async () => {
         store.readStoredRecords();

@@ -145,6 +145,15 @@ export function createAppStore(services: Services) {
       publishStorage();
     },
 
+    /** Unlocks unreadable storage with its intact records, unless another window has unlocked it. */
+    restoreIntactRecords(): void {
+      storage.reloadIfStale();
+      if (storage.getStatus() === 'unreadable') {
+        storage.replaceRecords(storage.readIntactRecords().records);
+      }
+      publishStorage();
+    },
+
     async deleteAllData(): Promise<void> {
       try {
         storage.eraseAll();

@@ -39,6 +39,15 @@ test('restoring an older backup is summarized by the renewal that it would undo'
   });
 });
 
+test('the summary of a restore names the settings that it would change', () => {
+  const current = buildRecords({
+    settings: { marinerReferenceNumber: '1234567', crewChangeReminders: true },
+  });
+  expect(summarizeRestore(current, buildRecords({ settings: {} }), US_FORMATTERS).lines).toEqual([
+    'Changes your crew change reminders, reference number',
+  ]);
+});
+
 describe('the restore point', () => {
   test('holds the replaced records after a save and a restart', () => {
     const { store, services } = launchWith();
@@ -107,6 +116,42 @@ describe('with the same key damaged in both repositories', () => {
     const { store, services } = launchWith({ 'notes.v2': 'damaged-value' });
     store.restoreRecords(buildRecords());
     expect(createAppStore(services).dumpStoredData()).toContain('damaged-value');
+  });
+});
+
+describe.each([
+  ['notes.v2', { ...RECORDS, notes: [] }],
+  ['manifest', RECORDS],
+])('a restore over an empty mirror and a damaged %s', (damagedKey, intactRecords) => {
+  function launchWithoutMirror() {
+    const services = createServicesWithStorage({ ...storedV2, [damagedKey]: 'damaged-value' });
+    services.repositories.mirror.clearAll();
+    return { services, store: createAppStore(services) };
+  }
+
+  test.each([
+    ['one write fails', (writeIndex, step) => writeIndex === step],
+    ['the process is killed', (writeIndex, step) => writeIndex >= step],
+  ])('keeps the intact records if %s at any step', (_mode, shouldFail) => {
+    const clean = launchWithoutMirror();
+    const counter = injectWriteFailures(clean.services, () => false);
+    clean.store.restoreRecords(buildRecords());
+
+    for (let step = 0; step < counter.writeCount; step++) {
+      const { store, services } = launchWithoutMirror();
+      injectWriteFailures(services, (writeIndex) => shouldFail(writeIndex, step));
+      try {
+        store.restoreRecords(buildRecords());
+      } catch {
+        // Whether the restore is committed depends on `step`.
+      }
+      injectWriteFailures(services, () => false);
+      const relaunched = createAppStore(services);
+      const isRestored = relaunched.getState().storageStatus !== 'unreadable';
+      expect(
+        isRestored ? readRestorePoint(services) : relaunched.readIntactRecords().records,
+      ).toEqual(intactRecords);
+    }
   });
 });
 

@@ -2,8 +2,18 @@ import { formatCount, type Formatters } from '../formatting';
 import { USER_COLLECTION_KEYS, type Records } from '../records';
 import { describeRecord } from './recordDescriptions';
 import { listDifferences, type RecordDifference } from '../records/differences';
+import { SETTING_NAMES, type Settings } from '../records/settings';
 
 const MAX_LISTED_COUNT = 6;
+
+/** The user-facing names of the settings whose change would affect an amount, reminder or form. */
+const SETTING_LABELS: Partial<Record<keyof Settings, string>> = {
+  currency: 'currency',
+  followUpReminders: 'expiry follow-ups',
+  crewChangeReminders: 'crew change reminders',
+  marinerName: 'name',
+  marinerReferenceNumber: 'reference number',
+};
 
 /** Returns the latest known time, in epoch milliseconds, at which `records` were current. */
 function getLatestActivity({ settings }: Records): number {
@@ -36,6 +46,10 @@ export function summarizeRestore(current: Records, incoming: Records, formatters
     lines.push(`Removes or changes ${formatCount(losses.length - lines.length, 'more record')}`);
   }
   if (addedCount > 0) lines.push(`Adds ${formatCount(addedCount, 'record')}`);
+  const settingLabels = SETTING_NAMES.filter(
+    (name) => current.settings[name] !== incoming.settings[name],
+  ).flatMap((name) => SETTING_LABELS[name] ?? []);
+  if (settingLabels.length > 0) lines.push(`Changes your ${settingLabels.join(', ')}`);
   return {
     lines,
     isCurrentNewer: lines.length > 0 && getLatestActivity(current) >= getLatestActivity(incoming),

@@ -33,5 +33,7 @@ export const settingsSchema = z.object({
   unexportedSince: allowMissing(timestampSchema),
 });
 
+export const SETTING_NAMES = settingsSchema.keyof().options;
+
 export type Settings = z.infer<typeof settingsSchema>;
 export type Mariner = Pick<Settings, 'marinerName' | 'marinerReferenceNumber'>;

@@ -53,7 +53,7 @@ export function LockedStorageScreen() {
           <Button
             label="Carry on with what is intact"
             variant="primary"
-            onPress={() => restoreIntactRecords(salvage)}
+            onPress={restoreIntactRecords}
           />
         )}
         <Button

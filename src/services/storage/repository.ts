@@ -12,14 +12,18 @@ export interface RepositoryPair {
   mirror: Repository;
 }
 
+/** Returns whether `error` reports a browser's limit on localStorage. */
+export function isQuotaError(error: unknown): boolean {
+  return error instanceof Error && error.name === 'QuotaExceededError';
+}
+
 /** A write that a repository refused. `cause` is the repository's own error. */
 export class StorageError extends Error {
-  /** True if the cause is a browser's limit on localStorage. */
   readonly isQuotaExceeded: boolean;
 
   constructor(cause: unknown) {
     super('Failed to write to a repository.', { cause });
     this.name = 'StorageError';
-    this.isQuotaExceeded = cause instanceof Error && cause.name === 'QuotaExceededError';
+    this.isQuotaExceeded = isQuotaError(cause);
   }
 }

@@ -5,13 +5,23 @@ import { listDifferences } from '@/domain/records/differences';
 
 import { upsertItem, type RecordsAction } from './action';
 
-type Fields = Record<string, unknown> & { id: string };
+type Fields = Record<string, unknown>;
 
-/** Takes from `stored` each field that `edited` left as it was in `base`. */
+function isFields(value: unknown): value is Fields {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Takes from `stored` each field, at any depth, that `edited` left as it was in `base`. */
 function mergeFields(base: Fields, stored: Fields, edited: Fields): Fields {
   const merged = { ...edited };
-  for (const [field, value] of Object.entries(stored)) {
-    if (isEqual(edited[field] ?? null, base[field] ?? null)) merged[field] = value;
+  for (const [field, storedValue] of Object.entries(stored)) {
+    const baseValue = base[field] ?? null;
+    const editedValue = edited[field] ?? null;
+    if (isEqual(editedValue, baseValue)) {
+      merged[field] = storedValue;
+    } else if (isFields(baseValue) && isFields(storedValue) && isFields(editedValue)) {
+      merged[field] = mergeFields(baseValue, storedValue, editedValue);
+    }
   }
   return merged;
 }
@@ -24,10 +34,11 @@ export function keepConcurrentEdits(base: Records, action: RecordsAction): Recor
   return (records, context) => {
     let changes = action(records, context);
     for (const { key, id, before, after } of listDifferences(base, records)) {
-      const items: Fields[] = changes[key] ?? [];
+      const items: (Fields & { id: string })[] = changes[key] ?? [];
       const edited = items.find((item) => item.id === id);
       if (!before || !after || !edited) continue;
-      changes = { ...changes, [key]: upsertItem(items, mergeFields(before, after, edited)) };
+      const merged = { ...mergeFields(before, after, edited), id };
+      changes = { ...changes, [key]: upsertItem(items, merged) };
     }
     return changes;
   };

@@ -3,10 +3,27 @@ import isEqual from 'fast-deep-equal';
 import { ValidationError } from '@/domain/errors';
 import type { Records } from '@/domain/records';
 import { listDifferences, type AnyRecord } from '@/domain/records/differences';
+import { SETTING_NAMES, type Settings } from '@/domain/records/settings';
 
 import { combineActions, removeItem, upsertItem, type RecordsAction } from './action';
 
-/** Reverts only the records that differ between `before` and `after`, unless one changed again. */
+function assertUnchanged(currentValue: unknown, savedValue: unknown): void {
+  if (!isEqual(currentValue, savedValue)) {
+    throw new ValidationError('That can’t be undone, because you have made another change since.');
+  }
+}
+
+function listSettingReversals(before: Settings, after: Settings): RecordsAction[] {
+  return SETTING_NAMES.filter((name) => before[name] !== after[name]).map(
+    (name) =>
+      ({ settings }) => {
+        assertUnchanged(settings[name], after[name]);
+        return { settings: { ...settings, [name]: before[name] } };
+      },
+  );
+}
+
+/** Reverts each record and setting that differs between `before` and `after`, unless one changed again. */
 export function revertChanges(before: Records, after: Records): RecordsAction {
   return (current, context) => {
     const reversals = listDifferences(before, after).map(
@@ -14,11 +31,7 @@ export function revertChanges(before: Records, after: Records): RecordsAction {
         (records) => {
           const items: AnyRecord[] = [...records[key]];
           const currentVersion = items.find((item) => item.id === id);
-          if (!isEqual(currentVersion, versions.after)) {
-            throw new ValidationError(
-              'That can’t be undone, because you have made another change since.',
-            );
-          }
+          assertUnchanged(currentVersion, versions.after);
           if (!versions.before) return removeItem(key, id)(records, context);
           if (versions.after) return { [key]: upsertItem(items, versions.before) };
           // List order breaks ties between deductions and between shifts.
@@ -30,6 +43,7 @@ export function revertChanges(before: Records, after: Records): RecordsAction {
           return { [key]: items };
         },
     );
-    return combineActions(...reversals)(current, context);
+    const settingReversals = listSettingReversals(before.settings, after.settings);
+    return combineActions(...reversals, ...settingReversals)(current, context);
   };
 }

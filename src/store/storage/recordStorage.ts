@@ -1,5 +1,10 @@
 import { FORMAT_VERSION, hasUserRecords, type Records } from '@/domain/records';
-import { StorageError, type RepositoryPair } from '@/services/storage/repository';
+import {
+  isQuotaError,
+  StorageError,
+  type Repository,
+  type RepositoryPair,
+} from '@/services/storage/repository';
 
 import { addToQuarantine, readQuarantine } from './quarantine';
 import { serializeStoredData } from './restoreFile';
@@ -9,6 +14,7 @@ import {
   isStorageLocked,
   listCorruptKeys,
   listDamagedKeys,
+  mergeCopies,
   resolveStoredState,
   salvageCopies,
   type StoredState,
@@ -16,6 +22,7 @@ import {
 import {
   listSnapshotKeys,
   MANIFEST_KEY,
+  parseManifest,
   readSnapshot,
   removeUnusedKeys,
   RESTORE_POINT_KEY,
@@ -47,14 +54,27 @@ export function createRecordStorage({ primary, mirror }: RepositoryPair) {
       : { status: 'unreadable', revision: createEmptyRevision(0) };
   }
 
-  /** Makes both repositories hold the current revision and nothing else. Locked storage has none. */
-  function repairCopies(): void {
-    if (isStorageLocked(state.status)) return;
-    const { snapshot } = state.revision;
-    for (const repository of repositories) writeSnapshot(repository, snapshot);
-    for (const repository of repositories) {
-      removeUnusedKeys(repository, snapshot, listSnapshotKeys(repository));
+  /**
+   * On a quota error, it removes the keys that `snapshot` does not use and retries. The other
+   * repository still holds a whole revision meanwhile.
+   */
+  function writeCopy(repository: Repository, snapshot: Snapshot): void {
+    try {
+      writeSnapshot(repository, snapshot);
+    } catch (error) {
+      if (!isQuotaError(error)) throw error;
+      for (const candidate of repositories) {
+        const holdsSnapshot = candidate.get(MANIFEST_KEY) === snapshot[MANIFEST_KEY];
+        if (candidate === repository || holdsSnapshot) removeUnusedKeys(candidate, snapshot);
+      }
+      writeSnapshot(repository, snapshot);
     }
+  }
+
+  /** Makes both repositories hold `snapshot` and nothing else. */
+  function repairCopies(snapshot: Snapshot): void {
+    for (const repository of repositories) writeCopy(repository, snapshot);
+    for (const repository of repositories) removeUnusedKeys(repository, snapshot);
   }
 
   /** Runs a write whose failure loses nothing, because the next save repeats it. */
@@ -69,16 +89,20 @@ export function createRecordStorage({ primary, mirror }: RepositoryPair) {
   /** Throws a StorageError only if the previous revision is still the stored one. */
   function commitRevision(records: Records, restorePoint: string | undefined): void {
     const next = createNextRevision(state.revision, records, restorePoint);
+    // In locked storage, `primary` may hold the only intact copy of a value that `next` overwrites.
+    const previous = isStorageLocked(state.status)
+      ? mergeCopies([primary, mirror].map(readSnapshot))
+      : state.revision.snapshot;
     try {
-      repairCopies();
+      repairCopies(previous);
       const oldKeys = [...new Set(repositories.flatMap(listSnapshotKeys))];
-      writeSnapshot(primary, next.snapshot);
-      writeSnapshot(mirror, next.snapshot);
+      writeCopy(primary, next.snapshot);
+      writeCopy(mirror, next.snapshot);
       for (const repository of repositories) {
         attemptWrite(() => removeUnusedKeys(repository, next.snapshot, oldKeys));
       }
     } catch (error) {
-      attemptWrite(repairCopies);
+      attemptWrite(() => repairCopies(previous));
       const storedManifest = readState().revision.snapshot[MANIFEST_KEY];
       if (storedManifest !== next.snapshot[MANIFEST_KEY]) throw new StorageError(error);
     }
@@ -89,13 +113,12 @@ export function createRecordStorage({ primary, mirror }: RepositoryPair) {
     commitRevision(records, state.revision.snapshot[RESTORE_POINT_KEY]);
   }
 
-  function quarantineValues(listKeys: (copy: Snapshot) => string[]): void {
-    const entries = repositories.map(readSnapshot).flatMap((copy) =>
+  function readEntries(listKeys: (copy: Snapshot) => string[]) {
+    return repositories.map(readSnapshot).flatMap((copy) =>
       listKeys(copy)
         .filter((key) => copy[key] !== undefined)
         .map((key): [string, unknown] => [key, copy[key]]),
     );
-    addToQuarantine(primary, entries);
   }
 
   /** Reads both repositories, repairs a damaged copy, and stores the result of any migration. */
@@ -104,11 +127,23 @@ export function createRecordStorage({ primary, mirror }: RepositoryPair) {
     const { status, revision } = state;
     const isOutdated = revision.manifest.version < FORMAT_VERSION;
     if (status === 'recovered' || isOutdated) {
-      quarantineValues((copy) => listDamagedKeys(revision, copy));
+      const damagedEntries = readEntries((copy) => listDamagedKeys(revision, copy));
+      // The repair comes first, so that the quarantine cannot take the space that it needs.
+      attemptWrite(() => repairCopies(revision.snapshot));
+      addToQuarantine(primary, damagedEntries);
     }
-    if (status === 'recovered') attemptWrite(repairCopies);
     if (isOutdated) attemptWrite(() => saveRecords(revision.records));
     state = { ...state, status };
+  }
+
+  /** Returns whether `primary` holds a newer revision, or both repositories agree on another one. */
+  function isRevisionStale(): boolean {
+    const { manifest, snapshot } = state.revision;
+    const storedText = primary.get(MANIFEST_KEY);
+    const isUnwritten = storedText === undefined && manifest.revision === 0;
+    if (isUnwritten || storedText === snapshot[MANIFEST_KEY]) return false;
+    const storedRevision = parseManifest(storedText)?.revision ?? 0;
+    return storedRevision > manifest.revision || storedText === mirror.get(MANIFEST_KEY);
   }
 
   reloadState();
@@ -120,18 +155,14 @@ export function createRecordStorage({ primary, mirror }: RepositoryPair) {
     saveRecords,
     reloadState,
 
-    /** Reloads if both repositories agree on another revision, as after a save in another window. */
+    /** Reloads if another window has saved or erased the records, or may have unlocked them. */
     reloadIfStale(): void {
-      if (isStorageLocked(state.status)) return;
-      const manifest = primary.get(MANIFEST_KEY);
-      const isUnwritten = manifest === undefined && state.revision.manifest.revision === 0;
-      const isCurrent = isUnwritten || manifest === state.revision.snapshot[MANIFEST_KEY];
-      if (!isCurrent && manifest === mirror.get(MANIFEST_KEY)) reloadState();
+      if (isStorageLocked(state.status) || isRevisionStale()) reloadState();
     },
 
     /** Stores `records`, even over locked storage, and keeps what they replace as the restore point. */
     replaceRecords(records: Records): void {
-      if (state.status === 'unreadable') quarantineValues(listCorruptKeys);
+      if (state.status === 'unreadable') addToQuarantine(primary, readEntries(listCorruptKeys));
       const hasContent = isStorageLocked(state.status) || hasUserRecords(state.revision.records);
       commitRevision(
         records,

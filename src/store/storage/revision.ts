@@ -150,14 +150,32 @@ export function resolveStoredState(copies: Snapshot[]): StoredState {
   return { status: 'unreadable', revision: emptyRevision };
 }
 
-/** Without a manifest, the checksums are those of the first copy of each value that is valid JSON. */
+/**
+ * Returns the newest manifest of `copies` and the best value of each key: one that matches its
+ * checksum, else one that is valid JSON, else the first.
+ */
+export function mergeCopies(copies: Snapshot[]): Snapshot {
+  const [manifest] = listManifests(copies);
+  const snapshot: Snapshot = {};
+  for (const key of new Set(copies.flatMap((copy) => Object.keys(copy)))) {
+    const texts = copies.flatMap((copy) => copy[key] ?? []);
+    snapshot[key] =
+      texts.find((text) => computeChecksum(text) === manifest?.checksums[key]) ??
+      // An interrupted save leaves its values in the first copy, so the last one is preferred.
+      texts.findLast((text) => parseJson(text) !== undefined) ??
+      texts[0];
+  }
+  return manifest ? { ...snapshot, [MANIFEST_KEY]: JSON.stringify(manifest) } : snapshot;
+}
+
+/** Without a manifest, the checksums are those of the best value of each key. */
 function inferManifest(copies: Snapshot[]): Manifest {
+  const snapshot = mergeCopies(copies);
   const manifests = FORMATS.map(({ version, keyNames }) => {
     const checksums: Manifest['checksums'] = {};
     for (const key of Object.keys(keyNames)) {
       const storageKey = getStorageKey(key, version);
-      const texts = copies.flatMap((copy) => copy[storageKey] ?? []);
-      const text = texts.find((candidate) => parseJson(candidate) !== undefined) ?? texts[0];
+      const text = snapshot[storageKey];
       if (text !== undefined) checksums[storageKey] = computeChecksum(text);
     }
     return { version, revision: 0, checksums };

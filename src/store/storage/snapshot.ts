@@ -51,16 +51,27 @@ export function readSnapshot(repository: Repository): Snapshot {
   return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
 }
 
-/** Writes the values that differ, and the manifest last. It removes no key. */
+/**
+ * Writes the values that differ, and the manifest last. It removes no key. Values that shrink are
+ * written first, so that the space they free is available to the values that grow.
+ */
 export function writeSnapshot(repository: Repository, snapshot: Snapshot): void {
-  const { [MANIFEST_KEY]: manifest, ...values } = snapshot;
-  for (const [key, value] of Object.entries({ ...values, [MANIFEST_KEY]: manifest })) {
-    if (value !== undefined && repository.get(key) !== value) repository.put(key, value);
-  }
+  const writes = Object.entries(snapshot).flatMap(([key, value]) => {
+    const storedValue = repository.get(key);
+    if (value === undefined || value === storedValue) return [];
+    const order = key === MANIFEST_KEY ? Infinity : value.length - (storedValue?.length ?? 0);
+    return { key, value, order };
+  });
+  writes.sort((left, right) => left.order - right.order);
+  for (const { key, value } of writes) repository.put(key, value);
 }
 
 /** Removes each of `keys` that `snapshot` does not hold. */
-export function removeUnusedKeys(repository: Repository, snapshot: Snapshot, keys: string[]): void {
+export function removeUnusedKeys(
+  repository: Repository,
+  snapshot: Snapshot,
+  keys = listSnapshotKeys(repository),
+): void {
   for (const key of keys) {
     if (snapshot[key] === undefined && repository.get(key) !== undefined) repository.remove(key);
   }
