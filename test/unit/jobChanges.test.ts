@@ -62,6 +62,11 @@ test('without a first day, the old job only ends', () => {
   expect(getRecords().jobs).toMatchObject([{ lastDay: '2027-02-20' }]);
 });
 
+test('a change is refused if a future shift of the old job would move the new job’s crew changes', () => {
+  store.dispatch(saveItem('shifts', buildShift('2027-03-26', '2027-03-28', 'aboard')));
+  expect(() => store.dispatch(saveJobChange(CHANGE))).toThrow('Mar 28, 2027 for the other job');
+});
+
 test.each([
   ['starts on the day off the old boat', { firstDay: '2027-02-20' }, 'after you get off'],
   ['has a company and rotation but no first day', { firstDay: null }, 'Enter this day'],

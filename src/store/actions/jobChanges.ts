@@ -2,7 +2,7 @@ import { isInRange, toDayNumber, type IsoDate } from '@/domain/dates';
 import { assertDateAllowed, ValidationError } from '@/domain/errors';
 import type { CollectionKey, Records } from '@/domain/records';
 import { JOB_COLLECTION_KEYS } from '@/domain/records/invariants';
-import type { Job, Rotation } from '@/domain/records/schedule';
+import type { Job, Rotation, Shift } from '@/domain/records/schedule';
 import {
   filterByJob,
   findFirstRotation,
@@ -10,6 +10,7 @@ import {
   getJobRange,
   sortJobs,
 } from '@/domain/schedule/jobs';
+import { getSchedule } from '@/domain/schedule/scheduleCache';
 
 import { combineActions, removeItem, saveItem, type RecordsAction } from './action';
 import { formatErrorDate } from './conflictGuard';
@@ -90,6 +91,29 @@ function saveJob({ id, firstDay, name, rotation }: JobChange): RecordsAction {
   };
 }
 
+function mapShiftsToJobIds(records: Records): Map<Shift, string> {
+  return new Map(
+    getSchedule(records).cycles.flatMap(({ shifts, rotation }) =>
+      shifts.map(({ shift }) => [shift, rotation.jobId] as const),
+    ),
+  );
+}
+
+/** Throws if a future shift applies to a different job than it does in `previousRecords`. */
+function assertShiftsKeepJob(previousRecords: Records): RecordsAction {
+  return (records, { today }) => {
+    const previousJobIds = mapShiftsToJobIds(previousRecords);
+    for (const [shift, jobId] of mapShiftsToJobIds(records)) {
+      const actualDay = toDayNumber(shift.actualDate);
+      if (actualDay > today && previousJobIds.has(shift) && previousJobIds.get(shift) !== jobId) {
+        const message = `You moved a crew change to ${formatErrorDate(actualDay)} for the other job. Remove that move first.`;
+        throw new ValidationError(message, 'firstDay');
+      }
+    }
+    return {};
+  };
+}
+
 /** Ends the previous job and starts the next one, or corrects such a change. */
 export function saveJobChange(change: JobChange): RecordsAction {
   return (records, context) => {
@@ -104,7 +128,7 @@ export function saveJobChange(change: JobChange): RecordsAction {
     if (previous && previousLastDay && previousLastDay !== previous.lastDay) {
       actions.push(endJob(previous, previousLastDay));
     }
-    return combineActions(...actions)(records, context);
+    return combineActions(...actions, assertShiftsKeepJob(records))(records, context);
   };
 }
 
