@@ -90,12 +90,13 @@ export function useBackupRestore() {
       }),
     /** The locked-storage screen has already said what is intact, so this asks nothing. */
     restoreIntactRecords: () => runFileTask(async () => store.restoreIntactRecords()),
-    undoRestore: () =>
+    undoRestore: (onRestored?: () => void) =>
       runFileTask(async () => {
         store.readStoredRecords();
         const { restorePoint } = store.getState();
-        if (restorePoint)
-          await restoreSource('Undo the last restore?', parseRestorePoint(restorePoint));
+        if (!restorePoint) return;
+        const source = parseRestorePoint(restorePoint);
+        if (await restoreSource('Undo the last restore?', source)) onRestored?.();
       }),
   };
 }

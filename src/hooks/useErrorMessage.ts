@@ -2,7 +2,8 @@ import { ValidationError } from '@/domain/errors';
 import { StorageError } from '@/services/storage/repository';
 import { useServices } from '@/store/AppProvider';
 
-const QUOTA_ADVICE = 'A browser holds under 3 MB of records. The phone app holds more.';
+const QUOTA_ADVICE =
+  'A browser holds under 3 MB of records, counting those kept for “Undo last restore”. The phone app holds more.';
 const STORAGE_ADVICE = 'Free up some storage and try again.';
 const UNEXPECTED_ADVICE = 'Something went wrong. Try again.';
 

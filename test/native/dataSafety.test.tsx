@@ -84,6 +84,18 @@ describe('restoring a backup from before a renewal', () => {
   });
 });
 
+test('the restore of an empty backup can be undone from onboarding', async () => {
+  const services = await renderWithRecords('/settings', { credentials: [buildCredential()] });
+  services.files.pickedText = JSON.stringify(buildBackup({ jobs: [], rotations: [] }));
+  await pressControl('Restore from backup');
+  await pressControl('Restore');
+  screen.unmount();
+  await renderApp('/', services);
+  await pressControl('Undo last restore');
+  await pressControl('Restore');
+  expect(readStoredRecords(services).credentials).toHaveLength(1);
+});
+
 test('a cancelled export does not count as one', async () => {
   const services = await renderApp('/settings');
   services.files.completesSave = false;

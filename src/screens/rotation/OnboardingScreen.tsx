@@ -1,3 +1,4 @@
+import UndoIcon from 'lucide-react-native/icons/undo-2';
 import UploadIcon from 'lucide-react-native/icons/upload';
 
 import { Button } from '@/components/ui/Button';
@@ -12,7 +13,8 @@ import { RotationForm } from './RotationForm';
 
 export function OnboardingScreen() {
   const hasRecords = useAppState((state) => hasUserRecords(state.records));
-  const { restoreBackup } = useBackupRestore();
+  const hasRestorePoint = useAppState((state) => state.restorePoint !== undefined);
+  const { restoreBackup, undoRestore } = useBackupRestore();
 
   function renderRestoreOption(allowLeaving: () => void) {
     function openHome() {
@@ -27,6 +29,14 @@ export function OnboardingScreen() {
           variant="plain"
           onPress={() => restoreBackup(openHome)}
         />
+        {hasRestorePoint && (
+          <Button
+            label="Undo last restore"
+            icon={UndoIcon}
+            variant="plain"
+            onPress={() => undoRestore(openHome)}
+          />
+        )}
         <Text size="small" color="secondary" className="text-center">
           No account and no signal needed. Your records stay on this device.
         </Text>

@@ -48,7 +48,7 @@ export function BackupSection() {
             icon={UndoIcon}
             title="Undo last restore"
             subtitle="Brings back what it replaced"
-            onPress={undoRestore}
+            onPress={() => undoRestore()}
           />
         )}
         {store.hasQuarantinedValues() && (
