@@ -161,6 +161,41 @@ function createPerJobArbitrary(arbitrary) {
     );
 }
 
+/** The collections that have the same shape in every format version. */
+export const commonRecordsShape = {
+  credentials: createListArbitrary(
+    { name: nameArbitrary, number: fc.option(nameArbitrary), expiryDate: dateArbitrary },
+    'name',
+  ).map((items) => items.map(buildCredential)),
+  adjustments: createListArbitrary(
+    { date: dateArbitrary, days: fc.integer({ min: -365, max: 365 }), reason: nameArbitrary },
+    'date',
+  ),
+  goals: createListArbitrary(
+    {
+      name: nameArbitrary,
+      targetDays: fc.integer({ min: 1, max: 999 }),
+      startDate: dateArbitrary,
+      countsCredit: fc.boolean(),
+    },
+    'name',
+  ),
+  notes: createListArbitrary({ date: dateArbitrary, text: nameArbitrary }, 'date'),
+  personalDates: createListArbitrary(
+    {
+      name: nameArbitrary,
+      month: fc.integer({ min: 1, max: 12 }),
+      dayOfMonth: fc.integer({ min: 1, max: 29 }),
+    },
+    'name',
+  ),
+  settings: fc.record({
+    theme: fc.constantFrom('system', 'dark'),
+    showHolidays: fc.option(fc.boolean()),
+    followUpReminders: fc.boolean(),
+  }),
+};
+
 export const recordsArbitrary = fc
   .record({
     ...scheduleShape,
@@ -216,37 +251,7 @@ export const recordsArbitrary = fc
     ).map((letters) =>
       letters.map((letter) => ({ ...letter, to: addDaysToDate(letter.from, 60) })),
     ),
-    credentials: createListArbitrary(
-      { name: nameArbitrary, number: fc.option(nameArbitrary), expiryDate: dateArbitrary },
-      'name',
-    ).map((items) => items.map(buildCredential)),
-    adjustments: createListArbitrary(
-      { date: dateArbitrary, days: fc.integer({ min: -365, max: 365 }), reason: nameArbitrary },
-      'date',
-    ),
     assignments: createListArbitrary({ from: dateArbitrary, service: serviceArbitrary }, 'from'),
-    goals: createListArbitrary(
-      {
-        name: nameArbitrary,
-        targetDays: fc.integer({ min: 1, max: 999 }),
-        startDate: dateArbitrary,
-        countsCredit: fc.boolean(),
-      },
-      'name',
-    ),
-    notes: createListArbitrary({ date: dateArbitrary, text: nameArbitrary }, 'date'),
-    personalDates: createListArbitrary(
-      {
-        name: nameArbitrary,
-        month: fc.integer({ min: 1, max: 12 }),
-        dayOfMonth: fc.integer({ min: 1, max: 29 }),
-      },
-      'name',
-    ),
-    settings: fc.record({
-      theme: fc.constantFrom('system', 'dark'),
-      showHolidays: fc.option(fc.boolean()),
-      followUpReminders: fc.boolean(),
-    }),
+    ...commonRecordsShape,
   })
   .map(buildRecords);

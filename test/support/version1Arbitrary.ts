@@ -6,12 +6,13 @@ import { toAmount } from '@/domain/pay/money';
 
 import {
   amountArbitrary,
+  commonRecordsShape,
   createListArbitrary,
   dateArbitrary,
   nameArbitrary,
   stubDatesArbitrary,
 } from './arbitraries';
-import { buildCredential, TIMESTAMP } from './builders';
+import { TIMESTAMP } from './builders';
 
 /** Shifts successive reliefs of the last rotation as version 1 did: with ride-overs and a rotation. */
 function addLateReliefs({ lateReliefs, ...values }) {
@@ -111,14 +112,6 @@ export const version1Arbitrary = fc
       { date: dateArbitrary, amount: amountArbitrary, label: nameArbitrary },
       'date',
     ),
-    credentials: createListArbitrary(
-      { name: nameArbitrary, number: fc.option(nameArbitrary), expiryDate: dateArbitrary },
-      'name',
-    ).map((items) => items.map(buildCredential)),
-    adjustments: createListArbitrary(
-      { date: dateArbitrary, days: fc.integer({ min: -365, max: 365 }), reason: nameArbitrary },
-      'date',
-    ),
     assignments: createListArbitrary(
       {
         from: dateArbitrary,
@@ -129,29 +122,7 @@ export const version1Arbitrary = fc
       },
       'from',
     ),
-    goals: createListArbitrary(
-      {
-        name: nameArbitrary,
-        targetDays: fc.integer({ min: 1, max: 999 }),
-        startDate: dateArbitrary,
-        countsCredit: fc.boolean(),
-      },
-      'name',
-    ),
-    notes: createListArbitrary({ date: dateArbitrary, text: nameArbitrary }, 'date'),
-    personalDates: createListArbitrary(
-      {
-        name: nameArbitrary,
-        month: fc.integer({ min: 1, max: 12 }),
-        dayOfMonth: fc.integer({ min: 1, max: 29 }),
-      },
-      'name',
-    ),
-    settings: fc.record({
-      theme: fc.constantFrom('system', 'dark'),
-      showHolidays: fc.option(fc.boolean()),
-      followUpReminders: fc.boolean(),
-    }),
+    ...commonRecordsShape,
     lateReliefs: fc.array(fc.integer({ min: 0, max: 20 }), { maxLength: 5 }),
   })
   .map(addLateReliefs);
