@@ -8,6 +8,7 @@ import {
   type CollectionKey,
   type Records,
 } from '../records';
+import type { PayTerms } from '../records/pay';
 import { DAY_STATUS_LABELS, formatRotation } from '../schedule/labels';
 
 type Describers = {
@@ -16,6 +17,12 @@ type Describers = {
 
 function appendStart(text: string, from: string | null, { formatIsoDate }: Formatters): string {
   return from ? `${text} from ${formatIsoDate(from)}` : text;
+}
+
+export function describeRate(terms: PayTerms, { formatMoney }: Formatters): string {
+  return terms.basis === 'salary'
+    ? `${formatMoney(toCents(terms.annualSalary))} a year`
+    : `${formatMoney(toCents(terms.dayRate))} a day`;
 }
 
 const DESCRIBERS: Describers = {
@@ -27,13 +34,8 @@ const DESCRIBERS: Describers = {
   events: ({ kind, from, to }, { formatRange }) =>
     `${DAY_STATUS_LABELS[kind]}, ${formatRange(toDayRange(from, to ?? from))}`,
   payCalendars: ({ firstPayday }, formatters) => appendStart('Paydays', firstPayday, formatters),
-  payTerms(terms, formatters) {
-    const rate =
-      terms.basis === 'salary'
-        ? `${formatters.formatMoney(toCents(terms.annualSalary))} a year`
-        : `${formatters.formatMoney(toCents(terms.dayRate))} a day`;
-    return appendStart(rate, terms.from, formatters);
-  },
+  payTerms: (terms, formatters) =>
+    appendStart(describeRate(terms, formatters), terms.from, formatters),
   deductions: ({ name }) => `Deduction “${name}”`,
   withholdings: ({ from }, formatters) => appendStart('W-4', from, formatters),
   extraPay: ({ label, date, amount }, { formatIsoDate, formatMoney }) =>

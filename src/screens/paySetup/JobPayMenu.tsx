@@ -12,6 +12,7 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { RecordGroup } from '@/components/ui/RecordGroup';
 import { Section } from '@/components/ui/Section';
 import { toIsoDate } from '@/domain/dates';
+import { describeRate } from '@/domain/editing/recordDescriptions';
 import { sortCalendars } from '@/domain/pay/calendarChanges';
 import { toCents } from '@/domain/pay/money';
 import type { Job } from '@/domain/records/schedule';
@@ -29,7 +30,6 @@ import {
   describeAllowances,
   describeCalendar,
   describeHistory,
-  describeRate,
   describeWithholding,
 } from './payLabels';
 import { useIsUsPay, useJobRecords } from './useJobRecords';

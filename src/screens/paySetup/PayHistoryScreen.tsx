@@ -5,6 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { toIsoDate } from '@/domain/dates';
+import { describeRate } from '@/domain/editing/recordDescriptions';
 import { joinDetails } from '@/domain/formatting';
 import { sortDeductions } from '@/domain/pay/deductions';
 import { findEntryAt, sortHistory, type HistoryEntry } from '@/domain/pay/history';
@@ -22,7 +23,6 @@ import { getSetupPath, UNDATED_AMOUNT, useRouteJob } from './navigation';
 import {
   describeAmount,
   describeCalendar,
-  describeRate,
   describeTermsDetails,
   describeWithholding,
 } from './payLabels';

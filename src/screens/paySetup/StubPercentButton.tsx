@@ -8,7 +8,6 @@ import { z } from 'zod/v3';
 import { FormAmountField } from '@/components/form/fields';
 import { useFieldSchemas } from '@/components/form/useRecordForm';
 import { Button, IconButton } from '@/components/ui/Button';
-import { ErrorRevealContext } from '@/components/ui/errorReveal';
 import { Sheet } from '@/components/ui/Sheet';
 import type { FieldSchemas } from '@/domain/input/fieldSchemas';
 import { derivePercent, toCents } from '@/domain/pay/money';
@@ -47,12 +46,11 @@ function StubPercentForm({ wagesLabel, wagesHint, onResult }: StubPercentProps) 
     onResult(formatDecimal(derivePercent(taken, wages))),
   );
   return (
-    // These fields are not part of the form that holds the button.
-    <ErrorRevealContext value={null}>
+    <>
       <FormAmountField control={control} name="wages" label={wagesLabel} hint={wagesHint} />
       <FormAmountField control={control} name="taken" label="Amount taken out" />
       <Button label="Use this percentage" variant="primary" onPress={() => submitForm()} />
-    </ErrorRevealContext>
+    </>
   );
 }
 

@@ -67,12 +67,6 @@ export function describeJob({ name, firstDay, lastDay }: Job, { formatIsoDate }:
   return firstDay ? `Job from ${formatIsoDate(firstDay)}` : `Job until ${formatIsoDate(lastDay)}`;
 }
 
-export function describeRate(terms: PayTerms, { formatMoney }: Formatters): string {
-  return terms.basis === 'salary'
-    ? `${formatMoney(toCents(terms.annualSalary))} a year`
-    : `${formatMoney(toCents(terms.dayRate))} a day`;
-}
-
 /** Describes everything in `terms` but the main rate. */
 export function describeTermsDetails(terms: PayTerms, formatters: Formatters): string {
   const { formatMoney } = formatters;

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { joinDetails } from '@/domain/formatting';
 import type { Vessel } from '@/domain/records/seaService';
+import { formatOpenRange } from '@/domain/schedule/labels';
 import { findVesselLabel } from '@/domain/seaService/serviceLog';
 import { sortVessels } from '@/domain/seaService/vessels';
 import { goBack, openRecord } from '@/hooks/navigation';
@@ -16,7 +17,7 @@ import { selectFormatters, selectServiceLog } from '@/store/selectors';
 
 export function VesselListScreen() {
   const log = useAppState(selectServiceLog);
-  const { formatDate, formatRange } = useAppState(selectFormatters);
+  const formatters = useAppState(selectFormatters);
 
   const renderVessel = ({ id, name, officialNumber }: Vessel) => (
     <ListRow
@@ -36,7 +37,7 @@ export function VesselListScreen() {
               icon={CalendarRangeIcon}
               title={findVesselLabel(log, service) ?? 'No boat recorded'}
               subtitle={joinDetails([
-                to === Infinity ? `From ${formatDate(from)}` : formatRange({ from, to }),
+                formatOpenRange({ from, to }, formatters),
                 service.position,
                 service.route,
                 service.twelveHourDays && '12-hour days',
